@@ -1,0 +1,66 @@
+import { RADIANS_PER_DEGREE } from '@/core/math/angles';
+import { type Matrix3, transformVector, transposeMatrix } from '@/core/math/matrix3';
+import type { Vector3 } from '@/core/math/vector3';
+
+/** The size of the drawing area, in points. */
+export interface Viewport {
+  readonly width: number;
+  readonly height: number;
+}
+
+/** A position in points from the viewport's top-left corner, with y down. */
+export interface ScreenPoint {
+  readonly x: number;
+  readonly y: number;
+}
+
+/** A stereographic projection with one scale for both axes. */
+export interface SkyProjection {
+  /** The rows are the camera's axes in ENU: x right, y up, z toward the user. The view direction is -z. */
+  readonly enuToCamera: Matrix3;
+  readonly viewport: Viewport;
+  /** A direction at angle θ from the view direction projects `scale` · tan(θ / 2) points from the centre. */
+  readonly scale: number;
+}
+
+/** Keeps the direction opposite the view direction, which projects to infinity, finite. */
+export const MIN_PROJECTION_DIVISOR = 1e-9;
+
+/** Returns the `scale` of the projection in which `fovDeg` spans the long edge of `viewport`. */
+export function computeProjectionScale(fovDeg: number, { width, height }: Viewport): number {
+  return Math.max(width, height) / 2 / Math.tan((fovDeg * RADIANS_PER_DEGREE) / 4);
+}
+
+export function createProjection(enuToCamera: Matrix3, fovDeg: number, viewport: Viewport): SkyProjection {
+  return { enuToCamera, viewport, scale: computeProjectionScale(fovDeg, viewport) };
+}
+
+/** Returns the position of the unit vector `enuDirection`, which may be far outside the viewport. */
+export function projectEnuToScreen(projection: SkyProjection, enuDirection: Vector3): ScreenPoint {
+  const { viewport, scale } = projection;
+  const { x, y, z } = transformVector(projection.enuToCamera, enuDirection);
+  if (1 - z < MIN_PROJECTION_DIVISOR) return { x: scale / MIN_PROJECTION_DIVISOR, y: viewport.height / 2 };
+  const factor = scale / (1 - z);
+  return { x: viewport.width / 2 + x * factor, y: viewport.height / 2 - y * factor };
+}
+
+/** Returns the unit vector, in camera axes, of the direction that is drawn at `point`. */
+export function unprojectScreenToCamera(
+  { viewport, scale }: Pick<SkyProjection, 'viewport' | 'scale'>,
+  point: ScreenPoint,
+): Vector3 {
+  const planeX = (point.x - viewport.width / 2) / scale;
+  const planeY = (viewport.height / 2 - point.y) / scale;
+  const factor = 2 / (1 + planeX * planeX + planeY * planeY);
+  return { x: planeX * factor, y: planeY * factor, z: 1 - factor };
+}
+
+/** The inverse of `projectEnuToScreen`. */
+export function unprojectScreenToEnu(projection: SkyProjection, point: ScreenPoint): Vector3 {
+  return transformVector(transposeMatrix(projection.enuToCamera), unprojectScreenToCamera(projection, point));
+}
+
+/** Returns true if `point` is inside `viewport` extended by `margin` points on every side. */
+export function isInsideViewport({ x, y }: ScreenPoint, { width, height }: Viewport, margin = 0): boolean {
+  return x >= -margin && x <= width + margin && y >= -margin && y <= height + margin;
+}

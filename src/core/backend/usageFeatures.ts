@@ -1,0 +1,30 @@
+/** The feature names that a usage event may hold. Deploy the server before an app that sends a new name. */
+export const USAGE_FEATURES = [
+  'app.open',
+  'sky.open',
+  'sky.freeze',
+  'sky.search',
+  'sky.selectObject',
+  'sky.selectConstellation',
+  'sky.aim',
+  'calendar.open',
+  'calendar.openEvent',
+  'calendar.changePlace',
+  'darkPlaces.open',
+  'darkPlaces.openInMaps',
+  'charts.open',
+  'charts.solved',
+  'charts.failed',
+  'charts.share',
+  'charts.sendPhoto',
+  'reminders.open',
+  'reminders.enable',
+  'settings.open',
+  'settings.changeStyle',
+  'settings.enableNightMode',
+  'paywall.open',
+  'paywall.purchase',
+  'paywall.restore',
+] as const;
+
+export type UsageFeature = (typeof USAGE_FEATURES)[number];

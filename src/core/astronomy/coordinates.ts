@@ -1,6 +1,9 @@
 import { DEGREES_PER_RADIAN, normalizeDegrees, RADIANS_PER_DEGREE } from '@/core/math/angles';
 import type { Vector3 } from '@/core/math/vector3';
 
+/** Degrees in an hour of right ascension, sidereal time or longitude. */
+export const DEGREES_PER_HOUR = 15;
+
 /** A point at sea level on the WGS84 ellipsoid. Longitude is positive east. */
 export interface Observer {
   readonly latitudeDeg: number;

@@ -19,7 +19,8 @@ const REPLACED_LETTERS = new RegExp(`[${Object.keys(LETTER_REPLACEMENTS).join(''
 const APOSTROPHES = /['`\u00b4\u02b9-\u02bf\u2018\u2019\u2032]/g;
 const ACCENTS = /[\u0300-\u036f]/g;
 const FORMAT_CHARACTERS = /[\u00ad\u200b-\u200f\u2060\ufeff]/g;
-const SEPARATORS = /[^a-z0-9\u00df-\u00f6\u00f8-\u1fff\u2c00-\u2dff\u3005-\u3007\u3040-\ud7ff\uf900-\ufdff]+/g;
+const SEPARATORS =
+  /[^a-z0-9\u00df-\u00f6\u00f8-\u1fff\u2c00-\u2dff\u3005-\u3007\u3040-\ud7ff\uf900-\ufdff]+/g;
 
 /**
  * Returns `text` as lowercase words separated by single spaces, for comparison with other normalized text.

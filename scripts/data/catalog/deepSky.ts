@@ -1,7 +1,9 @@
+import { findConstellationAbbreviation } from '@/core/astronomy/constellationLookup';
+import { convertEquatorialToVector } from '@/core/astronomy/coordinates';
 import type { DeepSkyObject, DeepSkyType } from '@/core/catalog/catalog';
 
 import { DEEP_SKY_DEFINITIONS } from './deepSkyDefinitions';
-import { convertSourceCoordinates, findConstellationId, readFeatures, type SourceFeature } from './source';
+import { convertSourceCoordinates, readFeatures, type SourceFeature } from './source';
 
 const ARCMINUTES_PER_DEGREE = 60;
 
@@ -30,7 +32,7 @@ export function readDeepSkyObjects(): DeepSkyObject[] {
       id: definition.designations[0].replace(' ', ''),
       type: TYPE_BY_SOURCE_CODE[feature.properties.type],
       magnitude: feature.properties.mag,
-      constellationId: findConstellationId(position),
+      constellationId: findConstellationAbbreviation(convertEquatorialToVector(position)),
       majorAxisDeg,
       minorAxisDeg,
       positionAngleDeg: 0,

@@ -1,11 +1,7 @@
-import { Constellation } from 'astronomy-engine';
-
 import type { EquatorialPosition } from '@/core/astronomy/coordinates';
 import { normalizeDegrees } from '@/core/math/angles';
 
 import { readSourceJson } from '../sourceFiles';
-
-const DEGREES_PER_HOUR = 15;
 
 /** Right ascension in [-180, 180] and declination, in degrees. */
 export type SourceCoordinates = [number, number];
@@ -23,9 +19,4 @@ export function readFeatures<Feature>(fileName: string): Feature[] {
 
 export function convertSourceCoordinates([raDeg, decDeg]: SourceCoordinates): EquatorialPosition {
   return { raDeg: Number(normalizeDegrees(raDeg).toFixed(4)), decDeg };
-}
-
-/** Returns the abbreviation of the constellation whose IAU boundary contains the J2000 position. */
-export function findConstellationId({ raDeg, decDeg }: EquatorialPosition): string {
-  return Constellation(raDeg / DEGREES_PER_HOUR, decDeg).symbol;
 }

@@ -1,14 +1,9 @@
+import { findConstellationAbbreviation } from '@/core/astronomy/constellationLookup';
 import { convertEquatorialToVector } from '@/core/astronomy/coordinates';
 import { computeSeparationDeg, type Vector3 } from '@/core/math/vector3';
 
 import { readSourceJson } from '../sourceFiles';
-import {
-  convertSourceCoordinates,
-  findConstellationId,
-  readFeatures,
-  type SourceCoordinates,
-  type SourceFeature,
-} from './source';
+import { convertSourceCoordinates, readFeatures, type SourceCoordinates, type SourceFeature } from './source';
 
 const MAGNITUDE_LIMIT = 6.5;
 const MAX_VERTEX_OFFSET_DEG = 0.01;
@@ -58,8 +53,8 @@ export interface SourceStar {
 }
 
 function convertStarFeature(feature: StarFeature, designations: SourceDesignations): SourceStar {
-  const position = convertSourceCoordinates(feature.geometry.coordinates);
-  const constellationId = findConstellationId(position);
+  const vector = convertEquatorialToVector(convertSourceCoordinates(feature.geometry.coordinates));
+  const constellationId = findConstellationAbbreviation(vector);
   // A designation from before the IAU boundaries, such as 10 UMa in Lynx, would get the wrong genitive.
   const { bayer = '', flam = '' } = designations.c === constellationId ? designations : {};
   return {
@@ -70,7 +65,7 @@ function convertStarFeature(feature: StarFeature, designations: SourceDesignatio
     constellationId,
     magnitude: feature.properties.mag,
     colorIndex: Number.parseFloat(feature.properties.bv),
-    vector: convertEquatorialToVector(position),
+    vector,
   };
 }
 

@@ -20,7 +20,34 @@ function defineNodeProject(displayName, directories, options = {}) {
   };
 }
 
+function definePhoneProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testEnvironment: '<rootDir>/test/support/phoneEnvironment.js',
+    testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
+    testPathIgnorePatterns: ['<rootDir>/test/(core|data|scripts|server|browser)/'],
+    transformIgnorePatterns: [
+      '/node_modules/(?!react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom)',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+    resolver: 'react-native-worklets/jest/resolver.js',
+    setupFiles: ['@shopify/react-native-skia/jestSetup.js', 'react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: [
+      '<rootDir>/test/support/setupPropertyTests.ts',
+      '<rootDir>/test/support/setupPhoneTests.ts',
+    ],
+    moduleNameMapper: { ...moduleNameMapper, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    sandboxInjectedGlobals,
+  };
+}
+
 module.exports = {
   testTimeout: 120_000,
-  projects: [defineNodeProject('node', ['core', 'data', 'scripts']), defineNodeProject('server', ['server'])],
+  projects: [
+    defineNodeProject('node', ['core', 'data', 'scripts']),
+    defineNodeProject('server', ['server']),
+    definePhoneProject('ios'),
+    definePhoneProject('android'),
+  ],
 };

@@ -1,0 +1,29 @@
+import type { ReadAssetBytes } from '@/data/assets';
+
+import type { Clock } from './clock';
+import type { DeviceInfo } from './deviceInfo';
+import type { Display } from './display';
+import type { LogError } from './errorLog';
+import type { Haptics } from './haptics';
+import type { Identifiers } from './identifiers';
+import type { AppLifecycle } from './lifecycle';
+import type { Links } from './links';
+import type { LocationProvider } from './location';
+import type { NetworkMonitor } from './network';
+import type { KeyValueStorage } from './storage';
+
+/** Everything outside the JavaScript runtime that the app uses. An entry point creates it and passes it to `App`. */
+export interface Services {
+  readonly clock: Clock;
+  readonly deviceInfo: DeviceInfo;
+  readonly display: Display;
+  readonly haptics: Haptics;
+  readonly identifiers: Identifiers;
+  readonly lifecycle: AppLifecycle;
+  readonly links: Links;
+  readonly location: LocationProvider;
+  readonly logError: LogError;
+  readonly network: NetworkMonitor;
+  readonly readAssetBytes: ReadAssetBytes;
+  readonly storage: KeyValueStorage;
+}

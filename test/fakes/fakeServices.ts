@@ -1,0 +1,62 @@
+import { createHash, randomUUID } from 'node:crypto';
+
+import { Platform } from 'react-native';
+
+import type { Services } from '@/services/services';
+import { createAdjustableClock, createFixedClock } from '@dev/standIns/adjustableClock';
+import { createEmitter } from '@dev/standIns/emitter';
+import { createSimulatedLocation } from '@dev/standIns/simulatedLocation';
+import { createSimulatedNetwork } from '@dev/standIns/simulatedNetwork';
+import { readAssetFile } from '@scripts/support/assetFiles';
+
+import { createFakeStorage } from './fakeStorage';
+
+/** A dark January evening in London. */
+export const DEFAULT_TIME_MS = Date.parse('2027-01-08T21:00:00Z');
+
+function createFakeLifecycle() {
+  const changes = createEmitter<boolean>();
+  return { subscribeToForeground: changes.subscribe, setInForeground: changes.emit };
+}
+
+function createFakeLinks() {
+  const urls = createEmitter<string>();
+  return {
+    openUrl: jest.fn(async (url: string) => {}),
+    openSystemSettings: jest.fn(async () => {}),
+    getLaunchUrl: jest.fn(async (): Promise<string | null> => null),
+    subscribeToUrls: urls.subscribe,
+    receiveUrl: urls.emit,
+  };
+}
+
+/** Returns in-memory services with the controls and spies that tests need. Assets are the real files. */
+export function createFakeServices() {
+  return {
+    clock: createAdjustableClock(createFixedClock(DEFAULT_TIME_MS, 'Europe/London')),
+    deviceInfo: {
+      appVersion: '2.0.0',
+      details: {
+        platform: Platform.OS === 'ios' ? 'ios' : 'android',
+        osVersion: '18.1',
+        model: 'Test phone',
+      },
+      getFormatPreferences: jest.fn(() => ({ uses24HourClock: true, usesMiles: false })),
+    },
+    display: { setKeepAwake: jest.fn(), setSystemBarsHidden: jest.fn(), hideSplashScreen: jest.fn() },
+    haptics: { playHaptic: jest.fn() },
+    identifiers: {
+      createUuid: randomUUID,
+      hashText: async (text) => createHash('sha256').update(text).digest('hex'),
+    },
+    lifecycle: createFakeLifecycle(),
+    links: createFakeLinks(),
+    location: createSimulatedLocation(),
+    logError: jest.fn(),
+    network: createSimulatedNetwork(),
+    readAssetBytes: jest.fn(readAssetFile),
+    storage: createFakeStorage(),
+  } satisfies Services;
+}
+
+export type FakeServices = ReturnType<typeof createFakeServices>;

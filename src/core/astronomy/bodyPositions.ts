@@ -2,7 +2,13 @@ import { KM_PER_AU } from 'astronomy-engine';
 
 import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from '@/core/math/angles';
 import { transformVector, transposeMatrix } from '@/core/math/matrix3';
-import { computeLength, normalizeVector, subtractVectors, type Vector3 } from '@/core/math/vector3';
+import {
+  computeLength,
+  computeSeparationDeg,
+  normalizeVector,
+  subtractVectors,
+  type Vector3,
+} from '@/core/math/vector3';
 
 import { BODY_IDS, type BodyId } from './bodies';
 import { convertEnuToHorizontal, type HorizontalPosition, type Observer } from './coordinates';
@@ -40,6 +46,18 @@ const BODY_RADII_KM: Record<BodyId, number> = {
 
 export function computeAngularRadiusDeg(bodyId: BodyId, distanceAu: number): number {
   return Math.asin(BODY_RADII_KM[bodyId] / (distanceAu * KM_PER_AU)) * DEGREES_PER_RADIAN;
+}
+
+export function computeGeocentricSeparationDeg(
+  ephemeris: Ephemeris,
+  firstBodyId: BodyId,
+  secondBodyId: BodyId,
+  timeMs: number,
+): number {
+  return computeSeparationDeg(
+    ephemeris.getGeocentricJ2000(firstBodyId, timeMs),
+    ephemeris.getGeocentricJ2000(secondBodyId, timeMs),
+  );
 }
 
 /** Returns the vector in AU from the Earth's centre to `observer`, in the observer's ENU axes. */

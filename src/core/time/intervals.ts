@@ -8,3 +8,35 @@ export interface TimeInterval {
   readonly startMs: number;
   readonly endMs: number;
 }
+
+export function getDurationMs({ startMs, endMs }: TimeInterval): number {
+  return endMs - startMs;
+}
+
+/** Returns the interval from `radiusMs` before `centerMs` to `radiusMs` after it. */
+export function createIntervalAround(centerMs: number, radiusMs: number): TimeInterval {
+  return { startMs: centerMs - radiusMs, endMs: centerMs + radiusMs };
+}
+
+/** Returns the time from `timeMs` to the nearest instant of `interval`: 0 inside it. */
+export function getDistanceToIntervalMs({ startMs, endMs }: TimeInterval, timeMs: number): number {
+  return Math.max(0, startMs - timeMs, timeMs - endMs);
+}
+
+/** Returns the non-empty overlaps of two ascending lists of disjoint intervals, in ascending order. */
+export function intersectIntervals(
+  first: readonly TimeInterval[],
+  second: readonly TimeInterval[],
+): TimeInterval[] {
+  return first
+    .flatMap((a) =>
+      second.map((b) => ({ startMs: Math.max(a.startMs, b.startMs), endMs: Math.min(a.endMs, b.endMs) })),
+    )
+    .filter((overlap) => overlap.startMs < overlap.endMs);
+}
+
+/** Returns the smallest interval that contains all of the ascending `intervals`, or null if there are none. */
+export function getEnclosingInterval(intervals: readonly TimeInterval[]): TimeInterval | null {
+  if (intervals.length === 0) return null;
+  return { startMs: intervals[0].startMs, endMs: intervals[intervals.length - 1].endMs };
+}

@@ -1,0 +1,146 @@
+import { intersectIntervals, type TimeInterval } from '@/core/time/intervals';
+import { findNearestInterval, findPositiveIntervals } from '@/core/time/timeSearch';
+
+import { type BodyId, PLANET_IDS, type PlanetId } from './bodies';
+import { type BodyPosition, computeBodyPositions, computeGeocentricSeparationDeg } from './bodyPositions';
+import type { Observer } from './coordinates';
+import type { Ephemeris } from './ephemeris';
+import { computeMoonPhase } from './moonPhase';
+import { CIVIL_DUSK_ALTITUDE_DEG, type Night } from './nights';
+import {
+  ALTITUDE_STEP_MS,
+  createSkyTrack,
+  findHighestMoment,
+  findIntervalsAbove,
+  findUpIntervals,
+  type SkyMoment,
+  type SkyTrack,
+} from './skyTrack';
+
+/** A planet or an event is visible above this altitude while the Sun is below -6°. */
+export const MIN_VISIBLE_ALTITUDE_DEG = 5;
+
+const MIN_VISIBLE_MOON_FRACTION = 0.05;
+const MAX_SOLAR_GLARE_SEPARATION_DEG = 30;
+
+export type OpticalAid = 'none' | 'binoculars' | 'telescope';
+
+export type InvisibilityReason = 'windowEnded' | 'nearSun' | 'brightSky' | 'lowAltitude';
+
+/** Whether a body can be seen between now and the end of tonight. */
+export type TonightVisibility =
+  | {
+      readonly isVisible: true;
+      /** The period of visibility around `bestMoment`. It may have begun already. */
+      readonly viewingWindow: TimeInterval;
+      /** Never in the past. */
+      readonly bestMoment: SkyMoment;
+    }
+  | { readonly isVisible: false; readonly reason: InvisibilityReason };
+
+export interface BodyVisibility {
+  readonly bodyId: 'moon' | PlanetId;
+  readonly position: BodyPosition;
+  readonly isVisibleNow: boolean;
+  readonly tonight: TonightVisibility;
+  readonly opticalAid: OpticalAid;
+}
+
+interface VisibilityContext {
+  readonly ephemeris: Ephemeris;
+  readonly observer: Observer;
+  readonly night: Night;
+  readonly nowMs: number;
+  readonly positions: Record<BodyId, BodyPosition>;
+}
+
+export function getOpticalAid(bodyId: BodyId): OpticalAid {
+  if (bodyId === 'neptune') return 'telescope';
+  return bodyId === 'uranus' ? 'binoculars' : 'none';
+}
+
+/** Picks the highest moment of `intervals` from `nowMs` on, within `preferredInterval` if they overlap. */
+function planViewing(
+  track: SkyTrack,
+  intervals: readonly TimeInterval[],
+  preferredInterval: TimeInterval | null,
+  nowMs: number,
+): TonightVisibility {
+  const remainingIntervals = intersectIntervals(intervals, [{ startMs: nowMs, endMs: Infinity }]);
+  if (remainingIntervals.length === 0) return { isVisible: false, reason: 'windowEnded' };
+
+  const preferredIntervals = preferredInterval
+    ? intersectIntervals(remainingIntervals, [preferredInterval])
+    : [];
+  const bestMoment = findHighestMoment(
+    track,
+    preferredIntervals.length > 0 ? preferredIntervals : remainingIntervals,
+  );
+  return { isVisible: true, viewingWindow: findNearestInterval(intervals, bestMoment.timeMs), bestMoment };
+}
+
+function explainInvisibility({ ephemeris, night }: VisibilityContext, bodyId: BodyId): TonightVisibility {
+  if (bodyId !== 'moon' && !night.civilNightInterval) return { isVisible: false, reason: 'brightSky' };
+  const isNearSun = [night.window.startMs, night.window.endMs].some(
+    (timeMs) =>
+      computeGeocentricSeparationDeg(ephemeris, bodyId, 'sun', timeMs) < MAX_SOLAR_GLARE_SEPARATION_DEG,
+  );
+  return { isVisible: false, reason: isNearSun ? 'nearSun' : 'lowAltitude' };
+}
+
+function getMoonVisibility(context: VisibilityContext): BodyVisibility {
+  const { ephemeris, observer, night, nowMs, positions } = context;
+  const track = createSkyTrack(ephemeris, 'moon', observer);
+  const getExcessFraction = (timeMs: number) =>
+    computeMoonPhase(ephemeris, timeMs).illuminatedFraction - MIN_VISIBLE_MOON_FRACTION;
+  const upIntervals = findUpIntervals(track, [night.sunDownInterval ?? night.window]);
+  const intervals = findPositiveIntervals(getExcessFraction, upIntervals, ALTITUDE_STEP_MS);
+  return {
+    bodyId: 'moon',
+    position: positions.moon,
+    isVisibleNow: getExcessFraction(nowMs) > 0 && track.getHorizonClearanceDeg(nowMs) > 0,
+    tonight:
+      intervals.length > 0
+        ? planViewing(track, intervals, night.civilNightInterval, nowMs)
+        : explainInvisibility(context, 'moon'),
+    opticalAid: 'none',
+  };
+}
+
+function getPlanetVisibility(context: VisibilityContext, planetId: PlanetId): BodyVisibility {
+  const { ephemeris, observer, night, nowMs, positions } = context;
+  const track = createSkyTrack(ephemeris, planetId, observer);
+  const position = positions[planetId];
+  const opticalAid = getOpticalAid(planetId);
+  const intervals = night.civilNightInterval
+    ? findIntervalsAbove(track, MIN_VISIBLE_ALTITUDE_DEG, [night.civilNightInterval])
+    : [];
+  const preferredInterval =
+    opticalAid === 'none' ? null : (night.darkInterval ?? night.nauticalNightInterval);
+  return {
+    bodyId: planetId,
+    position,
+    isVisibleNow:
+      position.altitudeDeg > MIN_VISIBLE_ALTITUDE_DEG && positions.sun.altitudeDeg < CIVIL_DUSK_ALTITUDE_DEG,
+    tonight:
+      intervals.length > 0
+        ? planViewing(track, intervals, preferredInterval, nowMs)
+        : explainInvisibility(context, planetId),
+    opticalAid,
+  };
+}
+
+/** Returns the visibility of the Moon, then of Mercury to Neptune. `night` is the result of `findTonight`. */
+export function listBodyVisibilities(
+  ephemeris: Ephemeris,
+  observer: Observer,
+  night: Night,
+  nowMs: number,
+): BodyVisibility[] {
+  const positions = computeBodyPositions(ephemeris, observer, nowMs);
+  const context = { ephemeris, observer, night, nowMs, positions };
+  return [
+    getMoonVisibility(context),
+    ...PLANET_IDS.map((planetId) => getPlanetVisibility(context, planetId)),
+  ];
+}

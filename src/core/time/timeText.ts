@@ -1,0 +1,107 @@
+import dayjs from 'dayjs';
+import utc from 'dayjs/plugin/utc';
+
+import { MS_PER_HOUR, MS_PER_MINUTE, type TimeInterval } from './intervals';
+import { countDaysBetween, getLocalDate, type LocalDate } from './localDates';
+import { findUtcOffsetLookup, getUtcOffsetLookup, type GetUtcOffsetMs } from './timeZones';
+
+dayjs.extend(utc);
+
+/** The zone of the place and the phone's 12/24-hour setting. */
+export interface TimeFormat {
+  readonly getUtcOffsetMs: GetUtcOffsetMs;
+  readonly uses24HourClock: boolean;
+}
+
+const DATE_TEMPLATES = {
+  monthDay: 'MMM D',
+  weekday: 'ddd',
+  short: 'ddd, MMM D',
+  long: 'dddd, MMMM D',
+  withYear: 'MMM D, YYYY',
+};
+
+const RELATIVE_DAY_NAMES = new Map([
+  [-1, 'yesterday'],
+  [0, 'today'],
+  [1, 'tomorrow'],
+]);
+
+function roundToMinute(timeMs: number): number {
+  return Math.round(timeMs / MS_PER_MINUTE) * MS_PER_MINUTE;
+}
+
+function splitDuration(durationMs: number): { hours: number; minutes: number } {
+  const roundedMs = roundToMinute(durationMs);
+  return { hours: Math.floor(roundedMs / MS_PER_HOUR), minutes: (roundedMs % MS_PER_HOUR) / MS_PER_MINUTE };
+}
+
+/** Returns "18:12" or "6:12 PM" with the seconds dropped, as a running clock shows it. */
+export function formatClockReading(timeMs: number, { getUtcOffsetMs, uses24HourClock }: TimeFormat): string {
+  return dayjs.utc(timeMs + getUtcOffsetMs(timeMs)).format(uses24HourClock ? 'HH:mm' : 'h:mm A');
+}
+
+/** Returns "18:12" or "6:12 PM" for the nearest minute, as an almanac lists it. */
+export function formatClockTime(timeMs: number, timeFormat: TimeFormat): string {
+  return formatClockReading(roundToMinute(timeMs), timeFormat);
+}
+
+/** Returns, for example, "18:12 – 06:01". */
+export function formatTimeRange({ startMs, endMs }: TimeInterval, timeFormat: TimeFormat): string {
+  return `${formatClockTime(startMs, timeFormat)} – ${formatClockTime(endMs, timeFormat)}`;
+}
+
+/** Returns "Jan 9", "Sat", "Sat, Jan 9" (the default), "Saturday, January 9" or "Jan 9, 2027". */
+export function formatDate(localDate: LocalDate, style: keyof typeof DATE_TEMPLATES = 'short'): string {
+  return dayjs.utc(localDate).format(DATE_TEMPLATES[style]);
+}
+
+/** Returns a phrase such as "today at 18:12", "tomorrow at 01:03" or "Jul 26 at 00:40". */
+export function formatDayAndTime(timeMs: number, nowMs: number, timeFormat: TimeFormat): string {
+  const localDate = getLocalDate(roundToMinute(timeMs), timeFormat.getUtcOffsetMs);
+  const dayCount = countDaysBetween(getLocalDate(nowMs, timeFormat.getUtcOffsetMs), localDate);
+  const dayText = RELATIVE_DAY_NAMES.get(dayCount) ?? formatDate(localDate, 'monthDay');
+  return `${dayText} at ${formatClockTime(timeMs, timeFormat)}`;
+}
+
+/** Returns "9 h 35 min", "2 h" or "35 min" for a non-negative duration. */
+export function formatDuration(durationMs: number): string {
+  const { hours, minutes } = splitDuration(durationMs);
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** Returns "UTC", "UTC+3" or "UTC−3:30". */
+export function formatUtcOffset(offsetMs: number): string {
+  if (offsetMs === 0) return 'UTC';
+  const { hours, minutes } = splitDuration(Math.abs(offsetMs));
+  const minuteText = minutes === 0 ? '' : `:${String(minutes).padStart(2, '0')}`;
+  return `UTC${offsetMs > 0 ? '+' : '−'}${hours}${minuteText}`;
+}
+
+interface ZonedPlace {
+  readonly timeZone: string;
+  readonly longitudeDeg: number;
+}
+
+/** Returns "Sydney time", or the offset at `timeMs`, such as "UTC+3", for a fixed or unknown zone. */
+export function formatTimeZoneName(place: ZonedPlace, timeMs: number): string {
+  const [area, ...locations] = place.timeZone.split('/');
+  const isCityZone = area !== 'Etc' && locations.length > 0 && findUtcOffsetLookup(place.timeZone) !== null;
+  return isCityZone
+    ? `${locations[locations.length - 1].replace(/_/g, ' ')} time`
+    : formatUtcOffset(getUtcOffsetLookup(place)(timeMs));
+}
+
+/** Returns true if the clocks of `place` and the phone differ at either end of the displayed `interval`. */
+export function differsFromPhoneTimeZone(
+  place: ZonedPlace,
+  phoneTimeZone: string,
+  interval: TimeInterval,
+): boolean {
+  const getPlaceOffsetMs = getUtcOffsetLookup(place);
+  const getPhoneOffsetMs = getUtcOffsetLookup({ timeZone: phoneTimeZone });
+  return [interval.startMs, interval.endMs].some(
+    (timeMs) => getPlaceOffsetMs(timeMs) !== getPhoneOffsetMs(timeMs),
+  );
+}

@@ -1,0 +1,93 @@
+import type { Catalog } from '@/core/catalog/catalog';
+import { getObjectName } from '@/core/catalog/description';
+import { GREEK_LETTER_NAMES } from '@/core/catalog/designations';
+import { getObjectKey, type SkyObjectRef } from '@/core/catalog/skyObject';
+
+import { createDesignationIndex, type DesignationIndex, findDesignationMatches } from './designationIndex';
+import {
+  createNameIndex,
+  findNameMatches,
+  type NameEntry,
+  normalizeObjectName,
+  type SearchMatch,
+} from './nameIndex';
+import { matchApproximately, matchLiterally } from './termMatching';
+
+export interface ObjectSearchIndex {
+  readonly catalog: Catalog;
+  readonly names: readonly NameEntry[];
+  readonly designations: DesignationIndex;
+}
+
+export interface ObjectSearchResult {
+  readonly object: SkyObjectRef;
+  readonly name: string;
+  /** The nickname or designation that matched, such as "North Star". Null if `name` itself matched. */
+  readonly matchedAlias: string | null;
+}
+
+export const MAX_OBJECT_QUERY_LENGTH = 100;
+const MAX_RESULT_COUNT = 20;
+/** Makes match quality decide the order, except between a prominent and an obscure partial match. */
+const PRIORITY_PER_MATCH_COST = 15;
+
+/** Words that users put around a name, as in "where is the planet mars". */
+const FILLER_WORDS =
+  /\b(?:where|wheres|is|are|find|show|me|the|of|in|tonight|planet|stars?|constellation|cluster|galaxy|nebula)\b/g;
+
+/** Build the index once, when search first opens. */
+export function createObjectSearchIndex(catalog: Catalog): ObjectSearchIndex {
+  return { catalog, names: createNameIndex(catalog), designations: createDesignationIndex(catalog) };
+}
+
+/** Also spells out Greek letters and removes leading zeros, as in "NGC 0224". */
+function normalizeQuery(text: string): string {
+  const spelledText = normalizeObjectName(text)
+    .replace(/[α-ω]/g, (letter) => ` ${GREEK_LETTER_NAMES[letter]} `)
+    .replace(/(^|\D)0+(?=\d)/g, '$1');
+  return normalizeObjectName(spelledText);
+}
+
+function findLiteralMatches(index: ObjectSearchIndex, queryText: string): SearchMatch[] {
+  return findNameMatches(index.names, queryText, matchLiterally).concat(
+    findDesignationMatches(index.designations, queryText, matchLiterally),
+  );
+}
+
+function findApproximateMatches(index: ObjectSearchIndex, queryText: string): SearchMatch[] {
+  const designationMatches = findDesignationMatches(index.designations, queryText, matchApproximately);
+  // A catalog number with one wrong digit names a different object.
+  if (/\d/.test(queryText)) return designationMatches;
+  return findNameMatches(index.names, queryText, matchApproximately).concat(designationMatches);
+}
+
+/** Tries approximate matching and the removal of filler words only if `queryText` has no literal match. */
+function findMatches(index: ObjectSearchIndex, queryText: string): SearchMatch[] {
+  const literalMatches = findLiteralMatches(index, queryText);
+  if (literalMatches.length > 0) return literalMatches;
+
+  const approximateMatches = findApproximateMatches(index, queryText);
+  const keywordText = normalizeObjectName(queryText.replace(FILLER_WORDS, ''));
+  if (keywordText === '' || keywordText === queryText) return approximateMatches;
+  return approximateMatches.concat(findMatches(index, keywordText));
+}
+
+/** Returns up to 20 objects, best match first. Blank text, or text over `MAX_OBJECT_QUERY_LENGTH`, matches none. */
+export function searchSkyObjects(index: ObjectSearchIndex, text: string): ObjectSearchResult[] {
+  if (text.length > MAX_OBJECT_QUERY_LENGTH) return [];
+  const queryText = normalizeQuery(text);
+  if (queryText === '') return [];
+
+  const matches = findMatches(index, queryText).sort(
+    (a, b) => (a.cost - b.cost) * PRIORITY_PER_MATCH_COST + a.priority - b.priority,
+  );
+  const resultsByKey = new Map<string, ObjectSearchResult>();
+  for (const { object, alias } of matches) {
+    if (resultsByKey.size === MAX_RESULT_COUNT) break;
+    const key = getObjectKey(object);
+    if (resultsByKey.has(key)) continue;
+    const name = getObjectName(index.catalog, object);
+    resultsByKey.set(key, { object, name, matchedAlias: alias === name ? null : alias });
+  }
+  return Array.from(resultsByKey.values());
+}

@@ -1,0 +1,115 @@
+import { distance as computeLevenshteinDistance } from 'fastest-levenshtein';
+
+/** A normalized name or query in the forms that matching compares. */
+export interface SearchTerm {
+  readonly words: readonly string[];
+  /** `words` without separators, so that "m 31" equals "m31". */
+  readonly key: string;
+  readonly phoneticKey: string;
+  /** One bit for each character of `key`, by character code modulo 32. */
+  readonly characterMask: number;
+}
+
+/** Returns the cost of a match, where lower is better, or null if `query` does not match `term`. */
+export type TermMatcher = (query: SearchTerm, term: SearchTerm) => number | null;
+
+export const EXACT_MATCH_COST = 0;
+export const PREFIX_MATCH_COST = 1;
+const WORD_MATCH_COST = 1.2;
+const PHONETIC_MATCH_COST = 1.5;
+/** Added to the edit count when a misspelled query matches only the start or one word of a term. */
+const PARTIAL_MATCH_PENALTY = 0.75;
+/** Subtracted from the edit count when a misspelled query also has the term's phonetic key. */
+const PHONETIC_MATCH_BONUS = 0.5;
+
+const MIN_PHONETIC_KEY_LENGTH = 3;
+const MIN_PARTIAL_QUERY_LENGTH = 5;
+/** The query lengths from which one, two and three edits are allowed. */
+const EDIT_LENGTH_THRESHOLDS = [3, 6, 10];
+const TRANSPOSITION_DISTANCE = 2;
+
+const PHONETIC_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
+  [/ph/g, 'f'],
+  [/c(?=[eiy])|z/g, 's'],
+  [/g(?=[eiy])/g, 'j'],
+  [/[cq]/g, 'k'],
+  [/x/g, 'ks'],
+  [/(.)\1+/g, '$1'],
+  [/^[aeiouy]/, 'A'],
+  [/[aeiouyhw]/g, ''],
+];
+
+/** Returns the consonant sounds of `key` in English: "btljs" for both "betelgeuse" and "beetlejuice". */
+function computePhoneticKey(key: string): string {
+  return PHONETIC_REPLACEMENTS.reduce((text, rule) => text.replace(rule[0], rule[1]), key);
+}
+
+export function createSearchTerm(normalizedText: string): SearchTerm {
+  const words = normalizedText.split(' ');
+  const key = words.join('');
+  let characterMask = 0;
+  for (let index = 0; index < key.length; index++) characterMask |= 1 << key.charCodeAt(index);
+  return { words, key, phoneticKey: computePhoneticKey(key), characterMask };
+}
+
+/** Matches the whole term, its start, or the starts of its words in any order. */
+export const matchLiterally: TermMatcher = (query, term) => {
+  if ((query.characterMask & ~term.characterMask) !== 0) return null;
+  if (term.key === query.key) return EXACT_MATCH_COST;
+  if (term.key.startsWith(query.key)) return PREFIX_MATCH_COST;
+  const hasEveryWord =
+    query.words.length <= term.words.length &&
+    query.words.every((queryWord) => term.words.some((word) => word.startsWith(queryWord)));
+  return hasEveryWord ? WORD_MATCH_COST : null;
+};
+
+function countSetBits(mask: number): number {
+  let bitCount = 0;
+  for (let remainder = mask; remainder !== 0; remainder &= remainder - 1) bitCount++;
+  return bitCount;
+}
+
+function isTransposition(a: string, b: string): boolean {
+  let index = 0;
+  while (index < a.length && a[index] === b[index]) index++;
+  return a[index] === b[index + 1] && a[index + 1] === b[index] && a.slice(index + 2) === b.slice(index + 2);
+}
+
+/** Returns the edit distance, where one swap of adjacent letters is one edit, or Infinity above `maxEditCount`. */
+function countEdits(a: string, b: string, maxEditCount: number): number {
+  if (Math.abs(a.length - b.length) > maxEditCount) return Infinity;
+  const distance = computeLevenshteinDistance(a, b);
+  const editCount = distance === TRANSPOSITION_DISTANCE && isTransposition(a, b) ? 1 : distance;
+  return editCount <= maxEditCount ? editCount : Infinity;
+}
+
+function getMaxEditCount(queryLength: number): number {
+  let maxEditCount = 0;
+  while (queryLength >= EDIT_LENGTH_THRESHOLDS[maxEditCount]) maxEditCount++;
+  return maxEditCount;
+}
+
+function computePartialMatchCost({ key }: SearchTerm, term: SearchTerm): number {
+  if (key.length < MIN_PARTIAL_QUERY_LENGTH) return Infinity;
+  const fragments = [term.key.slice(0, key.length), term.key.slice(0, key.length + 1), ...term.words];
+  return fragments.some((fragment) => countEdits(key, fragment, 1) <= 1)
+    ? 1 + PARTIAL_MATCH_PENALTY
+    : Infinity;
+}
+
+/** Matches typing errors and phonetic spellings. */
+export const matchApproximately: TermMatcher = (query, term) => {
+  const isHomophone = query.phoneticKey === term.phoneticKey;
+  const maxEditCount = getMaxEditCount(query.key.length);
+  // Each query character that the term lacks needs an edit, which rules out most terms cheaply.
+  const minEditCount = countSetBits(query.characterMask & ~term.characterMask);
+
+  let cost =
+    isHomophone && query.phoneticKey.length >= MIN_PHONETIC_KEY_LENGTH ? PHONETIC_MATCH_COST : Infinity;
+  if (minEditCount <= maxEditCount) {
+    const editCount = countEdits(query.key, term.key, maxEditCount);
+    cost = Math.min(cost, isHomophone ? editCount - PHONETIC_MATCH_BONUS : editCount);
+  }
+  if (minEditCount <= 1) cost = Math.min(cost, computePartialMatchCost(query, term));
+  return cost === Infinity ? null : cost;
+};

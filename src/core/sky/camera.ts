@@ -1,4 +1,5 @@
 import { convertEnuToHorizontal, type HorizontalPosition } from '@/core/astronomy/coordinates';
+import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from '@/core/math/angles';
 import {
   createAxisRotation,
   multiplyQuaternions,
@@ -11,7 +12,7 @@ export const MIN_FOV_DEG = 20;
 export const MAX_FOV_DEG = 120;
 export const DEFAULT_FOV_DEG = 90;
 
-const DEVICE_RIGHT: Vector3 = { x: 1, y: 0, z: 0 };
+export const DEVICE_RIGHT: Vector3 = { x: 1, y: 0, z: 0 };
 const DEVICE_FORWARD: Vector3 = { x: 0, y: 0, z: -1 };
 const ENU_UP: Vector3 = { x: 0, y: 0, z: 1 };
 
@@ -40,4 +41,9 @@ export function getViewDirectionEnu(orientation: Quaternion): Vector3 {
 /** Returns the altitude and azimuth at the centre of the view. */
 export function getViewPosition(orientation: Quaternion): HorizontalPosition {
   return convertEnuToHorizontal(getViewDirectionEnu(orientation));
+}
+
+/** Returns the field of view, not clamped, whose stereographic picture is `magnification` times as large. */
+export function computeMagnifiedFovDeg(fovDeg: number, magnification: number): number {
+  return 4 * Math.atan(Math.tan((fovDeg * RADIANS_PER_DEGREE) / 4) / magnification) * DEGREES_PER_RADIAN;
 }

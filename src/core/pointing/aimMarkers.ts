@@ -1,0 +1,107 @@
+import {
+  convertEnuToHorizontal,
+  convertHorizontalToEnu,
+  type HorizontalPosition,
+} from '@/core/astronomy/coordinates';
+import { DEGREES_PER_RADIAN, normalizeDegrees } from '@/core/math/angles';
+import { transformVector } from '@/core/math/matrix3';
+import { convertQuaternionToMatrix, invertQuaternion } from '@/core/math/quaternion';
+import { clampValue, computeSmoothStep } from '@/core/math/scalars';
+import { addVectors, computeSeparationDeg, scaleVector, type Vector3 } from '@/core/math/vector3';
+import { getViewDirectionEnu, type SkyCamera } from '@/core/sky/camera';
+import {
+  createProjection,
+  isInsideViewport,
+  projectEnuToScreen,
+  type ScreenPoint,
+  type Viewport,
+} from '@/core/sky/projection';
+
+import { computeViewOffset } from './levelView';
+
+/** The distance by which the arrow stops short of a target that is on the screen. */
+const ARROW_GAP_POINTS = 48;
+
+/** The ranges over which the arrow changes from the great circle to a horizontal turn. */
+const TURN_AZIMUTH_RANGE_DEG = [80, 130] as const;
+const TURN_SEPARATION_RANGE_DEG = [65, 85] as const;
+/** The view's azimuth is unstable near the zenith and nadir, so the great circle applies there. */
+const TURN_VIEW_ALTITUDE_RANGE_DEG = [85, 70] as const;
+
+/** Edges in points from the viewport's top-left corner. */
+export interface ArrowBounds {
+  readonly left: number;
+  readonly top: number;
+  readonly right: number;
+  readonly bottom: number;
+}
+
+export interface AimScene {
+  readonly camera: SkyCamera;
+  readonly target: HorizontalPosition;
+  readonly viewport: Viewport;
+  /** The rectangle that contains the arrow's centre. */
+  readonly arrowBounds: ArrowBounds;
+}
+
+export interface AimMarkers {
+  /** The arrow's direction in [0, 360), clockwise from the top of the screen. */
+  readonly arrowAngleDeg: number;
+  /** The arrow's centre: on the edge of `arrowBounds`, or short of the target if that is nearer. */
+  readonly arrowPoint: ScreenPoint;
+  /** The target's position, or null if it is outside the viewport. */
+  readonly targetPoint: ScreenPoint | null;
+}
+
+/**
+ * Returns the ENU vector that the arrow points toward. The great circle to a target behind the user passes
+ * overhead, where neither a person nor a drag can follow, so the arrow then points along the horizon.
+ */
+function computeWaypointEnu(viewDirection: Vector3, target: HorizontalPosition): Vector3 {
+  const view = convertEnuToHorizontal(viewDirection);
+  const targetDirection = convertHorizontalToEnu(target);
+  const { azimuthOffsetDeg } = computeViewOffset(view, target);
+  const turnWeight =
+    computeSmoothStep(...TURN_AZIMUTH_RANGE_DEG, Math.abs(azimuthOffsetDeg)) *
+    computeSmoothStep(...TURN_SEPARATION_RANGE_DEG, computeSeparationDeg(viewDirection, targetDirection)) *
+    computeSmoothStep(...TURN_VIEW_ALTITUDE_RANGE_DEG, Math.abs(view.altitudeDeg));
+
+  const turnAzimuthDeg = view.azimuthDeg + (azimuthOffsetDeg >= 0 ? 90 : -90);
+  const turnDirection = convertHorizontalToEnu({ altitudeDeg: 0, azimuthDeg: turnAzimuthDeg });
+  return addVectors(scaleVector(targetDirection, 1 - turnWeight), scaleVector(turnDirection, turnWeight));
+}
+
+/** Returns the multiple of `step` at which a coordinate that starts at `origin` leaves [`minimum`, `maximum`]. */
+function computeExitDistance(origin: number, step: number, minimum: number, maximum: number): number {
+  if (step === 0) return Infinity;
+  return ((step > 0 ? maximum : minimum) - origin) / step;
+}
+
+/** Returns the screen geometry of the Aim arrow and ring. */
+export function computeAimMarkers({ camera, target, viewport, arrowBounds }: AimScene): AimMarkers {
+  const enuToCamera = convertQuaternionToMatrix(invertQuaternion(camera.orientation));
+  const projection = createProjection(enuToCamera, camera.fovDeg, viewport);
+  const targetPoint = projectEnuToScreen(projection, convertHorizontalToEnu(target));
+
+  const waypoint = transformVector(
+    enuToCamera,
+    computeWaypointEnu(getViewDirectionEnu(camera.orientation), target),
+  );
+  const angleRad = Math.atan2(waypoint.x, waypoint.y);
+  const stepX = Math.sin(angleRad);
+  const stepY = -Math.cos(angleRad);
+
+  const { left, top, right, bottom } = arrowBounds;
+  const originX = clampValue(viewport.width / 2, left, right);
+  const originY = clampValue(viewport.height / 2, top, bottom);
+  const distance = Math.min(
+    computeExitDistance(originX, stepX, left, right),
+    computeExitDistance(originY, stepY, top, bottom),
+    Math.max(0, Math.hypot(targetPoint.x - originX, targetPoint.y - originY) - ARROW_GAP_POINTS),
+  );
+  return {
+    arrowAngleDeg: normalizeDegrees(angleRad * DEGREES_PER_RADIAN),
+    arrowPoint: { x: originX + stepX * distance, y: originY + stepY * distance },
+    targetPoint: isInsideViewport(targetPoint, viewport) ? targetPoint : null,
+  };
+}

@@ -17,7 +17,7 @@ const TYPE_BY_SOURCE_CODE: Record<string, DeepSkyType> = {
   gc: 'globularCluster',
 };
 
-type DeepSkyFeature = SourceFeature<{ type: string; mag: number; dim: string }>;
+type DeepSkyFeature = SourceFeature<{ type: string; mag: number | string; dim: string }>;
 
 export function readDeepSkyObjects(): DeepSkyObject[] {
   const features = ['messier.json', 'dsos.bright.json'].flatMap(readFeatures<DeepSkyFeature>);
@@ -31,7 +31,7 @@ export function readDeepSkyObjects(): DeepSkyObject[] {
     return {
       id: definition.designations[0].replace(' ', ''),
       type: TYPE_BY_SOURCE_CODE[feature.properties.type],
-      magnitude: feature.properties.mag,
+      magnitude: Number(feature.properties.mag),
       constellationId: findConstellationAbbreviation(convertEquatorialToVector(position)),
       majorAxisDeg,
       minorAxisDeg,

@@ -30,13 +30,18 @@ const CORRECTIONS_BY_HIP_ID: Record<number, SourceDesignations> = {
   3179: { name: 'Schedar' },
   20535: { bayer: 'υ3' },
   78727: { name: '', bayer: 'ξ', c: 'Sco' },
-  // Unofficial names that read as English words on the map: Men, Persian, Arm, Yen and Seat.
-  71860: { name: '' },
-  101772: { name: '' },
-  104019: { name: '' },
-  105881: { name: '' },
-  110672: { name: '' },
 };
+
+/** Unofficial names that would not read as star names on the map. */
+const OMITTED_NAMES = [
+  'Arm',
+  "Bidelman's Helium Variable Star",
+  'Men',
+  'Persian',
+  'Revenant of the Swan',
+  'Seat',
+  'Yen',
+];
 
 type StarFeature = SourceFeature<{ mag: number; bv: string }, SourceCoordinates, number>;
 
@@ -55,11 +60,12 @@ export interface SourceStar {
 function convertStarFeature(feature: StarFeature, designations: SourceDesignations): SourceStar {
   const vector = convertEquatorialToVector(convertSourceCoordinates(feature.geometry.coordinates));
   const constellationId = findConstellationAbbreviation(vector);
+  const { name = '' } = designations;
   // A designation from before the IAU boundaries, such as 10 UMa in Lynx, would get the wrong genitive.
   const { bayer = '', flam = '' } = designations.c === constellationId ? designations : {};
   return {
     hipId: feature.id,
-    name: designations.name ?? '',
+    name: OMITTED_NAMES.includes(name) ? '' : name,
     bayer: bayer.replace(/\d/, (digit) => SUPERSCRIPT_DIGITS[Number(digit)]),
     flamsteed: Number(flam),
     constellationId,

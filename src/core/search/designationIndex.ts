@@ -25,10 +25,16 @@ const FLAMSTEED_PATTERN = /^([1-9]\d*) ?([a-z][a-z ]*)$/;
 const BAYER_PATTERN = /^([a-z]+)(?: ?(\d))?(?: ([a-z ]+))?$/;
 const MIN_LETTER_ABBREVIATION_LENGTH = 3;
 
-/** Spellings and SIMBAD abbreviations that are not prefixes of the letter's English name. */
-const IRREGULAR_LETTER_SPELLINGS = new Map(
-  Object.entries({ alf: 'α', alfa: 'α', tet: 'θ', lamda: 'λ', ksi: 'ξ' }),
-);
+/** Puts "Betelgeuse" before every Beta star for the query "bet". */
+const MISSING_CONSTELLATION_PENALTY = 0.5;
+
+/** The English names, then other spellings and SIMBAD abbreviations. */
+const GREEK_LETTER_TERMS = [
+  ...Object.entries(GREEK_LETTER_NAMES),
+  ['α', 'alfa'],
+  ['θ', 'teta'],
+  ['ξ', 'ksi'],
+].map(([letter, spelling]) => ({ letter, term: createSearchTerm(spelling.toLowerCase()) }));
 
 export function createDesignationIndex(catalog: Catalog): DesignationIndex {
   const starIndicesByLetter = new Map<string, number[]>();
@@ -44,13 +50,17 @@ export function createDesignationIndex(catalog: Catalog): DesignationIndex {
   return { catalog, starIndicesByLetter, constellationTerms };
 }
 
-/** Returns the Greek letter that `word` spells or abbreviates, or null. */
-function parseGreekLetter(word: string): string | null {
-  const regularLetter = Object.keys(GREEK_LETTER_NAMES).find((letter) => {
-    const name = GREEK_LETTER_NAMES[letter].toLowerCase();
-    return word.length >= MIN_LETTER_ABBREVIATION_LENGTH ? name.startsWith(word) : name === word;
-  });
-  return regularLetter ?? IRREGULAR_LETTER_SPELLINGS.get(word) ?? null;
+/** Returns the Greek letter whose name matches `word` best, or null. */
+function parseGreekLetter(word: string, matchTerm: TermMatcher): string | null {
+  const query = createSearchTerm(word);
+  const costLimit = word.length < MIN_LETTER_ABBREVIATION_LENGTH ? PREFIX_MATCH_COST : Infinity;
+  const matches = GREEK_LETTER_TERMS.map(({ letter, term }) => ({
+    letter,
+    cost: matchTerm(query, term) ?? Infinity,
+  }))
+    .filter(({ cost }) => cost < costLimit)
+    .sort((a, b) => a.cost - b.cost);
+  return matches.length > 0 ? matches[0].letter : null;
 }
 
 /** Returns the match cost by constellation index, with Infinity for no match. */
@@ -106,7 +116,7 @@ function findFlamsteedMatches(
 
 function findBayerMatches(index: DesignationIndex, queryText: string, matchTerm: TermMatcher): SearchMatch[] {
   const [, letterText = '', superscript = '', constellationText = ''] = BAYER_PATTERN.exec(queryText) ?? [];
-  const greekLetter = parseGreekLetter(letterText);
+  const greekLetter = parseGreekLetter(letterText, matchTerm);
   const starIndices = index.starIndicesByLetter.get(greekLetter ?? letterText);
   if (!starIndices) return [];
   const { catalog } = index;
@@ -114,13 +124,14 @@ function findBayerMatches(index: DesignationIndex, queryText: string, matchTerm:
   const getCost = (starIndex: number) => costs[catalog.stars.constellationIndices[starIndex]];
   // Any query starts with a Latin letter, so it counts as a Bayer letter only before a whole constellation name.
   const costLimit = greekLetter === null ? PREFIX_MATCH_COST : Infinity;
+  const penalty = constellationText === '' ? MISSING_CONSTELLATION_PENALTY : 0;
 
   return starIndices
     .filter((starIndex) => getCost(starIndex) < costLimit)
     .flatMap((starIndex) => {
       const star = getStar(catalog, starIndex);
       if (!star.bayer?.normalize('NFKD').endsWith(superscript)) return [];
-      return createStarMatch(catalog, starIndex, formatStarDesignation(star), getCost(starIndex));
+      return createStarMatch(catalog, starIndex, formatStarDesignation(star), getCost(starIndex) + penalty);
     });
 }
 

@@ -1,4 +1,4 @@
-import { BODY_IDS, BODY_NAMES, type BodyId, isPlanet } from '@/core/astronomy/bodies';
+import { BODY_IDS, BODY_NAMES, type BodyId, PLANET_IDS } from '@/core/astronomy/bodies';
 import {
   type Catalog,
   type Constellation,
@@ -33,6 +33,9 @@ const PRIORITY_PER_CONSTELLATION_RANK = 0.6;
 const ASTERISM_PRIORITY = 0.9;
 const PRIORITY_PER_BORTLE_CLASS = 0.4;
 const DEEP_SKY_BASE_PRIORITY = 4;
+const CATEGORY_PRIORITY = 3;
+/** Users look for Polaris far more often than its magnitude of 2 implies. */
+const POLARIS_PRIORITY = -1;
 const ALIAS_PRIORITY_PENALTY = 1.5;
 
 const DEEP_SKY_CATEGORIES: Record<DeepSkyType, string> = {
@@ -54,26 +57,34 @@ export function normalizeObjectName(text: string): string {
   return normalizeSearchText(text).replace(/^the /, '');
 }
 
+function createAliasEntry(object: SkyObjectRef, alias: string, priority: number): NameEntry {
+  return { object, alias, priority, term: createSearchTerm(normalizeObjectName(alias)) };
+}
+
 function createEntries(
   object: SkyObjectRef,
   name: string,
   priority: number,
   aliases: string[] = [],
 ): NameEntry[] {
-  const aliasEntries = [...aliases, ...(NICKNAMES[getObjectKey(object)] ?? [])].map((alias) => ({
-    object,
-    alias,
-    priority: priority + ALIAS_PRIORITY_PENALTY,
-    term: createSearchTerm(normalizeObjectName(alias)),
-  }));
-  return [
-    { object, alias: null, priority, term: createSearchTerm(normalizeObjectName(name)) },
-    ...aliasEntries,
-  ];
+  const aliasEntries = [...aliases, ...(NICKNAMES[getObjectKey(object)] ?? [])].map((alias) =>
+    createAliasEntry(object, alias, priority + ALIAS_PRIORITY_PENALTY),
+  );
+  return [{ ...createAliasEntry(object, name, priority), alias: null }, ...aliasEntries];
 }
 
 function createBodyEntries(id: BodyId): NameEntry[] {
-  return createEntries({ kind: 'body', id }, BODY_NAMES[id], BODY_PRIORITY, isPlanet(id) ? ['Planets'] : []);
+  return createEntries({ kind: 'body', id }, BODY_NAMES[id], BODY_PRIORITY);
+}
+
+/** Returns the entries that make a query such as "planets" list the members of a category. */
+function createCategoryEntries({ deepSkyObjects }: Catalog): NameEntry[] {
+  return [
+    ...PLANET_IDS.map((id) => createAliasEntry({ kind: 'body', id }, 'Planets', CATEGORY_PRIORITY)),
+    ...deepSkyObjects.map(({ id, type }) =>
+      createAliasEntry({ kind: 'deepSky', id }, DEEP_SKY_CATEGORIES[type], CATEGORY_PRIORITY),
+    ),
+  ];
 }
 
 function createConstellationEntries({ id, name, meaning, rank, isAsterism }: Constellation): NameEntry[] {
@@ -83,22 +94,19 @@ function createConstellationEntries({ id, name, meaning, rank, isAsterism }: Con
     : createEntries(object, name, rank * PRIORITY_PER_CONSTELLATION_RANK, [meaning, id]);
 }
 
-function createDeepSkyEntries({ id, name, designations, type, minDarkBortle }: DeepSkyObject): NameEntry[] {
+function createDeepSkyEntries({ id, name, designations, minDarkBortle }: DeepSkyObject): NameEntry[] {
   const variants = DESIGNATION_VARIANTS.flatMap(([pattern, prefix]) =>
     designations.filter((text) => pattern.test(text)).map((text) => text.replace(pattern, prefix)),
   );
   const priority = DEEP_SKY_BASE_PRIORITY - minDarkBortle * PRIORITY_PER_BORTLE_CLASS;
-  return createEntries({ kind: 'deepSky', id }, name, priority, [
-    ...designations,
-    ...variants,
-    DEEP_SKY_CATEGORIES[type],
-  ]);
+  return createEntries({ kind: 'deepSky', id }, name, priority, [...designations, ...variants]);
 }
 
 function createStarEntries(catalog: Catalog): NameEntry[] {
   return Object.entries(catalog.starNames).flatMap(([hipIdText, name = '']) => {
     const id = Number(hipIdText);
-    return createEntries({ kind: 'star', id }, name, catalog.stars.magnitudes[getStarIndex(catalog, id)]);
+    const magnitude = catalog.stars.magnitudes[getStarIndex(catalog, id)];
+    return createEntries({ kind: 'star', id }, name, name === 'Polaris' ? POLARIS_PRIORITY : magnitude);
   });
 }
 
@@ -109,6 +117,7 @@ export function createNameIndex(catalog: Catalog): NameEntry[] {
     ...[...catalog.constellations, ...catalog.extraAsterisms].flatMap(createConstellationEntries),
     ...catalog.deepSkyObjects.flatMap(createDeepSkyEntries),
     ...createStarEntries(catalog),
+    ...createCategoryEntries(catalog),
   ];
 }
 

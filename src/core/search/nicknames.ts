@@ -66,5 +66,6 @@ export const NICKNAMES: Partial<Record<string, readonly string[]>> = {
     'The Saucepan',
   ],
   'constellation:SouthernPointers': ['The Pointers'],
+  'constellation:Teapot': ['Milky Way core', 'Galactic center'],
   'constellation:WinterHexagon': ['Winter Circle'],
 };

@@ -34,6 +34,7 @@ const PRIORITY_PER_MATCH_COST = 15;
 /** Words that users put around a name, as in "where is the planet mars". */
 const FILLER_WORDS =
   /\b(?:where|wheres|is|are|find|show|me|the|of|in|tonight|planet|stars?|constellation|cluster|galaxy|nebula)\b/g;
+const DEEP_SKY_WORDS = /\b(?:cluster|galaxy|nebula)\b/;
 
 /** Build the index once, when search first opens. */
 export function createObjectSearchIndex(catalog: Catalog): ObjectSearchIndex {
@@ -69,7 +70,12 @@ function findMatches(index: ObjectSearchIndex, queryText: string): SearchMatch[]
   const approximateMatches = findApproximateMatches(index, queryText);
   const keywordText = normalizeObjectName(queryText.replace(FILLER_WORDS, ''));
   if (keywordText === '' || keywordText === queryText) return approximateMatches;
-  return approximateMatches.concat(findMatches(index, keywordText));
+  // "Crab Nebula" is not in the catalog, and must not find the constellation of the Crab.
+  const isDeepSkyQuery = DEEP_SKY_WORDS.test(queryText);
+  const keywordMatches = findMatches(index, keywordText).filter(
+    ({ object }) => !isDeepSkyQuery || object.kind === 'deepSky',
+  );
+  return approximateMatches.concat(keywordMatches);
 }
 
 /** Returns up to 20 objects, best match first. Blank text, or text over `MAX_OBJECT_QUERY_LENGTH`, matches none. */

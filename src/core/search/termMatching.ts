@@ -17,7 +17,7 @@ export const EXACT_MATCH_COST = 0;
 export const PREFIX_MATCH_COST = 1;
 const WORD_MATCH_COST = 1.2;
 const PHONETIC_MATCH_COST = 1.5;
-/** Added to the edit count when a misspelled query matches only the start or one word of a term. */
+/** Added to the cost when a misspelled query matches only the start or one word of a term. */
 const PARTIAL_MATCH_PENALTY = 0.75;
 /** Subtracted from the edit count when a misspelled query also has the term's phonetic key. */
 const PHONETIC_MATCH_BONUS = 0.5;
@@ -25,7 +25,7 @@ const PHONETIC_MATCH_BONUS = 0.5;
 const MIN_PHONETIC_KEY_LENGTH = 3;
 const MIN_PARTIAL_QUERY_LENGTH = 5;
 /** The query lengths from which one, two and three edits are allowed. */
-const EDIT_LENGTH_THRESHOLDS = [3, 6, 10];
+const EDIT_LENGTH_THRESHOLDS = [4, 6, 12];
 const TRANSPOSITION_DISTANCE = 2;
 
 const PHONETIC_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
@@ -89,12 +89,13 @@ function getMaxEditCount(queryLength: number): number {
   return maxEditCount;
 }
 
-function computePartialMatchCost({ key }: SearchTerm, term: SearchTerm): number {
+function computePartialMatchCost({ key, phoneticKey }: SearchTerm, term: SearchTerm): number {
   if (key.length < MIN_PARTIAL_QUERY_LENGTH) return Infinity;
   const fragments = [term.key.slice(0, key.length), term.key.slice(0, key.length + 1), ...term.words];
-  return fragments.some((fragment) => countEdits(key, fragment, 1) <= 1)
-    ? 1 + PARTIAL_MATCH_PENALTY
-    : Infinity;
+  if (fragments.some((fragment) => countEdits(key, fragment, 1) <= 1)) return 1 + PARTIAL_MATCH_PENALTY;
+  const isPhoneticPrefix =
+    phoneticKey.length >= MIN_PHONETIC_KEY_LENGTH && term.phoneticKey.startsWith(phoneticKey);
+  return isPhoneticPrefix ? PHONETIC_MATCH_COST + PARTIAL_MATCH_PENALTY : Infinity;
 }
 
 /** Matches typing errors and phonetic spellings. */

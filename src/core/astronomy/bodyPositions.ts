@@ -28,7 +28,7 @@ export interface BodyPosition extends HorizontalPosition {
   readonly magnitude: number;
 }
 
-export const EARTH_EQUATORIAL_RADIUS_KM = 6378.137;
+const EARTH_EQUATORIAL_RADIUS_KM = 6378.137;
 const EARTH_ECCENTRICITY_SQUARED = 0.00669438;
 const SUN_MAGNITUDE = -26.7;
 
@@ -44,8 +44,17 @@ const BODY_RADII_KM: Record<BodyId, number> = {
   neptune: 24_622,
 };
 
+function computeSphereRadiusDeg(radiusKm: number, distanceAu: number): number {
+  return Math.asin(radiusKm / (distanceAu * KM_PER_AU)) * DEGREES_PER_RADIAN;
+}
+
 export function computeAngularRadiusDeg(bodyId: BodyId, distanceAu: number): number {
-  return Math.asin(BODY_RADII_KM[bodyId] / (distanceAu * KM_PER_AU)) * DEGREES_PER_RADIAN;
+  return computeSphereRadiusDeg(BODY_RADII_KM[bodyId], distanceAu);
+}
+
+/** Returns the equatorial horizontal parallax: the Earth's angular radius from `distanceAu`. */
+export function computeParallaxDeg(distanceAu: number): number {
+  return computeSphereRadiusDeg(EARTH_EQUATORIAL_RADIUS_KM, distanceAu);
 }
 
 export function computeGeocentricSeparationDeg(

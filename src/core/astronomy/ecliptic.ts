@@ -19,10 +19,15 @@ export function computeSolarLongitudeDeg(ephemeris: Ephemeris, timeMs: number): 
   return normalizeDegrees(computeJ2000EclipticLongitudeDeg(ephemeris, 'sun', timeMs) + SOLAR_ABERRATION_DEG);
 }
 
-/** Returns the body's apparent geocentric ecliptic longitude minus the Sun's, in [0, 360): 180 at opposition. */
-export function computeLongitudeFromSunDeg(ephemeris: Ephemeris, bodyId: BodyId, timeMs: number): number {
+/** Returns the apparent geocentric ecliptic longitude of `bodyId` minus that of `originBodyId`, in [0, 360). */
+export function computeLongitudeDifferenceDeg(
+  ephemeris: Ephemeris,
+  bodyId: BodyId,
+  originBodyId: BodyId,
+  timeMs: number,
+): number {
   return normalizeDegrees(
     computeJ2000EclipticLongitudeDeg(ephemeris, bodyId, timeMs) -
-      computeJ2000EclipticLongitudeDeg(ephemeris, 'sun', timeMs),
+      computeJ2000EclipticLongitudeDeg(ephemeris, originBodyId, timeMs),
   );
 }

@@ -2,7 +2,7 @@ import { RADIANS_PER_DEGREE } from '@/core/math/angles';
 import { computeLength, computeSeparationDeg, subtractVectors } from '@/core/math/vector3';
 
 import type { Observer } from './coordinates';
-import { computeLongitudeFromSunDeg } from './ecliptic';
+import { computeLongitudeDifferenceDeg } from './ecliptic';
 import type { Ephemeris } from './ephemeris';
 
 const PRINCIPAL_PHASE_NAMES = ['New Moon', 'First quarter', 'Full Moon', 'Last quarter'] as const;
@@ -45,7 +45,7 @@ function getPhaseName(longitudeFromSunDeg: number): MoonPhaseName {
 
 export function computeMoonPhase(ephemeris: Ephemeris, timeMs: number): MoonPhase {
   const phaseAngleDeg = computePhaseAngleDeg(ephemeris, timeMs);
-  const longitudeFromSunDeg = computeLongitudeFromSunDeg(ephemeris, 'moon', timeMs);
+  const longitudeFromSunDeg = computeLongitudeDifferenceDeg(ephemeris, 'moon', 'sun', timeMs);
   return {
     phaseAngleDeg,
     illuminatedFraction: (1 + Math.cos(phaseAngleDeg * RADIANS_PER_DEGREE)) / 2,

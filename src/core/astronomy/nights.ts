@@ -38,11 +38,11 @@ export interface Night {
 
 const NOON_HOUR = 12;
 
-/** Nearer to a pole, the Sun's altitude has no daily cycle, so the clock defines noon. */
-const MAX_SOLAR_NOON_LATITUDE_DEG = 89.9;
+/** This near to a pole, the Sun's altitude has almost no daily cycle, so the clock defines noon. */
+const MIN_CLOCK_NOON_LATITUDE_DEG = 89.9;
 
 function computeNoonMs(ephemeris: Ephemeris, site: ObservingSite, epochDay: number): number {
-  if (Math.abs(site.latitudeDeg) > MAX_SOLAR_NOON_LATITUDE_DEG) {
+  if (Math.abs(site.latitudeDeg) >= MIN_CLOCK_NOON_LATITUDE_DEG) {
     return convertLocalTimeToMs(getUtcDate(epochDay * MS_PER_DAY), NOON_HOUR, site.getUtcOffsetMs);
   }
   const meanNoonMs = epochDay * MS_PER_DAY + (NOON_HOUR - site.longitudeDeg / DEGREES_PER_HOUR) * MS_PER_HOUR;

@@ -19,7 +19,8 @@ const MIN_OVERHEAD_ALTITUDE_DEG = 75;
 const ALTITUDE_BANDS = [
   { minAltitudeDeg: 55, text: 'high' },
   { minAltitudeDeg: 30, text: 'halfway up' },
-  { minAltitudeDeg: 3, text: 'low' },
+  { minAltitudeDeg: 10, text: 'low' },
+  { minAltitudeDeg: 2, text: 'very low' },
   { minAltitudeDeg: -0.9, text: 'on the horizon' },
 ];
 
@@ -43,4 +44,9 @@ export function describePosition({ altitudeDeg, azimuthDeg }: HorizontalPosition
   if (altitudeDeg >= MIN_OVERHEAD_ALTITUDE_DEG) return 'almost overhead';
   const band = ALTITUDE_BANDS.find(({ minAltitudeDeg }) => altitudeDeg >= minAltitudeDeg);
   return band ? `${band.text} in the ${getCompassName(azimuthDeg)}` : 'below the horizon';
+}
+
+/** Returns a compass name, or "overhead" where the azimuth means little. */
+export function describeDirection({ altitudeDeg, azimuthDeg }: HorizontalPosition): string {
+  return altitudeDeg >= MIN_OVERHEAD_ALTITUDE_DEG ? 'overhead' : getCompassName(azimuthDeg);
 }

@@ -56,6 +56,13 @@ export function formatDate(localDate: LocalDate, style: keyof typeof DATE_TEMPLA
   return dayjs.utc(localDate).format(DATE_TEMPLATES[style]);
 }
 
+/** Returns "August 12–13" or "July 31 – August 1". */
+export function formatDateRange(startDate: LocalDate, endDate: LocalDate): string {
+  const start = dayjs.utc(startDate);
+  const end = dayjs.utc(endDate);
+  return start.format('MMMM D') + end.format(start.isSame(end, 'month') ? '–D' : ' – MMMM D');
+}
+
 /** Returns a phrase such as "today at 18:12", "tomorrow at 01:03" or "Jul 26 at 00:40". */
 export function formatDayAndTime(timeMs: number, nowMs: number, timeFormat: TimeFormat): string {
   const localDate = getLocalDate(roundToMinute(timeMs), timeFormat.getUtcOffsetMs);

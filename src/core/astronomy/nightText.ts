@@ -1,0 +1,52 @@
+import { getDurationMs } from '@/core/time/intervals';
+import {
+  formatClockTime,
+  formatDate,
+  formatDuration,
+  formatTimeRange,
+  type TimeFormat,
+} from '@/core/time/timeText';
+
+import type { NightSummary } from './nightSummary';
+
+export interface DarknessText {
+  /** Such as "18:12 – 06:01", "Dark all day" or "Not fully dark tonight". */
+  readonly headline: string;
+  /** Short statements, without full stops, on the duration and on polar conditions. */
+  readonly notes: readonly string[];
+}
+
+const SUN_NOTES = { none: ['The Sun does not set'], window: [], continuous: ['The Sun does not rise'] };
+
+function getDarknessHeadline({ darkInterval, duskMs, dawnMs }: NightSummary, timeFormat: TimeFormat): string {
+  if (!darkInterval) return 'Not fully dark tonight';
+  if (duskMs !== null && dawnMs !== null) return formatTimeRange(darkInterval, timeFormat);
+  if (duskMs !== null) return `From ${formatClockTime(duskMs, timeFormat)}`;
+  return dawnMs === null ? 'Dark all day' : `Until ${formatClockTime(dawnMs, timeFormat)}`;
+}
+
+export function describeDarkness(summary: NightSummary, timeFormat: TimeFormat): DarknessText {
+  const { duskMs, dawnMs, darknessReturnDate } = summary;
+  const notes: string[] = [...SUN_NOTES[summary.sunDown]];
+  if (duskMs !== null && dawnMs !== null) notes.push(`${formatDuration(dawnMs - duskMs)} of full darkness`);
+  if (darknessReturnDate)
+    notes.push(`Full darkness returns on ${formatDate(darknessReturnDate, 'monthDay')}`);
+  return { headline: getDarknessHeadline(summary, timeFormat), notes };
+}
+
+/** Returns a lowercase phrase such as "sets 22:13", "rises 17:40, sets 05:02" or "up all night". */
+export function describeMoonTimes(
+  { moonUpIntervals, timelineInterval }: NightSummary,
+  timeFormat: TimeFormat,
+): string {
+  if (moonUpIntervals.length === 0) return 'down all night';
+  if (getDurationMs(moonUpIntervals[0]) === getDurationMs(timelineInterval)) return 'up all night';
+  return moonUpIntervals
+    .flatMap(({ startMs, endMs }) => [
+      { verb: 'rises', timeMs: startMs },
+      { verb: 'sets', timeMs: endMs },
+    ])
+    .filter(({ timeMs }) => timeMs > timelineInterval.startMs && timeMs < timelineInterval.endMs)
+    .map(({ verb, timeMs }) => `${verb} ${formatClockTime(timeMs, timeFormat)}`)
+    .join(', ');
+}

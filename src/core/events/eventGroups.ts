@@ -1,0 +1,62 @@
+import type { Night } from '@/core/astronomy/nights';
+import { addDays, getLocalDate, type LocalDate } from '@/core/time/localDates';
+import { formatDate, formatDateRange } from '@/core/time/timeText';
+import type { GetUtcOffsetMs } from '@/core/time/timeZones';
+
+import { isSolarEclipse, type SkyEvent } from './skyEvent';
+
+/** Between midnight and sunrise, `tonightDate` is the day before `todayDate`. */
+export interface CurrentDates {
+  readonly todayDate: LocalDate;
+  readonly tonightDate: LocalDate;
+}
+
+/** The events of one night, or the solar eclipse of one day. */
+export interface EventGroup {
+  /** Unique, and ascending in time. */
+  readonly key: string;
+  /** "Today", "Tonight", "Monday, August 2" or "Night of August 12–13". */
+  readonly heading: string;
+  /** In order of their best moments. */
+  readonly events: readonly SkyEvent[];
+}
+
+export function getCurrentDates(tonight: Night, nowMs: number, getUtcOffsetMs: GetUtcOffsetMs): CurrentDates {
+  return { todayDate: getLocalDate(nowMs, getUtcOffsetMs), tonightDate: tonight.localDate };
+}
+
+/** Returns true if the free tier shows an upcoming `event`: it belongs to tonight or to today's daytime. */
+export function isWithinTonight(event: SkyEvent, { todayDate, tonightDate }: CurrentDates): boolean {
+  return event.localDate <= tonightDate || (isSolarEclipse(event) && event.localDate === todayDate);
+}
+
+function describeDay(localDate: LocalDate, { todayDate }: CurrentDates): Omit<EventGroup, 'events'> {
+  return {
+    key: `${localDate}-day`,
+    heading: localDate === todayDate ? 'Today' : formatDate(localDate, 'long'),
+  };
+}
+
+function describeGroup(event: SkyEvent, dates: CurrentDates): Omit<EventGroup, 'events'> {
+  const { localDate } = event;
+  if (isSolarEclipse(event)) return describeDay(localDate, dates);
+  // Its night is over, but its exact instant is later today.
+  if (localDate < dates.tonightDate) return describeDay(dates.todayDate, dates);
+  return {
+    key: `${localDate}-night`,
+    heading:
+      localDate === dates.tonightDate
+        ? 'Tonight'
+        : `Night of ${formatDateRange(localDate, addDays(localDate, 1))}`,
+  };
+}
+
+/** Groups upcoming events by the night or day on which to look, in chronological order. */
+export function groupEvents(events: readonly SkyEvent[], dates: CurrentDates): EventGroup[] {
+  const groups = new Map<string, EventGroup>();
+  for (const event of [...events].sort((a, b) => a.bestMoment.timeMs - b.bestMoment.timeMs)) {
+    const { key, heading } = describeGroup(event, dates);
+    groups.set(key, { key, heading, events: [...(groups.get(key)?.events ?? []), event] });
+  }
+  return Array.from(groups.values()).sort((a, b) => (a.key < b.key ? -1 : 1));
+}

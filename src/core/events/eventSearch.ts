@@ -1,0 +1,69 @@
+import type { Ephemeris } from '@/core/astronomy/ephemeris';
+import type { ObservingSite } from '@/core/astronomy/observingSite';
+import { MS_PER_DAY, type TimeInterval } from '@/core/time/intervals';
+
+import { EVENT_WINDOW_RADIUS_MS } from './circumstances';
+import { findConjunctions } from './conjunctions';
+import { findLunarEclipses, findSolarEclipses } from './eclipses';
+import { parseEventDay } from './eventIds';
+import { findMeteorShowers } from './meteorShowers';
+import { findFullMoons, findNewMoons } from './moonPhaseEvents';
+import { findOppositions } from './oppositions';
+import type { SkyEvent } from './skyEvent';
+
+export const CALENDAR_DAY_COUNT = 30;
+
+/** Returns the events of one kind whose geocentric instant is in `window`. */
+type EventFinder = (ephemeris: Ephemeris, site: ObservingSite, window: TimeInterval) => SkyEvent[];
+
+const EVENT_FINDERS: readonly EventFinder[] = [
+  findSolarEclipses,
+  findLunarEclipses,
+  findMeteorShowers,
+  findOppositions,
+  findConjunctions,
+  findFullMoons,
+  findNewMoons,
+];
+
+/** No event starts or ends further than this from its geocentric instant. */
+const MAX_EVENT_REACH_MS = EVENT_WINDOW_RADIUS_MS + MS_PER_DAY;
+
+/** Returns a superset of the events that overlap `window`, in order of `startMs`. */
+function findEventsNear(ephemeris: Ephemeris, site: ObservingSite, window: TimeInterval): SkyEvent[] {
+  const searchWindow = {
+    startMs: window.startMs - MAX_EVENT_REACH_MS,
+    endMs: window.endMs + MAX_EVENT_REACH_MS,
+  };
+  return EVENT_FINDERS.flatMap((findKind) => findKind(ephemeris, site, searchWindow)).sort(
+    (a, b) => a.startMs - b.startMs,
+  );
+}
+
+/**
+ * Returns the events whose `startMs` is in [`window.startMs`, `window.endMs`), in that order. An event does not depend
+ * on the window, so consecutive windows together give exactly the events of their union.
+ */
+export function findEvents(ephemeris: Ephemeris, site: ObservingSite, window: TimeInterval): SkyEvent[] {
+  return findEventsNear(ephemeris, site, window).filter(
+    ({ startMs }) => startMs >= window.startMs && startMs < window.endMs,
+  );
+}
+
+/** Returns the Calendar's events, in order of `startMs`: those that have not ended and peak within 30 days. */
+export function findUpcomingEvents(ephemeris: Ephemeris, site: ObservingSite, nowMs: number): SkyEvent[] {
+  const window = { startMs: nowMs, endMs: nowMs + CALENDAR_DAY_COUNT * MS_PER_DAY };
+  return findEventsNear(ephemeris, site, window).filter(
+    ({ endMs, peakMs }) => endMs > nowMs && peakMs < window.endMs,
+  );
+}
+
+/**
+ * Returns null if `eventId` is malformed, names no event, or names one that is not visible from `site`.
+ * `ephemeris` must have been loaded for `parseEventDay(eventId)`.
+ */
+export function findEventById(ephemeris: Ephemeris, site: ObservingSite, eventId: string): SkyEvent | null {
+  const eventDay = parseEventDay(eventId);
+  if (!eventDay) return null;
+  return findEventsNear(ephemeris, site, eventDay).find((event) => event.id === eventId) ?? null;
+}

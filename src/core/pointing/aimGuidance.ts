@@ -3,12 +3,12 @@ import {
   convertHorizontalToEnu,
   type HorizontalPosition,
 } from '@/core/astronomy/coordinates';
+import { RADIANS_PER_DEGREE } from '@/core/math/angles';
 import { computeSeparationDeg } from '@/core/math/vector3';
 import { getViewDirectionEnu } from '@/core/sky/camera';
 
 import { type AimMarkers, type AimScene, computeAimMarkers } from './aimMarkers';
 import { computeViewOffset, type ViewOffset } from './levelView';
-import { RADIANS_PER_DEGREE } from '@/core/math/angles';
 
 const ON_TARGET_ENTER_DEG = 5;
 const ON_TARGET_EXIT_DEG = 7;
@@ -58,7 +58,7 @@ function selectDirection(
   const verticalWeight = wasVertical ? DIRECTION_HYSTERESIS_RATIO : 1 / DIRECTION_HYSTERESIS_RATIO;
   const horizontalArcDeg = Math.abs(azimuthOffsetDeg) * Math.cos(target.altitudeDeg * RADIANS_PER_DEGREE);
   if (Math.abs(altitudeOffsetDeg) * verticalWeight > horizontalArcDeg)
-    return altitudeOffsetDeg > 0 ? 'up' : 'down';
+    {return altitudeOffsetDeg > 0 ? 'up' : 'down';}
 
   const behindWeight = previousDirection === 'behind' ? DIRECTION_HYSTERESIS_RATIO : 1;
   if (!isFrozen && Math.abs(azimuthOffsetDeg) * behindWeight > TURN_AROUND_AZIMUTH_DEG) return 'behind';

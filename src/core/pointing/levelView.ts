@@ -83,6 +83,16 @@ export function findLevelPosition({ orientation, fovDeg }: SkyCamera): Horizonta
 }
 
 /**
+ * Returns the azimuth change per unit of sideways movement of a ray with the horizontal component `forward`.
+ * The exact value, 1 / `forward`, is unbounded on the screen row through the zenith or nadir. Near that row it
+ * is limited, and it changes sign beyond the row, so that a drag across the screen centre always has an effect.
+ */
+function computeAzimuthGain(forward: number, dampingRad: number): number {
+  if (Math.abs(forward) >= dampingRad) return 1 / forward;
+  return Math.min(1, 1 + (2 * forward) / dampingRad) / dampingRad;
+}
+
+/**
  * Returns the first-order offset of a level view at `altitudeDeg` that moves the sky from `startRay` to
  * `endRay`, two nearby unit vectors in camera axes.
  */
@@ -98,8 +108,7 @@ function computeDragStep(
   const forward = -ray.z * cosAltitude - ray.y * sinAltitude;
   const up = ray.y * cosAltitude - ray.z * sinAltitude;
 
-  // The exact factor is 1 / forward, which is unbounded on the screen row through the zenith or nadir.
-  const azimuthRad = ((startRay.x - endRay.x) * forward) / Math.max(forward ** 2, dampingRad ** 2);
+  const azimuthRad = (startRay.x - endRay.x) * computeAzimuthGain(forward, dampingRad);
   const pitchRad = Math.atan2(startRay.y, -startRay.z) - Math.atan2(endRay.y, -endRay.z);
   // A change of azimuth also moves an off-centre ray vertically; the second term cancels that.
   const altitudeRad = pitchRad - (azimuthRad * up * ray.x) / (1 - ray.x ** 2);

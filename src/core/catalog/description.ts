@@ -1,4 +1,5 @@
 import { BODY_NAMES, type BodyId } from '@/core/astronomy/bodies';
+import { getOpticalAid, type OpticalAid } from '@/core/astronomy/visibility';
 
 import { describeMagnitude } from './brightness';
 import {
@@ -18,8 +19,6 @@ import { CONSTELLATION_FACTS } from './facts/constellationFacts';
 import { DEEP_SKY_FACTS } from './facts/deepSkyFacts';
 import { STAR_FACTS } from './facts/starFacts';
 import type { SkyObjectRef } from './skyObject';
-
-export type OpticalAid = 'none' | 'binoculars' | 'telescope';
 
 /** The user-facing text about an object that does not depend on time or place. */
 export interface SkyObjectDescription {
@@ -43,8 +42,6 @@ const NAKED_EYE_MAGNITUDE_LIMIT = 6;
 /** Sources disagree on the order of two stars that differ by less, so neither is called the brightest. */
 const MIN_BRIGHTEST_STAR_MARGIN = 0.1;
 const SUBURBAN_BORTLE = 6;
-
-const BODY_OPTICAL_AIDS: Partial<Record<BodyId, OpticalAid>> = { uranus: 'binoculars', neptune: 'telescope' };
 
 const STAR_SUBTITLES: Partial<Record<string, string>> = {
   Sirius: 'Brightest star in the night sky',
@@ -137,8 +134,7 @@ function describeConstellation(catalog: Catalog, id: string): Details {
 }
 
 function describeBody(bodyId: BodyId): Details {
-  const opticalAid = BODY_OPTICAL_AIDS[bodyId] ?? 'none';
-  return { ...BODY_FACTS[bodyId], magnitude: null, brightness: null, opticalAid };
+  return { ...BODY_FACTS[bodyId], magnitude: null, brightness: null, opticalAid: getOpticalAid(bodyId) };
 }
 
 /** Returns the display name: for a star without a proper name, its designation. */

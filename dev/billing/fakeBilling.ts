@@ -19,6 +19,7 @@ import type {
   RedeemResult,
   RestoreResult,
 } from '@/services/billing';
+import { createEmitter } from '@dev/standIns/emitter';
 
 const LEGACY_INSTALLED_VERSION = '1.9';
 const FREE_TRIAL_DAYS = 7;
@@ -98,14 +99,10 @@ function waitForever(): Promise<never> {
 export function createFakeBilling(initialConfiguration: Partial<FakeBillingConfiguration> = {}): FakeBilling {
   let configuration = { ...DEFAULT_FAKE_BILLING_CONFIGURATION, ...initialConfiguration };
   const requestedProductIds: string[] = [];
-  const listeners = new Set<() => void>();
+  const storeUpdates = createEmitter();
 
   function updateConfiguration(changes: Partial<FakeBillingConfiguration>): void {
     configuration = { ...configuration, ...changes };
-  }
-
-  function emitStoreUpdate(): void {
-    listeners.forEach((listener) => listener());
   }
 
   function grantPremium(entitlementSource: PremiumSource): void {
@@ -141,7 +138,7 @@ export function createFakeBilling(initialConfiguration: Partial<FakeBillingConfi
     }
     if (configuration.isOfferCodeAccepted) {
       grantPremium('offerCode');
-      emitStoreUpdate();
+      storeUpdates.emit();
     }
     return { status: 'opened' };
   }
@@ -150,7 +147,7 @@ export function createFakeBilling(initialConfiguration: Partial<FakeBillingConfi
     requestedProductIds,
     getConfiguration: () => configuration,
     updateConfiguration,
-    emitStoreUpdate,
+    emitStoreUpdate: storeUpdates.emit,
     getOfferings: () => callStore(() => ({ status: 'loaded', offerings: buildOfferings(configuration) })),
     purchaseProduct(productId) {
       requestedProductIds.push(productId);
@@ -162,9 +159,6 @@ export function createFakeBilling(initialConfiguration: Partial<FakeBillingConfi
     getEntitlement: () =>
       callStore(() => ({ status: 'checked', entitlement: buildEntitlement(configuration) })),
     openSubscriptionManagement: () => callStore(() => ({ status: 'opened' })),
-    subscribeToStoreUpdates(listener) {
-      listeners.add(listener);
-      return () => listeners.delete(listener);
-    },
+    subscribeToStoreUpdates: storeUpdates.subscribe,
   };
 }

@@ -1,6 +1,8 @@
 import type { StoreEntitlement } from '@/core/entitlements/entitlement';
 import type { Offering } from '@/core/entitlements/products';
 
+import type { Unsubscribe } from './subscriptions';
+
 /**
  * - `offline`: the store could not be reached.
  * - `unavailable`: this build, device or account cannot use the store.
@@ -8,8 +10,6 @@ import type { Offering } from '@/core/entitlements/products';
  */
 export interface BillingFailure {
   readonly status: 'offline' | 'unavailable' | 'failed';
-  /** The underlying error, for diagnostics. Never shown to the user. */
-  readonly cause?: unknown;
 }
 
 export type OfferingsResult =
@@ -53,7 +53,7 @@ export interface Billing {
   openSubscriptionManagement(): Promise<StorePageResult>;
   /**
    * Calls `listener` when the purchases may have changed: an approved pending purchase, a redeemed code,
-   * a renewal or a refund. Returns the unsubscribe function.
+   * a renewal or a refund.
    */
-  subscribeToStoreUpdates(listener: () => void): () => void;
+  subscribeToStoreUpdates(listener: () => void): Unsubscribe;
 }

@@ -1,0 +1,89 @@
+import { createHash } from 'node:crypto';
+
+import type { MultipartFile } from '@fastify/multipart';
+import type { FastifyRequest } from 'fastify';
+
+import {
+  chartPhotoFieldsSchema,
+  MAX_PHOTO_SIZE_BYTES,
+  MAX_PHOTO_SIZE_MB,
+  PHOTO_PART_NAME,
+} from '@/core/backend/chartPhotos';
+import { HttpError } from '@server/errors';
+import type { PhotoMetadata, Upload, WritePhoto } from '@server/storage/storage';
+import { parseRequestInput } from '@server/validation';
+
+import { detectImageExtension, IMAGE_EXTENSIONS, SIGNATURE_LENGTH_BYTES } from './imageSignatures';
+
+const MULTIPART_LIMITS = { fileSize: MAX_PHOTO_SIZE_BYTES, fieldSize: 256, parts: 16 };
+
+/** An upper bound on the boundaries, part headers and text fields of a valid body. */
+const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;
+
+const TOO_LARGE_MESSAGE = `${PHOTO_PART_NAME}: must be at most ${MAX_PHOTO_SIZE_MB} MB (${MAX_PHOTO_SIZE_BYTES} bytes)`;
+const FILE_COUNT_MESSAGE = `The body must have exactly one file part, named ${PHOTO_PART_NAME}`;
+
+async function receivePhoto({ file }: MultipartFile, writePhoto: WritePhoto): Promise<PhotoMetadata> {
+  const hash = createHash('sha256');
+  const leadingChunks: Buffer[] = [];
+  let sizeBytes = 0;
+
+  async function* inspectChunks(): AsyncGenerator<Buffer> {
+    for await (const chunk of file as AsyncIterable<Buffer>) {
+      if (file.truncated) return;
+      if (sizeBytes < SIGNATURE_LENGTH_BYTES) leadingChunks.push(chunk);
+      sizeBytes += chunk.length;
+      hash.update(chunk);
+      yield chunk;
+    }
+  }
+
+  await writePhoto(inspectChunks());
+  if (file.truncated) throw new HttpError(413, TOO_LARGE_MESSAGE);
+  if (sizeBytes === 0) throw new HttpError(400, `${PHOTO_PART_NAME}: must not be empty`);
+
+  const extension = detectImageExtension(Buffer.concat(leadingChunks));
+  if (extension === null) {
+    const formats = IMAGE_EXTENSIONS.join(', ');
+    throw new HttpError(415, `${PHOTO_PART_NAME}: the file signature must be one of ${formats}`);
+  }
+  return { extension, sizeBytes, sha256: hash.digest('hex') };
+}
+
+async function receiveParts(request: FastifyRequest, writePhoto: WritePhoto): Promise<Upload> {
+  const fields = new Map<string, unknown>();
+  let photo: PhotoMetadata | null = null;
+
+  for await (const part of request.parts({ limits: MULTIPART_LIMITS })) {
+    if (part.type === 'file') {
+      if (photo || part.fieldname !== PHOTO_PART_NAME) throw new HttpError(400, FILE_COUNT_MESSAGE);
+      photo = await receivePhoto(part, writePhoto);
+    } else {
+      if (fields.has(part.fieldname)) throw new HttpError(400, `${part.fieldname}: must not be repeated`);
+      fields.set(part.fieldname, part.value);
+    }
+  }
+
+  if (!photo) throw new HttpError(400, FILE_COUNT_MESSAGE);
+  return { ...parseRequestInput(chartPhotoFieldsSchema, Object.fromEntries(fields)), ...photo };
+}
+
+/** The multipart parser throws untyped errors. A file system error, which is the server's fault, has `syscall`. */
+function isParserError(error: unknown): error is Error {
+  return error instanceof Error && !(error instanceof HttpError) && !('syscall' in error);
+}
+
+/** Streams the photo to `writePhoto`. Parts may come in any order. Invalid input rejects with 400, 413 or 415. */
+export async function receiveUpload(request: FastifyRequest, writePhoto: WritePhoto): Promise<Upload> {
+  if (Number(request.headers['content-length']) > MAX_PHOTO_SIZE_BYTES + MAX_MULTIPART_OVERHEAD_BYTES) {
+    throw new HttpError(413, TOO_LARGE_MESSAGE);
+  }
+
+  try {
+    return await receiveParts(request, writePhoto);
+  } catch (error) {
+    // A client that reads the response only after sending its body would block unless the rest is discarded.
+    request.raw.unpipe().resume();
+    throw isParserError(error) ? new HttpError(400, `Invalid multipart body: ${error.message}`) : error;
+  }
+}

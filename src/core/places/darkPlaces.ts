@@ -1,0 +1,85 @@
+import type { Observer } from '@/core/astronomy/coordinates';
+
+import { computeBearingDeg } from './geodesy';
+import { getItemText } from './packedList';
+import type { Place } from './place';
+import {
+  findRowsWithin,
+  getRowCountryName,
+  getRowId,
+  getRowKind,
+  getRowPosition,
+  getRowRegion,
+  getRowTimeZone,
+  type PlaceKind,
+  type PlaceTable,
+} from './placeTable';
+
+export type DarkPlaceKind = Extract<PlaceKind, 'park' | 'reserve' | 'site'>;
+
+/** A `Place` with source `darkPlace`. The `label` of a site reads "Near Torrey". */
+export interface DarkPlace extends Place {
+  /** The name of the park or reserve, or of a site's village. */
+  readonly name: string;
+  readonly kind: DarkPlaceKind;
+  readonly countryName: string;
+}
+
+export interface NearbyDarkPlace extends DarkPlace {
+  /** The great-circle distance from the observer. */
+  readonly distanceKm: number;
+  /** The initial bearing from the observer, in [0, 360) from true north through east. */
+  readonly bearingDeg: number;
+}
+
+export interface DarkPlaceOptions {
+  /** Defaults to 50. */
+  readonly maxCount?: number;
+  /** The brightest class to include. Pass `DARKEST_MAX_BORTLE` for the darkest places only. */
+  readonly maxBortle?: number;
+}
+
+export const DARKEST_MAX_BORTLE = 2;
+
+const DEFAULT_MAX_COUNT = 50;
+const BORTLE_OVERRIDE_RADIUS_KM = 5;
+
+/** `darkPlaces` is the table of dark places, here and below. */
+export function readDarkPlace(darkPlaces: PlaceTable, rowIndex: number): DarkPlace {
+  const name = getItemText(darkPlaces.names, rowIndex);
+  const kind = getRowKind(darkPlaces, rowIndex) as DarkPlaceKind;
+  return {
+    ...getRowPosition(darkPlaces, rowIndex),
+    id: getRowId(darkPlaces, rowIndex),
+    label: kind === 'site' ? `Near ${name}` : name,
+    region: getRowRegion(darkPlaces, rowIndex),
+    timeZone: getRowTimeZone(darkPlaces, rowIndex),
+    isTimeZoneEstimated: false,
+    bortle: darkPlaces.bortleClasses[rowIndex],
+    source: 'darkPlace',
+    name,
+    kind,
+    countryName: getRowCountryName(darkPlaces, rowIndex),
+  };
+}
+
+/** Returns the dark places nearest to `observer`, at any distance, nearest first. */
+export function findNearestDarkPlaces(
+  darkPlaces: PlaceTable,
+  observer: Observer,
+  { maxCount = DEFAULT_MAX_COUNT, maxBortle = Infinity }: DarkPlaceOptions = {},
+): NearbyDarkPlace[] {
+  return findRowsWithin(darkPlaces, observer, Infinity)
+    .filter(({ rowIndex }) => darkPlaces.bortleClasses[rowIndex] <= maxBortle)
+    .slice(0, maxCount)
+    .map(({ rowIndex, distanceKm }) => {
+      const darkPlace = readDarkPlace(darkPlaces, rowIndex);
+      return { ...darkPlace, distanceKm, bearingDeg: computeBearingDeg(observer, darkPlace) };
+    });
+}
+
+/** Returns the Bortle class of the nearest dark place within 5 km of `observer`, or null if there is none. */
+export function findDarkPlaceBortleClass(darkPlaces: PlaceTable, observer: Observer): number | null {
+  const [nearestRow] = findRowsWithin(darkPlaces, observer, BORTLE_OVERRIDE_RADIUS_KM);
+  return nearestRow ? darkPlaces.bortleClasses[nearestRow.rowIndex] : null;
+}

@@ -1,0 +1,71 @@
+import type { Observer } from '@/core/astronomy/coordinates';
+import {
+  type DarkPlaceOptions,
+  findDarkPlaceBortleClass,
+  findNearestDarkPlaces,
+  type NearbyDarkPlace,
+} from '@/core/places/darkPlaces';
+import { describeLocation, type LocationDescription } from '@/core/places/locationDescription';
+import type { Place } from '@/core/places/place';
+import { searchPlaces } from '@/core/places/placeSearch';
+
+import type { ReadAssetBytes } from './assets';
+import { loadDarkPlaceSearchIndex, loadDarkPlaceTable } from './darkPlaces';
+import { loadLightPollutionGrid } from './lightPollution';
+import { loadSettlementSearchIndex, loadSettlementTable } from './settlements';
+
+/** Offline place lookups. A method rejects if an asset cannot be read, and its next call reads it again. */
+export interface Gazetteer {
+  /** Returns the class, from 1 to 9, of a dark place within 5 km, or else of the light-pollution grid. */
+  getBortleClass(observer: Observer): Promise<number>;
+  /** Returns "Moab" in a settlement, "Near Moab" within 80 km of one, and formatted coordinates elsewhere. */
+  describeLocation(observer: Observer): Promise<LocationDescription>;
+  /** Returns up to 20 places, best first. Empty `text` returns none, but still loads the search tables. */
+  searchPlaces(text: string): Promise<Place[]>;
+  /** Returns the nearest dark places, nearest first. */
+  findNearestDarkPlaces(observer: Observer, options?: DarkPlaceOptions): Promise<NearbyDarkPlace[]>;
+}
+
+/** Creates a gazetteer that reads each asset on first use. */
+export function createGazetteer(readAssetBytes: ReadAssetBytes): Gazetteer {
+  function memoizeLoader<Table>(loadTable: (read: ReadAssetBytes) => Promise<Table>): () => Promise<Table> {
+    let tablePromise: Promise<Table> | null = null;
+    return () =>
+      (tablePromise ??= loadTable(readAssetBytes).catch((error: unknown) => {
+        tablePromise = null;
+        throw error;
+      }));
+  }
+
+  const getGrid = memoizeLoader(loadLightPollutionGrid);
+  const getDarkPlaces = memoizeLoader(loadDarkPlaceTable);
+  const getDarkPlaceIndex = memoizeLoader(loadDarkPlaceSearchIndex);
+  const getSettlements = memoizeLoader(loadSettlementTable);
+  const getSettlementIndex = memoizeLoader(loadSettlementSearchIndex);
+
+  return {
+    async getBortleClass(observer) {
+      const [darkPlaces, grid] = await Promise.all([getDarkPlaces(), getGrid()]);
+      return findDarkPlaceBortleClass(darkPlaces, observer) ?? grid.getBortleClass(observer);
+    },
+    async describeLocation(observer) {
+      return describeLocation(await getSettlements(), observer);
+    },
+    async searchPlaces(text) {
+      const [settlements, settlementIndex, darkPlaces, darkPlaceIndex] = await Promise.all([
+        getSettlements(),
+        getSettlementIndex(),
+        getDarkPlaces(),
+        getDarkPlaceIndex(),
+      ]);
+      return searchPlaces(
+        { table: settlements, searchIndex: settlementIndex },
+        { table: darkPlaces, searchIndex: darkPlaceIndex },
+        text,
+      );
+    },
+    async findNearestDarkPlaces(observer, options) {
+      return findNearestDarkPlaces(await getDarkPlaces(), observer, options);
+    },
+  };
+}

@@ -1,8 +1,4 @@
-import {
-  convertEnuToHorizontal,
-  convertHorizontalToEnu,
-  type HorizontalPosition,
-} from '@/core/astronomy/coordinates';
+import { convertEnuToHorizontal, convertHorizontalToEnu } from '@/core/astronomy/coordinates';
 import { RADIANS_PER_DEGREE } from '@/core/math/angles';
 import { computeSeparationDeg } from '@/core/math/vector3';
 import { getViewDirectionEnu } from '@/core/sky/camera';
@@ -57,8 +53,9 @@ function selectDirection(
   const wasVertical = previousDirection === 'up' || previousDirection === 'down';
   const verticalWeight = wasVertical ? DIRECTION_HYSTERESIS_RATIO : 1 / DIRECTION_HYSTERESIS_RATIO;
   const horizontalArcDeg = Math.abs(azimuthOffsetDeg) * Math.cos(target.altitudeDeg * RADIANS_PER_DEGREE);
-  if (Math.abs(altitudeOffsetDeg) * verticalWeight > horizontalArcDeg)
-    {return altitudeOffsetDeg > 0 ? 'up' : 'down';}
+  if (Math.abs(altitudeOffsetDeg) * verticalWeight > horizontalArcDeg) {
+    return altitudeOffsetDeg > 0 ? 'up' : 'down';
+  }
 
   const behindWeight = previousDirection === 'behind' ? DIRECTION_HYSTERESIS_RATIO : 1;
   if (!isFrozen && Math.abs(azimuthOffsetDeg) * behindWeight > TURN_AROUND_AZIMUTH_DEG) return 'behind';

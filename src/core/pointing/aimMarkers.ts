@@ -5,10 +5,9 @@ import {
 } from '@/core/astronomy/coordinates';
 import { DEGREES_PER_RADIAN, normalizeDegrees } from '@/core/math/angles';
 import { transformVector } from '@/core/math/matrix3';
-import { convertQuaternionToMatrix, invertQuaternion } from '@/core/math/quaternion';
 import { clampValue, computeSmoothStep } from '@/core/math/scalars';
 import { addVectors, computeSeparationDeg, scaleVector, type Vector3 } from '@/core/math/vector3';
-import { getViewDirectionEnu, type SkyCamera } from '@/core/sky/camera';
+import { computeEnuToCamera, getViewDirectionEnu, type SkyCamera } from '@/core/sky/camera';
 import {
   createProjection,
   isInsideViewport,
@@ -79,7 +78,7 @@ function computeExitDistance(origin: number, step: number, minimum: number, maxi
 
 /** Returns the screen geometry of the Aim arrow and ring. */
 export function computeAimMarkers({ camera, target, viewport, arrowBounds }: AimScene): AimMarkers {
-  const enuToCamera = convertQuaternionToMatrix(invertQuaternion(camera.orientation));
+  const enuToCamera = computeEnuToCamera(camera.orientation);
   const projection = createProjection(enuToCamera, camera.fovDeg, viewport);
   const targetPoint = projectEnuToScreen(projection, convertHorizontalToEnu(target));
 

@@ -1,7 +1,10 @@
 import { convertEnuToHorizontal, type HorizontalPosition } from '@/core/astronomy/coordinates';
 import { DEGREES_PER_RADIAN, RADIANS_PER_DEGREE } from '@/core/math/angles';
+import type { Matrix3 } from '@/core/math/matrix3';
 import {
+  convertQuaternionToMatrix,
   createAxisRotation,
+  invertQuaternion,
   multiplyQuaternions,
   type Quaternion,
   rotateVector,
@@ -41,6 +44,11 @@ export function getViewDirectionEnu(orientation: Quaternion): Vector3 {
 /** Returns the altitude and azimuth at the centre of the view. */
 export function getViewPosition(orientation: Quaternion): HorizontalPosition {
   return convertEnuToHorizontal(getViewDirectionEnu(orientation));
+}
+
+/** Returns the inverse of `orientation` as the matrix that `createProjection` takes. */
+export function computeEnuToCamera(orientation: Quaternion): Matrix3 {
+  return convertQuaternionToMatrix(invertQuaternion(orientation));
 }
 
 /** Returns the field of view, not clamped, whose stereographic picture is `magnification` times as large. */

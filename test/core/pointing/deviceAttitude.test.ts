@@ -56,8 +56,9 @@ describe('convertRotationToMagneticEnu', () => {
       for (let frameIndex = 0; frameIndex < 320; frameIndex++) {
         const previousOrientation = controller.getCamera().orientation;
         const rotation = computeDeviceRotation(createPose(-30 + frameIndex * sweepStepDeg, 70), platform);
-        if (isValidRotation(rotation))
-          {controller.addAttitudeSample(convertRotationToMagneticEnu(rotation, platform));}
+        if (isValidRotation(rotation)) {
+          controller.addAttitudeSample(convertRotationToMagneticEnu(rotation, platform));
+        }
         controller.advanceToTime((frameIndex * 1000) / 60);
         stepsDeg.push(computeRotationAngleDeg(previousOrientation, controller.getCamera().orientation));
       }

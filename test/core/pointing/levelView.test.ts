@@ -1,9 +1,15 @@
 import fc from 'fast-check';
 
 import { convertHorizontalToEnu, type HorizontalPosition } from '@/core/astronomy/coordinates';
-import { computeRotationAngleDeg, convertQuaternionToMatrix, invertQuaternion } from '@/core/math/quaternion';
+import { computeRotationAngleDeg } from '@/core/math/quaternion';
 import { computeDraggedPosition, findLevelPosition, getStartingPosition } from '@/core/pointing/levelView';
-import { createLevelOrientation, DEFAULT_FOV_DEG, MAX_FOV_DEG, MIN_FOV_DEG } from '@/core/sky/camera';
+import {
+  computeEnuToCamera,
+  createLevelOrientation,
+  DEFAULT_FOV_DEG,
+  MAX_FOV_DEG,
+  MIN_FOV_DEG,
+} from '@/core/sky/camera';
 import { createProjection, projectEnuToScreen, unprojectScreenToEnu } from '@/core/sky/projection';
 import { generateUniform } from '@test/support/arbitraries';
 
@@ -16,11 +22,7 @@ const pointArbitrary = fc.record({
 const fovArbitrary = generateUniform(MIN_FOV_DEG, MAX_FOV_DEG);
 
 function createLevelProjection(position: HorizontalPosition, fovDeg: number) {
-  return createProjection(
-    convertQuaternionToMatrix(invertQuaternion(createLevelOrientation(position))),
-    fovDeg,
-    VIEWPORT,
-  );
+  return createProjection(computeEnuToCamera(createLevelOrientation(position)), fovDeg, VIEWPORT);
 }
 
 describe('getStartingPosition', () => {

@@ -25,8 +25,8 @@ export interface MoonPhase {
   readonly name: MoonPhaseName;
 }
 
-/** The Moon's largest motion from the Sun in 12 hours, so the night nearest to a principal phase has its name. */
-const PRINCIPAL_PHASE_TOLERANCE_DEG = 7.5;
+/** A quarter keeps its name for about a day; new and full Moon, whose look changes slowly, for about two. */
+const PRINCIPAL_PHASE_TOLERANCES_DEG = [12, 7.5, 12, 7.5];
 const MEAN_MOON_DISTANCE_AU = 0.00257;
 
 export const FULL_MOON_MAGNITUDE = -12.73;
@@ -38,8 +38,9 @@ function computePhaseAngleDeg(ephemeris: Ephemeris, timeMs: number): number {
 
 function getPhaseName(longitudeFromSunDeg: number): MoonPhaseName {
   const nearestQuarter = Math.round(longitudeFromSunDeg / 90);
-  return Math.abs(longitudeFromSunDeg - nearestQuarter * 90) <= PRINCIPAL_PHASE_TOLERANCE_DEG
-    ? PRINCIPAL_PHASE_NAMES[nearestQuarter % PRINCIPAL_PHASE_NAMES.length]
+  const phaseIndex = nearestQuarter % PRINCIPAL_PHASE_NAMES.length;
+  return Math.abs(longitudeFromSunDeg - nearestQuarter * 90) <= PRINCIPAL_PHASE_TOLERANCES_DEG[phaseIndex]
+    ? PRINCIPAL_PHASE_NAMES[phaseIndex]
     : INTERMEDIATE_PHASE_NAMES[Math.floor(longitudeFromSunDeg / 90)];
 }
 

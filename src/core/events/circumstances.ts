@@ -1,5 +1,5 @@
 import type { Ephemeris } from '@/core/astronomy/ephemeris';
-import { CIVIL_DUSK_ALTITUDE_DEG, findNightWindow } from '@/core/astronomy/nights';
+import { CIVIL_DUSK_ALTITUDE_DEG, findNightWindow, findTonight } from '@/core/astronomy/nights';
 import type { ObservingSite } from '@/core/astronomy/observingSite';
 import {
   createSkyTrack,
@@ -37,20 +37,26 @@ export function findVisibleIntervals(
   );
 }
 
-/** Returns all visible intervals of the night that shows the target nearest to `peakMs`, if that is near enough. */
-export function findNearestNightIntervals(
+/**
+ * Returns the visible intervals of one night: `preferredNightWindow` or, if that has none, the night that shows the
+ * target nearest to `peakMs`. The result is empty if the target is not visible in the event window.
+ */
+export function findViewingIntervals(
   ephemeris: Ephemeris,
   site: ObservingSite,
   track: SkyTrack,
   peakMs: number,
+  preferredNightWindow: TimeInterval,
 ): TimeInterval[] {
-  const eventWindow = createIntervalAround(peakMs, EVENT_WINDOW_RADIUS_MS);
-  const nearbyIntervals = findVisibleIntervals(ephemeris, site, track, [eventWindow]);
+  const findIntervalsIn = (window: TimeInterval) => findVisibleIntervals(ephemeris, site, track, [window]);
+  const nearbyIntervals = findIntervalsIn(createIntervalAround(peakMs, EVENT_WINDOW_RADIUS_MS));
   if (nearbyIntervals.length === 0) return [];
 
+  const preferredIntervals = findIntervalsIn(preferredNightWindow);
+  if (preferredIntervals.length > 0) return preferredIntervals;
+
   const { startMs, endMs } = findNearestInterval(nearbyIntervals, peakMs);
-  const nearestVisibleMs = clampValue(peakMs, startMs, endMs);
-  return findVisibleIntervals(ephemeris, site, track, [findNightWindow(ephemeris, site, nearestVisibleMs)]);
+  return findIntervalsIn(findNightWindow(ephemeris, site, clampValue(peakMs, startMs, endMs)));
 }
 
 interface Viewing {
@@ -87,7 +93,13 @@ export function findCulminationCircumstances(
   peakMs: number,
 ): EventCircumstances | null {
   const track = createSkyTrack(ephemeris, bodyId, site);
-  const intervals = findNearestNightIntervals(ephemeris, site, track, peakMs);
+  const intervals = findViewingIntervals(
+    ephemeris,
+    site,
+    track,
+    peakMs,
+    findTonight(ephemeris, site, peakMs).window,
+  );
   if (intervals.length === 0) return null;
 
   const bestMs = findHighestMoment(track, intervals).timeMs;

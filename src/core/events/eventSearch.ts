@@ -1,8 +1,7 @@
 import type { Ephemeris } from '@/core/astronomy/ephemeris';
 import type { ObservingSite } from '@/core/astronomy/observingSite';
-import { MS_PER_DAY, type TimeInterval } from '@/core/time/intervals';
+import { MS_PER_DAY, MS_PER_HOUR, type TimeInterval } from '@/core/time/intervals';
 
-import { EVENT_WINDOW_RADIUS_MS } from './circumstances';
 import { findConjunctions } from './conjunctions';
 import { findLunarEclipses, findSolarEclipses } from './eclipses';
 import { parseEventDay } from './eventIds';
@@ -26,8 +25,8 @@ const EVENT_FINDERS: readonly EventFinder[] = [
   findNewMoons,
 ];
 
-/** No event starts or ends further than this from its geocentric instant. */
-const MAX_EVENT_REACH_MS = EVENT_WINDOW_RADIUS_MS + MS_PER_DAY;
+/** An event is seen in the night of its geocentric instant or an adjacent one, each at most 25 hours long. */
+const MAX_EVENT_REACH_MS = 50 * MS_PER_HOUR;
 
 /** Returns a superset of the events that overlap `window`, in order of `startMs`. */
 function findEventsNear(ephemeris: Ephemeris, site: ObservingSite, window: TimeInterval): SkyEvent[] {

@@ -2,6 +2,7 @@ import { convertEquatorialToVector } from '@/core/astronomy/coordinates';
 import type { Ephemeris } from '@/core/astronomy/ephemeris';
 import { computeLimitingMagnitude } from '@/core/astronomy/limitingMagnitude';
 import { computeMoonMagnitude, computeMoonPhase } from '@/core/astronomy/moonPhase';
+import { findNightWindow } from '@/core/astronomy/nights';
 import type { ObservingSite } from '@/core/astronomy/observingSite';
 import { createSkyTrack, type SkyTrack } from '@/core/astronomy/skyTrack';
 import { RADIANS_PER_DEGREE } from '@/core/math/angles';
@@ -13,7 +14,7 @@ import {
   type TimeFunction,
 } from '@/core/time/timeSearch';
 
-import { createCircumstances, findNearestNightIntervals } from './circumstances';
+import { createCircumstances, findViewingIntervals } from './circumstances';
 import { createEventId } from './eventIds';
 import { findShowerPeakTimes } from './geocentricInstants';
 import { METEOR_SHOWERS, type MeteorShower } from './meteorShowerTable';
@@ -77,7 +78,14 @@ function createShowerEvent(
   peakMs: number,
 ): MeteorShowerEvent | null {
   const track = createSkyTrack(ephemeris, convertEquatorialToVector(shower), site);
-  const intervals = findNearestNightIntervals(ephemeris, site, track, peakMs);
+  // Rates fall quickly after a peak, so one in the morning belongs to the night before it.
+  const intervals = findViewingIntervals(
+    ephemeris,
+    site,
+    track,
+    peakMs,
+    findNightWindow(ephemeris, site, peakMs),
+  );
   if (intervals.length === 0) return null;
 
   const getRate = createRateFunction(ephemeris, site, track, peakMs, shower.zhr);

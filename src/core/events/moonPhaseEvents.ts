@@ -1,5 +1,5 @@
 import type { Ephemeris } from '@/core/astronomy/ephemeris';
-import { findNight } from '@/core/astronomy/nights';
+import { findTonight } from '@/core/astronomy/nights';
 import type { ObservingSite } from '@/core/astronomy/observingSite';
 import { createSkyTrack, findLowestMoment } from '@/core/astronomy/skyTrack';
 import {
@@ -33,7 +33,7 @@ export function findFullMoons(
 }
 
 function createNewMoon(ephemeris: Ephemeris, site: ObservingSite, peakMs: number): NewMoonEvent {
-  const night = findNight(ephemeris, site, peakMs);
+  const night = findTonight(ephemeris, site, peakMs);
   const darkestInterval =
     night.darkInterval ?? night.nauticalNightInterval ?? night.civilNightInterval ?? night.sunDownInterval;
   const bestMs = findLowestMoment(

@@ -20,6 +20,7 @@ import type { SkySnapshot } from './skySnapshot';
 type VisibilityPredicate = (snapshot: SkySnapshot) => boolean;
 
 export interface NakedEyeTarget {
+  readonly object: SkyObjectRef;
   readonly getDirectionEnu: (snapshot: SkySnapshot) => Vector3;
   /** True if the object is high and bright enough for a beginner to find without optical aid. */
   readonly isVisible: VisibilityPredicate;
@@ -57,8 +58,9 @@ function isBodyVisible(snapshot: SkySnapshot, bodyId: BodyId): boolean {
   const { sun } = snapshot.bodies;
   const { altitudeDeg, directionEnu, magnitude } = snapshot.bodies[bodyId];
   if (altitudeDeg <= MIN_VISIBLE_ALTITUDE_DEG) return false;
-  if (bodyId === 'moon')
+  if (bodyId === 'moon') {
     return computeSeparationDeg(directionEnu, sun.directionEnu) > MIN_MOON_ELONGATION_DEG;
+  }
   return (
     sun.altitudeDeg < CIVIL_DUSK_ALTITUDE_DEG &&
     computeLocalLimitingMagnitude(snapshot, directionEnu.z) >= magnitude + BEGINNER_MAGNITUDE_MARGIN
@@ -110,12 +112,14 @@ export function createVisibilityPredicate(catalog: Catalog, object: FixedObjectR
 export function createNakedEyeTarget(catalog: Catalog, object: SkyObjectRef): NakedEyeTarget {
   if (object.kind === 'body') {
     return {
+      object,
       getDirectionEnu: (snapshot) => snapshot.bodies[object.id].directionEnu,
       isVisible: (snapshot) => isBodyVisible(snapshot, object.id),
     };
   }
   const directionJ2000 = getFixedDirectionJ2000(catalog, object);
   return {
+    object,
     getDirectionEnu: (snapshot) => transformVector(snapshot.j2000ToEnu, directionJ2000),
     isVisible: createVisibilityPredicate(catalog, object),
   };

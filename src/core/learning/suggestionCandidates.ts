@@ -10,7 +10,7 @@ export interface SuggestionCandidate {
 export const SUGGESTION_CANDIDATES: readonly SuggestionCandidate[] = [
   {
     object: { kind: 'body', id: 'moon' },
-    baseScore: 9,
+    baseScore: 10,
     reason: 'Its dark patches are plains of ancient lava.',
   },
   {

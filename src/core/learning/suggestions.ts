@@ -48,12 +48,14 @@ const SAME_REGION_PENALTY = 3;
 
 /** The sine of 45°. A higher object is no easier to see. */
 const FULL_SCORE_SIN_ALTITUDE = Math.SQRT1_2;
-const FULL_SCORE_SUN_ALTITUDE_DEG = -15;
-const SAME_REGION_SEPARATION_DEG = 20;
+/** The Moon and the bright planets gain nothing from a sky that is darker than civil twilight. */
+const FULL_SCORE_SUN_ALTITUDES_DEG = { body: -6, star: -12, constellation: -15, deepSky: -18 };
+const SAME_REGION_SEPARATION_DEG = 25;
 
 function scoreMoment(target: NakedEyeTarget, snapshot: SkySnapshot, earliestMs: number): number {
   const altitudeFraction = Math.min(1, target.getDirectionEnu(snapshot).z / FULL_SCORE_SIN_ALTITUDE);
-  const darknessFraction = clampValue(snapshot.bodies.sun.altitudeDeg / FULL_SCORE_SUN_ALTITUDE_DEG, 0, 1);
+  const fullScoreSunAltitudeDeg = FULL_SCORE_SUN_ALTITUDES_DEG[target.object.kind];
+  const darknessFraction = clampValue(snapshot.bodies.sun.altitudeDeg / fullScoreSunAltitudeDeg, 0, 1);
   const delayHours = (snapshot.timeMs - earliestMs) / MS_PER_HOUR;
   return (
     MAX_ALTITUDE_SCORE * altitudeFraction +

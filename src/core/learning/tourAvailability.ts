@@ -8,7 +8,8 @@ import {
   type ObservingContext,
   type SkySnapshot,
 } from './skySnapshot';
-import { type Tour, TOURS } from './tours';
+import type { Tour } from './tour';
+import { TOURS } from './tours';
 
 export interface UpcomingTour {
   readonly tour: Tour;

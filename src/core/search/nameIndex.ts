@@ -130,8 +130,9 @@ export function findNameMatches(
   const matches: SearchMatch[] = [];
   entries.forEach((entry) => {
     const cost = matchTerm(query, entry.term);
-    if (cost !== null)
+    if (cost !== null) {
       matches.push({ object: entry.object, alias: entry.alias, priority: entry.priority, cost });
+    }
   });
   return matches;
 }

@@ -93,7 +93,7 @@ export function searchSkyObjects(index: ObjectSearchIndex, text: string): Object
     const key = getObjectKey(object);
     if (resultsByKey.has(key)) continue;
     const name = getObjectName(index.catalog, object);
-    resultsByKey.set(key, { object, name, matchedAlias: alias === name ? null : alias });
+    resultsByKey.set(key, { object, name, matchedAlias: name.startsWith(alias ?? name) ? null : alias });
   }
   return Array.from(resultsByKey.values());
 }

@@ -46,7 +46,7 @@ export const CONSTELLATION_FACTS: Record<string, string> = {
   Ind: 'A faint figure between the Crane and the Peacock, charted by Dutch navigators in the 1590s. Its star Epsilon Indi is only 12 light-years away.',
   Lac: 'A small zigzag of faint stars between Cygnus and Andromeda. Johannes Hevelius added it in the 1600s.',
   Leo: 'One of the few constellations that looks like its name. A backward question mark, the Sickle, forms the lion’s mane, with Regulus as the dot.',
-  LMi: 'A faint lion cub squeezed between Leo and the Great Bear. Johannes Hevelius added it in the 1600s.',
+  LMi: 'A faint little lion squeezed between Leo and the Great Bear. Johannes Hevelius added it in the 1600s.',
   Lep: 'The hare crouches at Orion’s feet, with his Great Dog close behind. Its main stars make a shape like a bow tie.',
   Lib: 'The only zodiac figure that is an object rather than a living thing. Its two brightest stars were once the claws of the neighboring Scorpion.',
   Lup: 'The wolf lies on the edge of the Milky Way between the Scorpion and the Centaur. Many of its stars are hot, young and blue-white.',

@@ -259,6 +259,11 @@ export const STAR_FACTS: Partial<Record<number, StarFacts>> = {
     facts:
       'Merak and Dubhe are the Pointers at the end of the Big Dipper’s bowl. Follow them for five times their gap to reach Polaris.',
   },
+  58001: { facts: 'Phecda is the corner of the Big Dipper’s bowl that lies under the handle.' },
+  4427: { facts: 'The middle star of Cassiopeia’s W spins so fast that it flings off a disk of gas.' },
+  6686: {
+    facts: 'Ruchbah marks the shallow dip of Cassiopeia’s W. Its name comes from the Arabic for “knee”.',
+  },
   65378: {
     facts:
       'Look closely at the bend of the Big Dipper’s handle to see faint Alcor beside Mizar. Spotting it is a traditional test of eyesight.',

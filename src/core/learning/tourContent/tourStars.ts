@@ -19,7 +19,6 @@ export const TOUR_STARS = {
   castor: { kind: 'star', id: 36850 },
   deneb: { kind: 'star', id: 102098 },
   denebola: { kind: 'star', id: 57632 },
-  diphda: { kind: 'star', id: 3419 },
   dubhe: { kind: 'star', id: 54061 },
   fomalhaut: { kind: 'star', id: 113368 },
   gacrux: { kind: 'star', id: 61084 },

@@ -47,6 +47,9 @@ runCommand(async ([sourceDirectory]) => {
   if (!sourceDirectory) {
     throw new Error('Usage: convertTextures.ts DIRECTORY, the textures directory of stellarium-data 0.22.2');
   }
-  await writeAssetFile('textures/milkyWay.jpg', await convertMilkyWay(path.join(sourceDirectory, 'milkyway.png')));
+  await writeAssetFile(
+    'textures/milkyWay.jpg',
+    await convertMilkyWay(path.join(sourceDirectory, 'milkyway.png')),
+  );
   await writeAssetFile('textures/moon.jpg', await convertMoon(path.join(sourceDirectory, 'moon.png')));
 });

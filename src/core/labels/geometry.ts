@@ -27,11 +27,26 @@ export function intersectsSegment(rectangle: Rectangle, start: Point, end: Point
   const deltaX = end.x - start.x;
   const offsetX = start.x + end.x - 2 * rectangle.x - width;
   if (Math.abs(offsetX) > width + Math.abs(deltaX)) return false;
-  return Math.abs(offsetX * deltaY - offsetY * deltaX) <= width * Math.abs(deltaY) + height * Math.abs(deltaX);
+  return (
+    Math.abs(offsetX * deltaY - offsetY * deltaX) <= width * Math.abs(deltaY) + height * Math.abs(deltaX)
+  );
+}
+
+/** Returns true if `rectangle` intersects any of the segments whose starts and ends alternate in `points`. */
+export function intersectsAnySegment(rectangle: Rectangle, points: readonly Point[]): boolean {
+  for (let index = 0; index < points.length; index += 2) {
+    if (intersectsSegment(rectangle, points[index], points[index + 1])) return true;
+  }
+  return false;
 }
 
 export function computeDistance(a: Point, b: Point): number {
   return Math.hypot(a.x - b.x, a.y - b.y);
+}
+
+/** Returns `start` for a `fraction` of 0 and `end` for a `fraction` of 1. */
+export function interpolatePoints(start: Point, end: Point, fraction: number): Point {
+  return { x: start.x + (end.x - start.x) * fraction, y: start.y + (end.y - start.y) * fraction };
 }
 
 /** Returns the distance from `point` to the nearest point of the segment, whose ends must differ. */
@@ -40,5 +55,5 @@ export function computeSegmentDistance(point: Point, start: Point, end: Point): 
   const deltaY = end.y - start.y;
   const projection = (point.x - start.x) * deltaX + (point.y - start.y) * deltaY;
   const fraction = clampValue(projection / (deltaX * deltaX + deltaY * deltaY), 0, 1);
-  return computeDistance(point, { x: start.x + deltaX * fraction, y: start.y + deltaY * fraction });
+  return computeDistance(point, interpolatePoints(start, end, fraction));
 }

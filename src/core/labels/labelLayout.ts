@@ -70,7 +70,10 @@ interface Margins {
 const RETAINED_MARGINS: Margins = { edge: 2, label: 1, symbol: 0 };
 const ENTRY_MARGINS: Margins = { edge: 10, label: 5, symbol: 1.5 };
 
-function computeBounds({ anchorX, anchorY, offset, width, height }: LabelRequest, side: LabelSide): Rectangle {
+function computeBounds(
+  { anchorX, anchorY, offset, width, height }: LabelRequest,
+  side: LabelSide,
+): Rectangle {
   const axisOffset = side.x !== 0 && side.y !== 0 ? offset * Math.SQRT1_2 : offset;
   return {
     x: anchorX + side.x * (axisOffset + width / 2) - width / 2,
@@ -109,7 +112,12 @@ interface Circle {
   readonly radius: number;
 }
 
-function overlapsSymbol(bounds: Rectangle, request: LabelRequest, symbols: readonly Circle[], margin: number): boolean {
+function overlapsSymbol(
+  bounds: Rectangle,
+  request: LabelRequest,
+  symbols: readonly Circle[],
+  margin: number,
+): boolean {
   const top = bounds.y - margin;
   const bottom = bounds.y + bounds.height + margin;
   for (let index = symbols.length - 1; index >= 0; index--) {

@@ -7,3 +7,10 @@ export type StarShape = (typeof STAR_SHAPES)[number];
 export const MIN_LIMIT_MAGNITUDE = -1.5;
 export const MAX_LIMIT_MAGNITUDE = 6.5;
 export const DEFAULT_LIMIT_MAGNITUDE = 4.5;
+
+/** The settings that choose how the sky is drawn. */
+export interface SkyAppearance {
+  readonly styleId: SkyStyleId;
+  readonly starShape: StarShape;
+  readonly isNightMode: boolean;
+}

@@ -24,7 +24,7 @@ export interface SkyProjection {
 }
 
 /** Keeps the direction opposite the view direction, which projects to infinity, finite. */
-export const MIN_PROJECTION_DIVISOR = 1e-9;
+const MIN_PROJECTION_DIVISOR = 1e-9;
 
 /** Returns the `scale` of the projection in which `fovDeg` spans the long edge of `viewport`. */
 export function computeProjectionScale(fovDeg: number, { width, height }: Viewport): number {
@@ -35,13 +35,16 @@ export function createProjection(enuToCamera: Matrix3, fovDeg: number, viewport:
   return { enuToCamera, viewport, scale: computeProjectionScale(fovDeg, viewport) };
 }
 
-/** Returns the position of the unit vector `enuDirection`, which may be far outside the viewport. */
-export function projectEnuToScreen(projection: SkyProjection, enuDirection: Vector3): ScreenPoint {
-  const { viewport, scale } = projection;
-  const { x, y, z } = transformVector(projection.enuToCamera, enuDirection);
+/** Returns the position of a unit vector in camera axes, which may be far outside the viewport. */
+export function projectCameraToScreen({ viewport, scale }: SkyProjection, { x, y, z }: Vector3): ScreenPoint {
   if (1 - z < MIN_PROJECTION_DIVISOR) return { x: scale / MIN_PROJECTION_DIVISOR, y: viewport.height / 2 };
   const factor = scale / (1 - z);
   return { x: viewport.width / 2 + x * factor, y: viewport.height / 2 - y * factor };
+}
+
+/** Returns the position of the unit vector `enuDirection`, which may be far outside the viewport. */
+export function projectEnuToScreen(projection: SkyProjection, enuDirection: Vector3): ScreenPoint {
+  return projectCameraToScreen(projection, transformVector(projection.enuToCamera, enuDirection));
 }
 
 /** Returns the unit vector, in camera axes, of the direction that is drawn at `point`. */

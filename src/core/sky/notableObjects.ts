@@ -1,0 +1,55 @@
+import { getObjectName } from '@/core/catalog/description';
+import type { SkyObjectRef } from '@/core/catalog/skyObject';
+
+import { isInsideViewport, type ScreenPoint, unprojectScreenToEnu } from './projection';
+import { getStarCircle } from './scene/stars';
+import type { SkyScene } from './scene/types';
+
+export interface NotableObject {
+  readonly object: SkyObjectRef;
+  readonly name: string;
+}
+
+const MAX_COUNT_PER_KIND = 5;
+
+function isVisible({ projection }: SkyScene, point: ScreenPoint): boolean {
+  return isInsideViewport(point, projection.viewport) && unprojectScreenToEnu(projection, point).z > 0;
+}
+
+function listNamedStars(scene: SkyScene): SkyObjectRef[] {
+  const { stars, catalog } = scene;
+  const objects: SkyObjectRef[] = [];
+  for (let index = 0; index < stars.count && objects.length < MAX_COUNT_PER_KIND; index++) {
+    const id = catalog.stars.hipIds[stars.starIndices[index]];
+    if (catalog.starNames[id] && isVisible(scene, getStarCircle(stars, index)))
+      {objects.push({ kind: 'star', id });}
+  }
+  return objects;
+}
+
+/**
+ * Lists, for screen readers, what is drawn in view and above the horizon: the Sun, Moon and planets, then up to
+ * five each of named stars, constellations and deep-sky objects. The most prominent of each kind come first.
+ */
+export function listNotableObjects(scene: SkyScene): NotableObject[] {
+  const { bodies } = scene.state;
+  const isInView = (point: ScreenPoint) => isVisible(scene, point);
+  const bodyIds = scene.bodies
+    .filter(isInView)
+    .map(({ bodyId }) => bodyId)
+    .sort((a, b) => bodies[a].magnitude - bodies[b].magnitude);
+  const figures = scene.figures.filter(({ linePoints }) => linePoints.some(isInView));
+  const constellationIds = Array.from(new Set(figures.map(({ constellation }) => constellation.id)));
+  const deepSkyObjects = scene.deepSkySymbols
+    .filter(isInView)
+    .map(({ object }) => object)
+    .sort((a, b) => a.magnitude - b.magnitude);
+
+  const objects: SkyObjectRef[] = [
+    ...bodyIds.map((id) => ({ kind: 'body', id }) as const),
+    ...listNamedStars(scene),
+    ...constellationIds.slice(0, MAX_COUNT_PER_KIND).map((id) => ({ kind: 'constellation', id }) as const),
+    ...deepSkyObjects.slice(0, MAX_COUNT_PER_KIND).map(({ id }) => ({ kind: 'deepSky', id }) as const),
+  ];
+  return objects.map((object) => ({ object, name: getObjectName(scene.catalog, object) }));
+}

@@ -1,0 +1,145 @@
+import {
+  computeDistance,
+  containsPoint,
+  interpolatePoints,
+  intersectsAnySegment,
+  type Rectangle,
+} from '@/core/labels/geometry';
+import type { LabelSide } from '@/core/labels/labelLayout';
+import { transformVector, transposeMatrix } from '@/core/math/matrix3';
+import type { Vector3 } from '@/core/math/vector3';
+
+import { isInsideViewport, type ScreenPoint, unprojectScreenToCamera, type Viewport } from '../projection';
+import type { FigureGeometry, ProjectedFigure } from './figures';
+import { type FrameContext, projectJ2000ToScreen } from './frameContext';
+import type { LabelCollector } from './labelCollector';
+
+/** A point on a line, with the two sides of that line. */
+interface LineAnchor {
+  readonly point: ScreenPoint;
+  readonly sides: readonly LabelSide[];
+}
+
+/** The position of a name, fixed to the stars until the name no longer fits there. */
+interface RetainedAnchor {
+  readonly key: string;
+  readonly directionJ2000: Vector3;
+}
+
+export type AddFigureLabels = (
+  context: FrameContext,
+  collector: LabelCollector,
+  figures: readonly ProjectedFigure[],
+) => void;
+
+/** The level of detail from which constellations of rank 1, 2 and 3 are named. */
+const RANK_DETAIL_LEVELS = [-2, -0.35, 0.3];
+const LINE_CLEARANCE = 7;
+const ANCHOR_SPACING = 60;
+const ANCHOR_INSET = 12;
+/** Limits the search for a position, which is repeated on every frame for a name that fits nowhere. */
+const MAX_ANCHOR_COUNT = 12;
+
+function computeLineSides(start: ScreenPoint, end: ScreenPoint, length: number): LabelSide[] {
+  // A nearly horizontal line still crosses a wide label, so the label is centred only on an almost exact one.
+  const normalX = (end.y - start.y) / length;
+  const normalY = (start.x - end.x) / length;
+  const x = Math.abs(normalX) > 0.1 ? Math.sign(normalX) : 0;
+  const y = Math.round(normalY);
+  return [
+    { x, y },
+    { x: -x, y: -y },
+  ];
+}
+
+/** Returns points on the figure's lines that no control covers, those nearest to their centroid first. */
+function listLineAnchors(
+  { linePoints }: ProjectedFigure,
+  viewport: Viewport,
+  excludedAreas: readonly Rectangle[],
+): LineAnchor[] {
+  const anchors: LineAnchor[] = [];
+  let sumX = 0;
+  let sumY = 0;
+  for (let index = 0; index < linePoints.length; index += 2) {
+    const start = linePoints[index];
+    const end = linePoints[index + 1];
+    const length = computeDistance(start, end);
+    const sides = computeLineSides(start, end, length);
+    const stepCount = Math.ceil(length / ANCHOR_SPACING);
+    for (let step = 0; step < stepCount; step++) {
+      const point = interpolatePoints(start, end, (step + 0.5) / stepCount);
+      if (!isInsideViewport(point, viewport, -ANCHOR_INSET)) continue;
+      if (excludedAreas.some((area) => containsPoint(area, point))) continue;
+      anchors.push({ point, sides });
+      sumX += point.x;
+      sumY += point.y;
+    }
+  }
+  const centroid = { x: sumX / anchors.length, y: sumY / anchors.length };
+  return anchors
+    .map((anchor) => ({ anchor, distance: computeDistance(anchor.point, centroid) }))
+    .sort((a, b) => a.distance - b.distance)
+    .slice(0, MAX_ANCHOR_COUNT)
+    .map(({ anchor }) => anchor);
+}
+
+/** Returns a function that names figures beside their own visible lines, and remembers the positions. */
+export function createFigureLabeler(): AddFigureLabels {
+  const retainedAnchors = new Map<FigureGeometry, RetainedAnchor>();
+  let placementCount = 0;
+
+  return (context, collector, figures) => {
+    const { viewport, excludedAreas = [] } = context.request;
+
+    function addName(
+      figure: ProjectedFigure,
+      key: string,
+      { point, sides }: LineAnchor,
+      acceptsBounds?: (bounds: Rectangle) => boolean,
+    ): boolean {
+      return collector.addLabel({
+        key,
+        text: figure.geometry.name,
+        role: figure.isHighlighted ? 'highlightedConstellation' : 'constellation',
+        object: { kind: 'constellation', id: figure.constellation.id },
+        anchor: point,
+        offset: LINE_CLEARANCE,
+        sides,
+        acceptsBounds,
+      });
+    }
+
+    function addRetainedName(figure: ProjectedFigure): boolean {
+      const retained = retainedAnchors.get(figure.geometry);
+      if (!retained) return false;
+      const point = projectJ2000ToScreen(context, retained.directionJ2000);
+      return addName(figure, retained.key, { point, sides: [] });
+    }
+
+    function addNewName(figure: ProjectedFigure): void {
+      const key = `figure:${placementCount}`;
+      const anchors = listLineAnchors(figure, viewport, excludedAreas);
+      const avoidsLines = (bounds: Rectangle) =>
+        !intersectsAnySegment(bounds, figure.linePoints) &&
+        !figures.some(({ linePoints }) => intersectsAnySegment(bounds, linePoints));
+      const anchor =
+        anchors.find((candidate) => addName(figure, key, candidate, avoidsLines)) ??
+        anchors.find((candidate) => addName(figure, key, candidate));
+      if (!anchor) return;
+      const directionCamera = unprojectScreenToCamera(context.projection, anchor.point);
+      const directionJ2000 = transformVector(transposeMatrix(context.j2000ToCamera), directionCamera);
+      retainedAnchors.set(figure.geometry, { key, directionJ2000 });
+      placementCount++;
+    }
+
+    function isNamed({ geometry, constellation, isHighlighted }: ProjectedFigure): boolean {
+      const key = retainedAnchors.get(geometry)?.key ?? '';
+      return isHighlighted || collector.admitsLabel(key, RANK_DETAIL_LEVELS[constellation.rank - 1]);
+    }
+
+    // Names that keep their position go first, so that a new name never displaces one.
+    const unplacedFigures = figures.filter((figure) => isNamed(figure) && !addRetainedName(figure));
+    unplacedFigures.forEach(addNewName);
+  };
+}

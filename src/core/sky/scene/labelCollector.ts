@@ -1,0 +1,106 @@
+import type { SkyObjectRef } from '@/core/catalog/skyObject';
+import { createLabelLayout, type LabelLayout, type LabelRequest } from '@/core/labels/labelLayout';
+import { computeSmoothStep, interpolateLinear } from '@/core/math/scalars';
+
+import { isInsideViewport, type ScreenPoint, unprojectScreenToEnu } from '../projection';
+import type { FrameContext } from './frameContext';
+import type { LabelMetrics, LabelRole, SceneLabel } from './types';
+
+export interface LabelCandidate extends Pick<LabelRequest, 'key' | 'offset' | 'sides' | 'acceptsBounds'> {
+  readonly text: string;
+  readonly role: LabelRole;
+  readonly object: SkyObjectRef | null;
+  readonly anchor: ScreenPoint;
+}
+
+/** Gathers the labels of one frame, which are offered in order of descending priority. */
+export interface LabelCollector extends Pick<LabelLayout, 'reserveSymbol'> {
+  readonly labels: readonly SceneLabel[];
+  /** 0 at the default zoom, and 1 more for each doubling of the magnification. */
+  readonly detailLevel: number;
+  /** Returns true if `detailLevel` admits the label. A label of the previous frame needs slightly less. */
+  admitsLabel(key: string, minDetailLevel: number): boolean;
+  /** Returns false if the anchor is out of view, the label does not fit, or its key was already added. */
+  addLabel(candidate: LabelCandidate): boolean;
+  isAnimating(): boolean;
+}
+
+export const DETAIL_HYSTERESIS = 0.1;
+
+/** A label appears only once its anchor is this far inside the viewport, and stays until the anchor leaves. */
+const ANCHOR_ENTRY_INSET = 8;
+const FADE_DURATION_MS = 260;
+const OPACITY_BELOW_HORIZON = 0.5;
+/** The sine of the altitude at which a setting object's label is fully dimmed. */
+const DIMMED_ALTITUDE_SINE = -0.03;
+
+/** Returns a function that starts the collector of each frame and carries positions and fades between frames. */
+export function createLabelCollectorFactory(): (
+  context: FrameContext,
+  metrics: LabelMetrics,
+) => LabelCollector {
+  const layout = createLabelLayout();
+  let entryTimesMs = new Map<string, number>();
+
+  return ({ request, projection, zoom }, metrics) => {
+    const { viewport, excludedAreas = [], animationTimeMs } = request;
+    const detailLevel = Math.log2(zoom) + metrics.detailOffset;
+    const previousEntryTimesMs = entryTimesMs;
+    const labels: SceneLabel[] = [];
+    let isFading = false;
+    entryTimesMs = new Map();
+    layout.beginFrame({ x: 0, y: 0, width: viewport.width, height: viewport.height }, excludedAreas);
+
+    function advanceFade(key: string): number {
+      const entryTimeMs = previousEntryTimesMs.get(key) ?? animationTimeMs ?? -Infinity;
+      entryTimesMs.set(key, entryTimeMs);
+      if (animationTimeMs === undefined || animationTimeMs - entryTimeMs >= FADE_DURATION_MS) return 1;
+      isFading = true;
+      return computeSmoothStep(0, FADE_DURATION_MS, animationTimeMs - entryTimeMs);
+    }
+
+    function computeHorizonOpacity(anchor: ScreenPoint): number {
+      const dimming = computeSmoothStep(0, DIMMED_ALTITUDE_SINE, unprojectScreenToEnu(projection, anchor).z);
+      return interpolateLinear(1, OPACITY_BELOW_HORIZON, dimming);
+    }
+
+    function addLabel({
+      key,
+      text,
+      role,
+      object,
+      anchor,
+      offset,
+      sides,
+      acceptsBounds,
+    }: LabelCandidate): boolean {
+      if (entryTimesMs.has(key)) return false;
+      if (!isInsideViewport(anchor, viewport, layout.wasPlaced(key) ? 0 : -ANCHOR_ENTRY_INSET)) return false;
+      const { width, height } = metrics.measureLabel(text, role);
+      const bounds = layout.placeLabel({
+        key,
+        anchorX: anchor.x,
+        anchorY: anchor.y,
+        offset,
+        width,
+        height,
+        sides,
+        acceptsBounds,
+      });
+      if (!bounds) return false;
+      const opacity = advanceFade(key) * (object ? computeHorizonOpacity(anchor) : 1);
+      labels.push({ text, role, object, bounds, opacity });
+      return true;
+    }
+
+    return {
+      labels,
+      detailLevel,
+      admitsLabel: (key, minDetailLevel) =>
+        detailLevel >= minDetailLevel - (layout.wasPlaced(key) ? DETAIL_HYSTERESIS : 0),
+      addLabel,
+      reserveSymbol: layout.reserveSymbol,
+      isAnimating: () => isFading,
+    };
+  };
+}

@@ -1,0 +1,106 @@
+import { BODY_NAMES } from '@/core/astronomy/bodies';
+import { getObjectName } from '@/core/catalog/description';
+import { getObjectKey, type SkyObjectRef } from '@/core/catalog/skyObject';
+import { computeDistance } from '@/core/labels/geometry';
+import { POINT_LABEL_SIDES } from '@/core/labels/labelLayout';
+
+import type { FrameContext } from './frameContext';
+import { DETAIL_HYSTERESIS, type LabelCollector } from './labelCollector';
+import { getStarCircle } from './stars';
+import { computeRing, findSymbol, getBodyCircle, type SceneSymbols } from './symbols';
+import type { ScreenCircle } from './types';
+
+const SYMBOL_CLEARANCE = 4;
+
+/** Stars are named down to `atDefaultZoom`, which includes Polaris, and fainter with each level of detail. */
+const STAR_LABEL_MAGNITUDE = { atDefaultZoom: 2.2, perDetailLevel: 1.3 };
+/** Labels avoid the stars that are up to this much fainter than the faintest named one. */
+const RESERVED_MAGNITUDE_RANGE = 1;
+/** A star this close to a brighter one looks like part of it and gets no name of its own. */
+const COMPANION_DISTANCE = 2;
+
+const DEEP_SKY_DETAIL_LEVELS = { nakedEye: -0.3, binoculars: 0.6 };
+
+function addObjectLabel(
+  collector: LabelCollector,
+  object: SkyObjectRef,
+  text: string,
+  symbol: ScreenCircle,
+): void {
+  collector.addLabel({
+    key: getObjectKey(object),
+    text,
+    role: object.kind === 'deepSky' ? 'deepSky' : 'object',
+    object,
+    anchor: symbol,
+    offset: symbol.radius + SYMBOL_CLEARANCE,
+    sides: POINT_LABEL_SIDES,
+  });
+}
+
+export function addPinnedLabels(
+  { pinnedObjects }: FrameContext,
+  collector: LabelCollector,
+  symbols: SceneSymbols,
+): void {
+  for (const object of pinnedObjects) {
+    const symbol = findSymbol(symbols, object);
+    if (!symbol) continue;
+    const ring = computeRing(symbol);
+    addObjectLabel(collector, object, getObjectName(symbols.catalog, object), ring);
+    if (object.kind !== 'deepSky') collector.reserveSymbol(ring.x, ring.y, ring.radius);
+  }
+}
+
+export function reserveBodySymbols(collector: LabelCollector, { bodies }: SceneSymbols): void {
+  for (const { x, y, radius } of bodies.map(getBodyCircle)) collector.reserveSymbol(x, y, radius);
+}
+
+export function addBodyLabels(collector: LabelCollector, { bodies }: SceneSymbols): void {
+  for (const disc of [...bodies].reverse()) {
+    addObjectLabel(
+      collector,
+      { kind: 'body', id: disc.bodyId },
+      BODY_NAMES[disc.bodyId],
+      getBodyCircle(disc),
+    );
+  }
+}
+
+export function addStarLabels(collector: LabelCollector, { catalog, stars, bodies }: SceneSymbols): void {
+  const { magnitudes, hipIds } = catalog.stars;
+  const { atDefaultZoom, perDetailLevel } = STAR_LABEL_MAGNITUDE;
+  const maxNamedMagnitude = atDefaultZoom + perDetailLevel * (collector.detailLevel + DETAIL_HYSTERESIS);
+
+  const circles: ScreenCircle[] = [];
+  for (let index = 0; index < stars.count; index++) {
+    if (magnitudes[stars.starIndices[index]] > maxNamedMagnitude + RESERVED_MAGNITUDE_RANGE) break;
+    const circle = getStarCircle(stars, index);
+    collector.reserveSymbol(circle.x, circle.y, circle.radius);
+    circles.push(circle);
+  }
+
+  const coveringCircles: ScreenCircle[] = [...bodies];
+  circles.forEach((circle, index) => {
+    const starIndex = stars.starIndices[index];
+    const object = { kind: 'star', id: hipIds[starIndex] } as const;
+    const name = catalog.starNames[object.id];
+    const minDetailLevel = (magnitudes[starIndex] - atDefaultZoom) / perDetailLevel;
+    if (!name || !collector.admitsLabel(getObjectKey(object), minDetailLevel)) return;
+    if (coveringCircles.some((other) => computeDistance(circle, other) < other.radius)) return;
+    addObjectLabel(collector, object, name, circle);
+    coveringCircles.push({ x: circle.x, y: circle.y, radius: COMPANION_DISTANCE });
+  });
+}
+
+export function addDeepSkyLabels(collector: LabelCollector, { deepSkySymbols }: SceneSymbols): void {
+  for (const symbol of deepSkySymbols) {
+    const { id, name, needsBinoculars } = symbol.object;
+    const object = { kind: 'deepSky', id } as const;
+    const minDetailLevel = needsBinoculars
+      ? DEEP_SKY_DETAIL_LEVELS.binoculars
+      : DEEP_SKY_DETAIL_LEVELS.nakedEye;
+    if (collector.admitsLabel(getObjectKey(object), minDetailLevel))
+      {addObjectLabel(collector, object, name, symbol);}
+  }
+}

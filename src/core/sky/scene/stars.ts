@@ -1,0 +1,121 @@
+import { getStarIndex, getStarVector, type StarTable } from '@/core/catalog/catalog';
+import { clampValue } from '@/core/math/scalars';
+
+import { isInsideViewport } from '../projection';
+import { type FrameContext, projectJ2000ToScreen } from './frameContext';
+import type { ScreenCircle, StarField } from './types';
+
+const STAR_RADIUS = { atMagnitudeZero: 3.9, ratioPerMagnitude: 0.715, minimum: 0.55, maximum: 4.6 };
+const MIN_PINNED_RADIUS = 1.5;
+
+/** Over this many magnitudes before the limit, a star shrinks to `RADIUS_FACTOR_AT_LIMIT` of its radius. */
+const FADE_MAGNITUDE_RANGE = 0.4;
+const RADIUS_FACTOR_AT_LIMIT = 0.55;
+
+/** The glow of a star this many points outside the viewport can still reach into it. */
+const CULL_MARGIN = 14;
+
+/** Returns the radius in points at the default zoom. */
+export function computeStarRadius(magnitude: number): number {
+  const { atMagnitudeZero, ratioPerMagnitude, minimum, maximum } = STAR_RADIUS;
+  return clampValue(atMagnitudeZero * ratioPerMagnitude ** magnitude, minimum, maximum);
+}
+
+export function getStarCircle({ xs, ys, radii }: StarField, fieldIndex: number): ScreenCircle {
+  return { x: xs[fieldIndex], y: ys[fieldIndex], radius: radii[fieldIndex] };
+}
+
+function countStarsWithinLimit({ magnitudes, count }: StarTable, limitMagnitude: number): number {
+  const storedLimit = Math.fround(limitMagnitude);
+  let low = 0;
+  let high = count;
+  while (low < high) {
+    const middle = (low + high) >> 1;
+    if (magnitudes[middle] <= storedLimit) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** This loop visits every star on every frame, so it inlines the projection and allocates nothing. */
+function projectBrightestStars(
+  context: FrameContext,
+  starCount: number,
+  baseRadii: Float32Array,
+  field: StarField,
+): void {
+  const { unitVectors, magnitudes } = context.catalog.stars;
+  const { starIndices, xs, ys, radii } = field;
+  const { symbolScale, j2000ToCamera } = context;
+  const { scale, viewport } = context.projection;
+  const { x: rightX, y: rightY, z: rightZ } = j2000ToCamera[0];
+  const { x: upX, y: upY, z: upZ } = j2000ToCamera[1];
+  const { x: backX, y: backY, z: backZ } = j2000ToCamera[2];
+  const centerX = viewport.width / 2;
+  const centerY = viewport.height / 2;
+  const maxOffsetX = centerX + CULL_MARGIN;
+  const maxOffsetY = centerY + CULL_MARGIN;
+  const maxDepth = -Math.cos(2 * Math.atan(Math.hypot(maxOffsetX, maxOffsetY) / scale));
+  const fadeStartMagnitude = context.request.limitMagnitude - FADE_MAGNITUDE_RANGE;
+  const fadePerMagnitude = (1 - RADIUS_FACTOR_AT_LIMIT) / FADE_MAGNITUDE_RANGE;
+
+  let count = 0;
+  for (let starIndex = 0, offset = 0; starIndex < starCount; starIndex++, offset += 3) {
+    const x = unitVectors[offset];
+    const y = unitVectors[offset + 1];
+    const z = unitVectors[offset + 2];
+    const depth = backX * x + backY * y + backZ * z;
+    if (depth > maxDepth) continue;
+    const factor = scale / (1 - depth);
+    const offsetX = (rightX * x + rightY * y + rightZ * z) * factor;
+    if (offsetX > maxOffsetX || offsetX < -maxOffsetX) continue;
+    const offsetY = (upX * x + upY * y + upZ * z) * factor;
+    if (offsetY > maxOffsetY || offsetY < -maxOffsetY) continue;
+
+    const fade = (magnitudes[starIndex] - fadeStartMagnitude) * fadePerMagnitude;
+    starIndices[count] = starIndex;
+    xs[count] = centerX + offsetX;
+    ys[count] = centerY - offsetY;
+    radii[count] = baseRadii[starIndex] * symbolScale * (fade > 0 ? 1 - fade : 1);
+    count++;
+  }
+  field.count = count;
+}
+
+function addPinnedStar(context: FrameContext, starIndex: number, baseRadius: number, field: StarField): void {
+  const point = projectJ2000ToScreen(context, getStarVector(context.catalog.stars, starIndex));
+  if (!isInsideViewport(point, context.projection.viewport, CULL_MARGIN)) return;
+  const existingIndex = field.starIndices.subarray(0, field.count).indexOf(starIndex);
+  const fieldIndex = existingIndex >= 0 ? existingIndex : field.count++;
+  field.starIndices[fieldIndex] = starIndex;
+  field.xs[fieldIndex] = point.x;
+  field.ys[fieldIndex] = point.y;
+  field.radii[fieldIndex] = Math.max(baseRadius, MIN_PINNED_RADIUS) * context.symbolScale;
+}
+
+/** Returns a function that projects the stars of a frame. Each call overwrites the previous result. */
+export function createStarProjector(stars: StarTable): (context: FrameContext) => StarField {
+  const baseRadii = stars.magnitudes.map(computeStarRadius);
+  const field: StarField = {
+    count: 0,
+    starIndices: new Uint16Array(stars.count),
+    xs: new Float32Array(stars.count),
+    ys: new Float32Array(stars.count),
+    radii: new Float32Array(stars.count),
+  };
+
+  return (context) => {
+    projectBrightestStars(
+      context,
+      countStarsWithinLimit(stars, context.request.limitMagnitude),
+      baseRadii,
+      field,
+    );
+    for (const object of context.pinnedObjects) {
+      if (object.kind !== 'star') continue;
+      const starIndex = getStarIndex(context.catalog, object.id);
+      addPinnedStar(context, starIndex, baseRadii[starIndex], field);
+    }
+    return field;
+  };
+}

@@ -1,6 +1,4 @@
-import { KM_PER_AU } from 'astronomy-engine';
-
-import { computeObserverOffsetEnu, EARTH_EQUATORIAL_RADIUS_KM } from '@/core/astronomy/bodyPositions';
+import { computeObserverOffsetEnu } from '@/core/astronomy/bodyPositions';
 import { DEGREES_PER_RADIAN } from '@/core/math/angles';
 import { computeSmoothStep } from '@/core/math/scalars';
 import {
@@ -23,7 +21,7 @@ export interface EarthShadow {
 }
 
 /** The opaque part of the atmosphere enlarges the Earth's shadow by about 1%. */
-const SHADOW_CASTER_RADIUS_AU = (1.01 * EARTH_EQUATORIAL_RADIUS_KM) / KM_PER_AU;
+const SHADOW_ENLARGEMENT = 1.01;
 
 /** Daylight looks unchanged until this fraction of the Sun's diameter is covered. */
 const NOTICEABLE_ECLIPSE_MAGNITUDE = 0.75;
@@ -33,7 +31,8 @@ export function computeEarthShadow({ site, bodies: { sun, moon } }: SkyState): E
   const distanceAu = computeLength(
     addVectors(scaleVector(moon.directionEnu, moon.distanceAu), observerOffset),
   );
-  const earthRadiusDeg = (SHADOW_CASTER_RADIUS_AU / moon.distanceAu) * DEGREES_PER_RADIAN;
+  const earthRadiusAu = SHADOW_ENLARGEMENT * computeLength(observerOffset);
+  const earthRadiusDeg = (earthRadiusAu / moon.distanceAu) * DEGREES_PER_RADIAN;
   const divergenceDeg = (sun.angularRadiusDeg * distanceAu) / moon.distanceAu;
   return {
     directionEnu: normalizeVector(

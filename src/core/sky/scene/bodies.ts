@@ -1,4 +1,4 @@
-import { BODY_IDS, type BodyId, isPlanet, type PlanetId } from '@/core/astronomy/bodies';
+import { BODY_IDS, isPlanet, type PlanetId } from '@/core/astronomy/bodies';
 import type { BodyPosition } from '@/core/astronomy/bodyPositions';
 import { convertEquatorialToVector } from '@/core/astronomy/coordinates';
 import { J2000_OBLIQUITY_DEG } from '@/core/astronomy/ecliptic';

@@ -1,11 +1,10 @@
 import type { Catalog } from '@/core/catalog/catalog';
 import { getObjectKey, type SkyObjectRef } from '@/core/catalog/skyObject';
-import { type Matrix3, multiplyMatrices, transformVector, transposeMatrix } from '@/core/math/matrix3';
-import { convertQuaternionToMatrix } from '@/core/math/quaternion';
+import { type Matrix3, multiplyMatrices, transformVector } from '@/core/math/matrix3';
 import { clampValue } from '@/core/math/scalars';
 import { addVectors, normalizeVector, scaleVector, type Vector3 } from '@/core/math/vector3';
 
-import { DEFAULT_FOV_DEG } from '../camera';
+import { computeEnuToCamera, DEFAULT_FOV_DEG } from '../camera';
 import {
   computeProjectionScale,
   createProjection,
@@ -46,7 +45,7 @@ function listPinnedObjects({ selectedObject, targetObject, starHopPath }: SceneR
 
 export function createFrameContext(catalog: Catalog, request: SceneRequest): FrameContext {
   const { camera, viewport, state } = request;
-  const enuToCamera = transposeMatrix(convertQuaternionToMatrix(camera.orientation));
+  const enuToCamera = computeEnuToCamera(camera.orientation);
   const projection = createProjection(enuToCamera, camera.fovDeg, viewport);
   const zoom = projection.scale / REFERENCE_SCALE;
   return {

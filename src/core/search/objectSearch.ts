@@ -11,7 +11,7 @@ import {
   normalizeObjectName,
   type SearchMatch,
 } from './nameIndex';
-import { matchApproximately, matchLiterally } from './termMatching';
+import { matchApproximately, matchLiterally, type TermMatcher } from './termMatching';
 
 export interface ObjectSearchIndex {
   readonly catalog: Catalog;
@@ -46,28 +46,22 @@ function normalizeQuery(text: string): string {
   const spelledText = normalizeObjectName(text)
     .replace(/[α-ω]/g, (letter) => ` ${GREEK_LETTER_NAMES[letter]} `)
     .replace(/(^|\D)0+(?=\d)/g, '$1');
-  return normalizeObjectName(spelledText);
+  // As two words, "m 25" would match the word prefixes of "Mel 25".
+  return normalizeObjectName(spelledText).replace(/^m (?=\d)/, 'm');
 }
 
-function findLiteralMatches(index: ObjectSearchIndex, queryText: string): SearchMatch[] {
-  return findNameMatches(index.names, queryText, matchLiterally).concat(
-    findDesignationMatches(index.designations, queryText, matchLiterally),
+function findMatchesWith(index: ObjectSearchIndex, queryText: string, matchTerm: TermMatcher): SearchMatch[] {
+  return findNameMatches(index.names, queryText, matchTerm).concat(
+    findDesignationMatches(index.designations, queryText, matchTerm),
   );
-}
-
-function findApproximateMatches(index: ObjectSearchIndex, queryText: string): SearchMatch[] {
-  const designationMatches = findDesignationMatches(index.designations, queryText, matchApproximately);
-  // A catalog number with one wrong digit names a different object.
-  if (/\d/.test(queryText)) return designationMatches;
-  return findNameMatches(index.names, queryText, matchApproximately).concat(designationMatches);
 }
 
 /** Tries approximate matching and the removal of filler words only if `queryText` has no literal match. */
 function findMatches(index: ObjectSearchIndex, queryText: string): SearchMatch[] {
-  const literalMatches = findLiteralMatches(index, queryText);
+  const literalMatches = findMatchesWith(index, queryText, matchLiterally);
   if (literalMatches.length > 0) return literalMatches;
 
-  const approximateMatches = findApproximateMatches(index, queryText);
+  const approximateMatches = findMatchesWith(index, queryText, matchApproximately);
   const keywordText = normalizeObjectName(queryText.replace(FILLER_WORDS, ''));
   if (keywordText === '' || keywordText === queryText) return approximateMatches;
   // "Crab Nebula" is not in the catalog, and must not find the constellation of the Crab.

@@ -6,6 +6,7 @@ export interface SearchTerm {
   /** `words` without separators, so that "m 31" equals "m31". */
   readonly key: string;
   readonly phoneticKey: string;
+  readonly digits: string;
   /** One bit for each character of `key`, by character code modulo 32. */
   readonly characterMask: number;
 }
@@ -23,6 +24,8 @@ const PARTIAL_MATCH_PENALTY = 0.75;
 const PHONETIC_MATCH_BONUS = 0.5;
 
 const MIN_PHONETIC_KEY_LENGTH = 3;
+/** One edit turns a shorter catalog prefix into another, as from "M106" to "C106". */
+const MIN_CORRECTED_CATALOG_NAME_LENGTH = 5;
 const MIN_PARTIAL_QUERY_LENGTH = 5;
 /** The query lengths from which one, two and three edits are allowed. */
 const EDIT_LENGTH_THRESHOLDS = [4, 6, 12];
@@ -49,7 +52,7 @@ export function createSearchTerm(normalizedText: string): SearchTerm {
   const key = words.join('');
   let characterMask = 0;
   for (let index = 0; index < key.length; index++) characterMask |= 1 << key.charCodeAt(index);
-  return { words, key, phoneticKey: computePhoneticKey(key), characterMask };
+  return { words, key, phoneticKey: computePhoneticKey(key), digits: key.replace(/\D/g, ''), characterMask };
 }
 
 /** Matches the whole term, its start, or the starts of its words in any order. */
@@ -98,8 +101,13 @@ function computePartialMatchCost({ key, phoneticKey }: SearchTerm, term: SearchT
   return isPhoneticPrefix ? PHONETIC_MATCH_COST + PARTIAL_MATCH_PENALTY : Infinity;
 }
 
-/** Matches typing errors and phonetic spellings. */
+/** Matches typing errors and phonetic spellings. Digits must be equal, as another number is another object. */
 export const matchApproximately: TermMatcher = (query, term) => {
+  if (query.digits !== term.digits) return null;
+  if (query.digits !== '' && query.key.length - query.digits.length < MIN_CORRECTED_CATALOG_NAME_LENGTH) {
+    return null;
+  }
+
   const isHomophone = query.phoneticKey === term.phoneticKey;
   const maxEditCount = getMaxEditCount(query.key.length);
   // Each query character that the term lacks needs an edit, which rules out most terms cheaply.

@@ -96,6 +96,8 @@ describe('searchSkyObjects', () => {
     ['orion belt', "Orion's Belt"],
     ['andromida galaxy', 'Andromeda Galaxy'],
     ['gama cas', 'Navi'],
+    ['messer 31', 'Andromeda Galaxy'],
+    ['47 tucane', '47 Tucanae'],
     ['epsilon eridanni', 'Ran'],
   ])('reads the misspelling "%s" as %s', (text, expectedName) => {
     expect(searchNames(text)[0]).toBe(expectedName);
@@ -131,12 +133,22 @@ describe('searchSkyObjects', () => {
     ]);
   });
 
-  it.each(['', '  ', '.*', 'm57', 'hip 1', '300 cyg', 'crab nebula', 'pluto', 'constructor'])(
-    'finds nothing for "%s"',
-    (text) => {
-      expect(searchNames(text)).toEqual([]);
-    },
-  );
+  it.each([
+    '',
+    '  ',
+    '.*',
+    'm57',
+    'm 25',
+    'm106',
+    'messier 32',
+    'hip 1',
+    '300 cyg',
+    'crab nebula',
+    'pluto',
+    'constructor',
+  ])('finds nothing for "%s"', (text) => {
+    expect(searchNames(text)).toEqual([]);
+  });
 
   it('finds nothing for text over the length limit', () => {
     expect(searchNames('sirius'.padEnd(MAX_OBJECT_QUERY_LENGTH + 1))).toEqual([]);

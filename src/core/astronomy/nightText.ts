@@ -2,7 +2,7 @@ import { getDurationMs } from '@/core/time/intervals';
 import {
   formatClockTime,
   formatDate,
-  formatDuration,
+  formatIntervalDuration,
   formatTimeRange,
   type TimeFormat,
 } from '@/core/time/timeText';
@@ -28,9 +28,12 @@ function getDarknessHeadline({ darkInterval, duskMs, dawnMs }: NightSummary, tim
 export function describeDarkness(summary: NightSummary, timeFormat: TimeFormat): DarknessText {
   const { duskMs, dawnMs, darknessReturnDate } = summary;
   const notes: string[] = [...SUN_NOTES[summary.sunDown]];
-  if (duskMs !== null && dawnMs !== null) notes.push(`${formatDuration(dawnMs - duskMs)} of full darkness`);
-  if (darknessReturnDate)
+  if (duskMs !== null && dawnMs !== null) {
+    notes.push(`${formatIntervalDuration({ startMs: duskMs, endMs: dawnMs })} of full darkness`);
+  }
+  if (darknessReturnDate) {
     notes.push(`Full darkness returns on ${formatDate(darknessReturnDate, 'monthDay')}`);
+  }
   return { headline: getDarknessHeadline(summary, timeFormat), notes };
 }
 

@@ -10,6 +10,8 @@ export interface RiseAndSet {
   readonly isUp: boolean;
   /** The rise that began the current pass. Null if the target is down or has been up for over 30 days. */
   readonly previousRiseMs: number | null;
+  /** The set that ended the last pass. Null if the target is up or has been down for over 30 days. */
+  readonly previousSetMs: number | null;
   /** Null if there is none within a year: a target that is down then never rises. */
   readonly nextRiseMs: number | null;
   /** Null if there is none within a year: a target that is up then never sets. */
@@ -74,17 +76,16 @@ export function findRiseAndSet(
 
   // A crossing is only accurate to a fraction of a second, so the state is sampled clear of it.
   const stateTimeMs = Math.min(timeMs + MS_PER_SECOND, (firstCrossingMs ?? Infinity) - MS_PER_SECOND);
-  if (getHorizonClearanceDeg(stateTimeMs) <= 0) {
-    return { isUp: false, previousRiseMs: null, nextRiseMs: firstCrossingMs, nextSetMs: secondCrossingMs };
-  }
-
+  const isUp = getHorizonClearanceDeg(stateTimeMs) > 0;
   const getPastClearanceDeg = (elapsedMs: number) => getHorizonClearanceDeg(stateTimeMs - elapsedMs);
-  const timeSinceRiseMs = findNextCrossing(getPastClearanceDeg, target, 0, BACKWARD_SEARCH_MS);
+  const timeSinceCrossingMs = findNextCrossing(getPastClearanceDeg, target, 0, BACKWARD_SEARCH_MS);
+  const previousCrossingMs = timeSinceCrossingMs === null ? null : stateTimeMs - timeSinceCrossingMs;
   return {
-    isUp: true,
-    previousRiseMs: timeSinceRiseMs === null ? null : stateTimeMs - timeSinceRiseMs,
-    nextRiseMs: secondCrossingMs,
-    nextSetMs: firstCrossingMs,
+    isUp,
+    previousRiseMs: isUp ? previousCrossingMs : null,
+    previousSetMs: isUp ? null : previousCrossingMs,
+    nextRiseMs: isUp ? secondCrossingMs : firstCrossingMs,
+    nextSetMs: isUp ? firstCrossingMs : secondCrossingMs,
   };
 }
 

@@ -6,7 +6,8 @@ import { type BodyPosition, computeBodyPositions, computeGeocentricSeparationDeg
 import type { Observer } from './coordinates';
 import type { Ephemeris } from './ephemeris';
 import { computeMoonPhase } from './moonPhase';
-import { CIVIL_DUSK_ALTITUDE_DEG, type Night } from './nights';
+import { CIVIL_DUSK_ALTITUDE_DEG, findNight, type Night } from './nights';
+import type { ObservingSite } from './observingSite';
 import {
   ALTITUDE_STEP_MS,
   createSkyTrack,
@@ -130,15 +131,17 @@ function getPlanetVisibility(context: VisibilityContext, planetId: PlanetId): Bo
   };
 }
 
-/** Returns the visibility of the Moon, then of Mercury to Neptune. `night` is the result of `findTonight`. */
+/** Returns the visibility of the Moon, then of Mercury to Neptune. `tonight` is the result of `findTonight`. */
 export function listBodyVisibilities(
   ephemeris: Ephemeris,
-  observer: Observer,
-  night: Night,
+  site: ObservingSite,
+  tonight: Night,
   nowMs: number,
 ): BodyVisibility[] {
-  const positions = computeBodyPositions(ephemeris, observer, nowMs);
-  const context = { ephemeris, observer, night, nowMs, positions };
+  // Without a sunrise, tonight lasts until noon on the clock, which can be after its window has ended.
+  const night = nowMs < tonight.window.endMs ? tonight : findNight(ephemeris, site, nowMs);
+  const positions = computeBodyPositions(ephemeris, site, nowMs);
+  const context = { ephemeris, observer: site, night, nowMs, positions };
   return [
     getMoonVisibility(context),
     ...PLANET_IDS.map((planetId) => getPlanetVisibility(context, planetId)),

@@ -29,8 +29,9 @@ export function describeNextRiseOrSet(
   nowMs: number,
   timeFormat: TimeFormat,
 ): string {
-  if (isUp)
+  if (isUp) {
     return nextSetMs === null ? 'Never sets' : `Sets ${formatDayAndTime(nextSetMs, nowMs, timeFormat)}`;
+  }
   return nextRiseMs === null
     ? 'Never rises here'
     : `Rises ${formatDayAndTime(nextRiseMs, nowMs, timeFormat)}`;

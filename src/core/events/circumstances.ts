@@ -1,3 +1,4 @@
+import type { BodyId } from '@/core/astronomy/bodies';
 import type { Ephemeris } from '@/core/astronomy/ephemeris';
 import { CIVIL_DUSK_ALTITUDE_DEG, findNightWindow, findTonight } from '@/core/astronomy/nights';
 import type { ObservingSite } from '@/core/astronomy/observingSite';
@@ -10,7 +11,6 @@ import {
   getSkyMoment,
   type SkyTrack,
 } from '@/core/astronomy/skyTrack';
-import type { BodyId } from '@/core/astronomy/bodies';
 import { MIN_VISIBLE_ALTITUDE_DEG } from '@/core/astronomy/visibility';
 import { clampValue } from '@/core/math/scalars';
 import { createIntervalAround, MS_PER_HOUR, type TimeInterval } from '@/core/time/intervals';

@@ -27,23 +27,14 @@ const RELATIVE_DAY_NAMES = new Map([
   [1, 'tomorrow'],
 ]);
 
-function roundToMinute(timeMs: number): number {
-  return Math.round(timeMs / MS_PER_MINUTE) * MS_PER_MINUTE;
-}
-
 function splitDuration(durationMs: number): { hours: number; minutes: number } {
-  const roundedMs = roundToMinute(durationMs);
+  const roundedMs = Math.round(durationMs / MS_PER_MINUTE) * MS_PER_MINUTE;
   return { hours: Math.floor(roundedMs / MS_PER_HOUR), minutes: (roundedMs % MS_PER_HOUR) / MS_PER_MINUTE };
 }
 
-/** Returns "18:12" or "6:12 PM" with the seconds dropped, as a running clock shows it. */
-export function formatClockReading(timeMs: number, { getUtcOffsetMs, uses24HourClock }: TimeFormat): string {
+/** Returns "18:12" or "6:12 PM" with the seconds dropped, as on a clock. */
+export function formatClockTime(timeMs: number, { getUtcOffsetMs, uses24HourClock }: TimeFormat): string {
   return dayjs.utc(timeMs + getUtcOffsetMs(timeMs)).format(uses24HourClock ? 'HH:mm' : 'h:mm A');
-}
-
-/** Returns "18:12" or "6:12 PM" for the nearest minute, as an almanac lists it. */
-export function formatClockTime(timeMs: number, timeFormat: TimeFormat): string {
-  return formatClockReading(roundToMinute(timeMs), timeFormat);
 }
 
 /** Returns, for example, "18:12 – 06:01". */
@@ -65,7 +56,7 @@ export function formatDateRange(startDate: LocalDate, endDate: LocalDate): strin
 
 /** Returns a phrase such as "today at 18:12", "tomorrow at 01:03" or "Jul 26 at 00:40". */
 export function formatDayAndTime(timeMs: number, nowMs: number, timeFormat: TimeFormat): string {
-  const localDate = getLocalDate(roundToMinute(timeMs), timeFormat.getUtcOffsetMs);
+  const localDate = getLocalDate(timeMs, timeFormat.getUtcOffsetMs);
   const dayCount = countDaysBetween(getLocalDate(nowMs, timeFormat.getUtcOffsetMs), localDate);
   const dayText = RELATIVE_DAY_NAMES.get(dayCount) ?? formatDate(localDate, 'monthDay');
   return `${dayText} at ${formatClockTime(timeMs, timeFormat)}`;
@@ -78,8 +69,14 @@ export function formatDuration(durationMs: number): string {
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
 }
 
+/** Returns the duration between the whole minutes that `formatTimeRange` shows for the same interval. */
+export function formatIntervalDuration({ startMs, endMs }: TimeInterval): string {
+  const minuteCount = Math.floor(endMs / MS_PER_MINUTE) - Math.floor(startMs / MS_PER_MINUTE);
+  return formatDuration(minuteCount * MS_PER_MINUTE);
+}
+
 /** Returns "UTC", "UTC+3" or "UTC−3:30". */
-export function formatUtcOffset(offsetMs: number): string {
+function formatUtcOffset(offsetMs: number): string {
   if (offsetMs === 0) return 'UTC';
   const { hours, minutes } = splitDuration(Math.abs(offsetMs));
   const minuteText = minutes === 0 ? '' : `:${String(minutes).padStart(2, '0')}`;

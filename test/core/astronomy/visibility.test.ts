@@ -1,0 +1,102 @@
+import fc from 'fast-check';
+
+import type { BodyId } from '@/core/astronomy/bodies';
+import type { Ephemeris } from '@/core/astronomy/ephemeris';
+import { findTonight } from '@/core/astronomy/nights';
+import { type BodyVisibility, listBodyVisibilities } from '@/core/astronomy/visibility';
+import { describeTonightVisibility, OPTICAL_AID_TEXTS } from '@/core/astronomy/visibilityText';
+import type { Place } from '@/core/places/place';
+import {
+  create24HourFormat,
+  createSite,
+  expectTimeNear,
+  placeArbitrary,
+  supportedTimeArbitrary,
+} from '@test/support/almanac';
+import { loadFullEphemeris } from '@test/support/ephemeris';
+import { LONDON, TROMSO } from '@test/support/places';
+
+let ephemeris: Ephemeris;
+
+beforeAll(async () => {
+  ephemeris = await loadFullEphemeris();
+});
+
+function listVisibilities(place: Place, nowMs: number): BodyVisibility[] {
+  const site = createSite(place);
+  return listBodyVisibilities(ephemeris, site, findTonight(ephemeris, site, nowMs), nowMs);
+}
+
+function getVisibility(bodyId: BodyId, time: string, place = LONDON): BodyVisibility {
+  return listVisibilities(place, Date.parse(time)).find((visibility) => visibility.bodyId === bodyId)!;
+}
+
+describe('listBodyVisibilities', () => {
+  it('finds the short evening window of Mercury', () => {
+    const { tonight } = getVisibility('mercury', '2027-02-03T12:00Z');
+    const viewingWindow = tonight.isVisible ? tonight.viewingWindow : null;
+
+    expectTimeNear(viewingWindow?.startMs, '2027-02-03T17:30Z');
+    expectTimeNear(viewingWindow?.endMs, '2027-02-03T17:59Z');
+  });
+
+  it.each([
+    ['17:20', false],
+    ['17:45', true],
+    ['18:10', false],
+  ])('at %s gives Mercury isVisibleNow %s', (clockTime, isVisible) => {
+    expect(getVisibility('mercury', `2027-02-03T${clockTime}Z`).isVisibleNow).toBe(isVisible);
+  });
+
+  it('plans the coming night between solar noon and 12:00 in the polar night', () => {
+    expect(getVisibility('saturn', '2027-12-21T11:55+01:00', TROMSO).tonight.isVisible).toBe(true);
+  });
+
+  it('shows the Moon by day', () => {
+    expect(getVisibility('moon', '2027-01-15T14:00Z').isVisibleNow).toBe(true);
+  });
+
+  it('hides a Moon that is up but under 5% lit', () => {
+    const { isVisibleNow, position } = getVisibility('moon', '2027-01-09T13:00Z');
+
+    expect(position.altitudeDeg).toBeGreaterThan(5);
+    expect(isVisibleNow).toBe(false);
+  });
+
+  it.each([
+    ['saturn', null],
+    ['uranus', 'Needs binoculars'],
+    ['neptune', 'Needs a telescope'],
+  ] as const)('names the optical aid for %s', (bodyId, expectedText) => {
+    expect(OPTICAL_AID_TEXTS[getVisibility(bodyId, '2027-01-09').opticalAid]).toBe(expectedText);
+  });
+
+  it.each([
+    ['Best at 00:16 · halfway up in the south', 'jupiter', '2027-02-10T15:00Z', LONDON],
+    ['No longer visible tonight', 'mercury', '2027-02-03T20:00Z', LONDON],
+    ['Too close to the Sun tonight', 'jupiter', '2027-08-31T15:00Z', LONDON],
+    ['Too close to the Sun tonight', 'moon', '2027-01-07T15:00Z', LONDON],
+    ['The sky stays too bright tonight', 'saturn', '2027-06-21T15:00Z', TROMSO],
+    ['Too low to see tonight', 'moon', '2027-06-18T15:00Z', TROMSO],
+  ] as const)('says "%s" of %s at %s', (expectedText, bodyId, time, place) => {
+    expect(
+      describeTonightVisibility(getVisibility(bodyId, time, place).tonight, create24HourFormat(place)),
+    ).toBe(expectedText);
+  });
+
+  it('puts each best moment in the remainder of its viewing window', () => {
+    fc.assert(
+      fc.property(placeArbitrary, supportedTimeArbitrary, (place, nowMs) => {
+        const plans = listVisibilities(place, nowMs).flatMap(({ tonight }) =>
+          tonight.isVisible ? tonight : [],
+        );
+
+        for (const { bestMoment, viewingWindow } of plans) {
+          expect(bestMoment.timeMs).toBeGreaterThanOrEqual(Math.max(nowMs, viewingWindow.startMs));
+          expect(bestMoment.timeMs).toBeLessThanOrEqual(viewingWindow.endMs);
+          expect(bestMoment.altitudeDeg).toBeGreaterThan(-1);
+        }
+      }),
+    );
+  });
+});

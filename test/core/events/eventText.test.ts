@@ -1,0 +1,74 @@
+import type { Ephemeris } from '@/core/astronomy/ephemeris';
+import { formatCoveredFraction } from '@/core/events/eclipseText';
+import { findEventById } from '@/core/events/eventSearch';
+import { getSafetyWarning, listViewingAdvice, summarizeEvent } from '@/core/events/eventText';
+import { describeMeteorRate } from '@/core/events/meteorShowerText';
+import type { SkyEvent } from '@/core/events/skyEvent';
+import { create24HourFormat, createSite } from '@test/support/almanac';
+import { loadFullEphemeris } from '@test/support/ephemeris';
+import { LONDON } from '@test/support/places';
+
+let ephemeris: Ephemeris;
+
+beforeAll(async () => {
+  ephemeris = await loadFullEphemeris();
+});
+
+const TIME_FORMAT = create24HourFormat(LONDON);
+
+function getEvent(eventId: string): SkyEvent {
+  return findEventById(ephemeris, createSite(LONDON), eventId)!;
+}
+
+describe('summarizeEvent', () => {
+  it.each([
+    ['meteorShower-PER-2027-08-13', 'Best after moonset · northeast'],
+    ['eclipse-sun-2027-08-02', 'Sun 42% covered at 10:00 · southeast'],
+    ['eclipse-moon-2027-02-20', 'Subtle dimming at 23:12 · south'],
+    ['conjunction-jupiter-2027-01-23', '1.8° apart at 22:05 · southeast'],
+    ['opposition-jupiter-2027-02-11', 'Highest at 00:16 · south'],
+    ['newMoon-2027-01-07', 'Dark-sky night · 18:11 – 06:02'],
+  ])('summarizes %s', (eventId, expectedText) => {
+    expect(summarizeEvent(getEvent(eventId), TIME_FORMAT)).toBe(expectedText);
+  });
+});
+
+describe('listViewingAdvice', () => {
+  it.each([
+    ['eclipse-moon-2028-12-31', 'from moonrise at 15:50'],
+    ['eclipse-moon-2027-02-20', 'A subtle eclipse'],
+    ['opposition-uranus-2027-11-30', 'You need binoculars to see Uranus.'],
+    ['opposition-neptune-2027-09-28', 'You need a telescope to see Neptune.'],
+    ['meteorShower-GEM-2027-12-14', 'Moonlight will hide the fainter ones'],
+  ])('for %s says "%s"', (eventId, expectedText) => {
+    expect(listViewingAdvice(getEvent(eventId), TIME_FORMAT).join(' ')).toContain(expectedText);
+  });
+});
+
+describe('getSafetyWarning', () => {
+  it('warns for a solar eclipse', () => {
+    expect(getSafetyWarning(getEvent('eclipse-sun-2027-08-02'))).toContain('Never look at the Sun');
+  });
+
+  it('is null for a lunar eclipse', () => {
+    expect(getSafetyWarning(getEvent('eclipse-moon-2028-12-31'))).toBeNull();
+  });
+});
+
+describe('figures', () => {
+  it.each([
+    [0.002, 'under 1%'],
+    [0.998, '99%'],
+    [1, '100%'],
+  ])('formats a covered fraction of %d as %s', (fraction, expectedText) => {
+    expect(formatCoveredFraction(fraction)).toBe(expectedText);
+  });
+
+  it.each([
+    [0.3, 'one meteor an hour at most'],
+    [7.3, 'up to 7 meteors an hour'],
+    [88.8, 'up to 90 meteors an hour'],
+  ])('describes a rate of %d as "%s"', (rate, expectedText) => {
+    expect(describeMeteorRate(rate)).toBe(expectedText);
+  });
+});

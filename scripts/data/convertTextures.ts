@@ -2,16 +2,17 @@ import path from 'node:path';
 
 import sharp from 'sharp';
 
+import { interpolateLinear } from '@/core/math/scalars';
 import { writeAssetFile } from '@scripts/support/assetFiles';
 import { runCommand } from '@scripts/support/commandLine';
 
 const MAX_CHANNEL_VALUE = 255;
 const MEDIAN_WINDOW_PX = 7;
 /** A pixel may exceed the local median by this factor and offset. The limit removes stars and keeps dust lanes. */
-const PEAK_LIMIT = { factor: 1.3, offset: 2 };
+const PEAK_LIMIT = { factor: 1.45, offset: 2 };
 const DENOISE_SIGMA_PX = 2.5;
 /** Below this channel value the panorama is mostly sensor noise, and its blurred copy is blended in. */
-const NOISE_LEVEL = 45;
+const NOISE_LEVEL = 36;
 const MOON_SIZE_PX = 256;
 
 /** Stores the square root of each channel, which keeps the dim outer regions free of JPEG blocks. */
@@ -27,7 +28,7 @@ async function convertMilkyWay(sourcePath: string): Promise<Uint8Array> {
   const blurred = await sharp(encoded, { raw }).blur(DENOISE_SIGMA_PX).raw().toBuffer();
   const denoised = encoded.map((value, index) => {
     const detailWeight = Math.min(1, medians[index] / NOISE_LEVEL);
-    return Math.round(blurred[index] + (value - blurred[index]) * detailWeight);
+    return Math.round(interpolateLinear(blurred[index], value, detailWeight));
   });
   return sharp(denoised, { raw }).jpeg({ quality: 93, chromaSubsampling: '4:4:4' }).toBuffer();
 }

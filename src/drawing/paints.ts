@@ -65,8 +65,9 @@ export function createPaints({ Skia, PaintStyle, PointMode, StrokeJoin }: SkiaMo
     getDottedPaint: createPaintGetter(dottedPaint),
     drawSegments(canvas, points, stroke, opacityFactor) {
       // The native `drawPoints` throws on an empty array.
-      if (points.length > 0)
-        {canvas.drawPoints(PointMode.Lines, points, getStrokePaint(stroke, opacityFactor));}
+      if (points.length > 0) {
+        canvas.drawPoints(PointMode.Lines, points, getStrokePaint(stroke, opacityFactor));
+      }
     },
   };
 }

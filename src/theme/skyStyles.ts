@@ -19,15 +19,15 @@ const DEEP_SPACE: SkyStyle = {
     defineStop(-18, '#030614', '#14244C', '#1B2F6600', '#3A4A8000'),
     defineStop(-12, '#050B24', '#1C2F62', '#22408899', '#8A5A6E80'),
     defineStop(-6, '#0A173F', '#3D4482', '#4468B8CC', '#FA8A48F0'),
-    defineStop(0, '#132C66', '#7670A0', '#7C94C8B3', '#FFB45EFF'),
-    defineStop(8, '#123A82', '#4A82BE', '#78AAE073', '#E8D0A800'),
+    defineStop(0, '#11275E', '#635E94', '#5478BCB3', '#FFAA4EFF'),
+    defineStop(8, '#0E2E70', '#3A6FAE', '#4C86CC66', '#E8D0A800'),
   ],
   lightPollution: '#6A547099',
-  milkyWay: { outerColor: '#5266C8', coreColor: '#F0D6E4', saturation: 0.55, opacity: 0.9 },
+  milkyWay: { outerColor: '#6470CC', coreColor: '#E6D2F4', saturation: 0.48, opacity: 1 },
   stars: {
     colors: ['#B8D4FF', '#DCE8FF', '#FFFFFF', '#FFF4D8', '#FFE4A8', '#FFCB8A', '#FFAE70', '#FF8866'],
     highlight: '#FFFFFF',
-    glowOpacity: 0.6,
+    glowOpacity: 0.72,
   },
   line: { color: '#D9A84E', width: 0.9, opacity: 0.55 },
   highlightedLine: { color: '#E8BA62', width: 1.5, opacity: 0.95 },
@@ -44,13 +44,13 @@ const DEEP_SPACE: SkyStyle = {
   labelColors: {
     object: '#FFF6D6',
     deepSky: '#C9D3F5',
-    constellation: '#E2B660',
+    constellation: '#EAC06C',
     highlightedConstellation: '#FFF6D6',
     cardinal: '#E8BA62',
     intercardinal: '#C9A05A',
     degreeMark: '#A8AFBF',
   },
-  labelOutline: { color: '#030816', width: 2.6, opacity: 0.6 },
+  labelOutline: { color: '#030816', width: 2.6, opacity: 0.68 },
   labelDetailOffset: 0,
 };
 
@@ -61,7 +61,7 @@ const PARCHMENT: SkyStyle = {
     defineStop(8, '#F3EBD4', '#EADAB4', '#FFF6DCB3', '#EBC89000'),
   ],
   lightPollution: '#D8B88066',
-  milkyWay: { outerColor: '#B8935A', coreColor: '#8A6234', saturation: 0, opacity: 0.72 },
+  milkyWay: { outerColor: '#B8935A', coreColor: '#8A6234', saturation: 0, opacity: 0.62 },
   stars: { colors: ['#2B1D0E'], highlight: null, glowOpacity: 0 },
   line: { color: '#8A4B26', width: 0.9, opacity: 0.62 },
   highlightedLine: { color: '#8E2F16', width: 1.6, opacity: 0.95 },
@@ -72,10 +72,10 @@ const PARCHMENT: SkyStyle = {
   glowStrength: 0,
   // Maps luminance from ink to a light paper tone.
   bodyColorMatrix: [
-    0.25, 0.49, 0.09, 0, 0.19, 0.25, 0.49, 0.09, 0, 0.11, 0.22, 0.43, 0.08, 0, 0.03, 0, 0, 0, 1, 0,
+    0.28, 0.55, 0.1, 0, 0.02, 0.27, 0.53, 0.1, 0, -0.05, 0.24, 0.47, 0.09, 0, -0.13, 0, 0, 0, 1, 0,
   ],
   bodyOutline: { color: '#2B1D0E', width: 1, opacity: 0.9 },
-  ground: { color: '#8A6D45', opacity: 0.86, haze: 0.5, hasRidges: true, horizonLine: '#4A2E1466' },
+  ground: { color: '#94764C', opacity: 0.84, haze: 0.55, hasRidges: true, horizonLine: '#4A2E1466' },
   grid: null,
   labelFonts: SERIF_LABEL_FONTS,
   labelColors: {
@@ -122,7 +122,7 @@ const TECHNICAL: SkyStyle = {
     degreeMark: '#4A9FA0',
   },
   labelOutline: { color: '#010A0D', width: 3, opacity: 0.8 },
-  labelDetailOffset: 0.35,
+  labelDetailOffset: 0.15,
 };
 
 const VIBRANT: SkyStyle = {
@@ -135,7 +135,7 @@ const VIBRANT: SkyStyle = {
     defineStop(8, '#2A2A9C', '#7A5CC8', '#A088F073', '#FFB8C000'),
   ],
   lightPollution: '#A8387880',
-  milkyWay: { outerColor: '#8A48FF', coreColor: '#FFC8F0', saturation: 0.9, opacity: 1.15 },
+  milkyWay: { outerColor: '#8A48FF', coreColor: '#FFC8F0', saturation: 0.75, opacity: 1.2 },
   stars: {
     colors: ['#6FB8FF', '#A8DCFF', '#FFFFFF', '#FFF2A8', '#FFDA70', '#FFB454', '#FF8E4E', '#FF6060'],
     highlight: '#FFFFFF',
@@ -156,7 +156,7 @@ const VIBRANT: SkyStyle = {
     intercardinal: '#E0A0D4',
     degreeMark: '#E0A0D4',
   },
-  labelOutline: { color: '#14042E', width: 2.6, opacity: 0.6 },
+  labelOutline: { color: '#14042E', width: 2.6, opacity: 0.7 },
 };
 
 const CLEAN: SkyStyle = {
@@ -189,7 +189,7 @@ const CLEAN: SkyStyle = {
     degreeMark: '#B4BCCC',
   },
   labelOutline: { color: '#141B29', width: 2.6, opacity: 0.6 },
-  labelDetailOffset: -0.5,
+  labelDetailOffset: -0.65,
 };
 
 const SKY_STYLES: Readonly<Record<SkyStyleId, SkyStyle>> = {

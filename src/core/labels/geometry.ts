@@ -32,12 +32,22 @@ export function intersectsSegment(rectangle: Rectangle, start: Point, end: Point
   );
 }
 
-/** Returns true if `rectangle` intersects any of the segments whose starts and ends alternate in `points`. */
-export function intersectsAnySegment(rectangle: Rectangle, points: readonly Point[]): boolean {
-  for (let index = 0; index < points.length; index += 2) {
-    if (intersectsSegment(rectangle, points[index], points[index + 1])) return true;
+export function intersectsRectangle(a: Rectangle, b: Rectangle): boolean {
+  return a.y < b.y + b.height && b.y < a.y + a.height && a.x < b.x + b.width && b.x < a.x + a.width;
+}
+
+/** Returns the smallest rectangle that contains `points`, which must not be empty. */
+export function computeBoundingBox(points: readonly Point[]): Rectangle {
+  let { x: left, y: top } = points[0];
+  let { x: right, y: bottom } = points[0];
+  for (let index = 1; index < points.length; index++) {
+    const { x, y } = points[index];
+    if (x < left) left = x;
+    if (x > right) right = x;
+    if (y < top) top = y;
+    if (y > bottom) bottom = y;
   }
-  return false;
+  return { x: left, y: top, width: right - left, height: bottom - top };
 }
 
 export function computeDistance(a: Point, b: Point): number {

@@ -1,7 +1,7 @@
 import { getObjectName } from '@/core/catalog/description';
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
 
-import { isInsideViewport, type ScreenPoint, unprojectScreenToEnu } from './projection';
+import { computeAltitudeSine, isInsideViewport, type ScreenPoint } from './projection';
 import { getStarCircle } from './scene/stars';
 import type { SkyScene } from './scene/types';
 
@@ -13,7 +13,7 @@ export interface NotableObject {
 const MAX_COUNT_PER_KIND = 5;
 
 function isVisible({ projection }: SkyScene, point: ScreenPoint): boolean {
-  return isInsideViewport(point, projection.viewport) && unprojectScreenToEnu(projection, point).z > 0;
+  return isInsideViewport(point, projection.viewport) && computeAltitudeSine(projection, point) > 0;
 }
 
 function listNamedStars(scene: SkyScene): SkyObjectRef[] {
@@ -21,8 +21,9 @@ function listNamedStars(scene: SkyScene): SkyObjectRef[] {
   const objects: SkyObjectRef[] = [];
   for (let index = 0; index < stars.count && objects.length < MAX_COUNT_PER_KIND; index++) {
     const id = catalog.stars.hipIds[stars.starIndices[index]];
-    if (catalog.starNames[id] && isVisible(scene, getStarCircle(stars, index)))
-      {objects.push({ kind: 'star', id });}
+    if (catalog.starNames[id] && isVisible(scene, getStarCircle(stars, index))) {
+      objects.push({ kind: 'star', id });
+    }
   }
   return objects;
 }

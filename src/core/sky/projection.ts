@@ -63,6 +63,13 @@ export function unprojectScreenToEnu(projection: SkyProjection, point: ScreenPoi
   return transformVector(transposeMatrix(projection.enuToCamera), unprojectScreenToCamera(projection, point));
 }
 
+/** Returns the sine of the altitude of the direction that is drawn at `point`. */
+export function computeAltitudeSine(projection: SkyProjection, point: ScreenPoint): number {
+  const { x, y, z } = unprojectScreenToCamera(projection, point);
+  const { enuToCamera } = projection;
+  return enuToCamera[0].z * x + enuToCamera[1].z * y + enuToCamera[2].z * z;
+}
+
 /** Returns true if `point` is inside `viewport` extended by `margin` points on every side. */
 export function isInsideViewport({ x, y }: ScreenPoint, { width, height }: Viewport, margin = 0): boolean {
   return x >= -margin && x <= width + margin && y >= -margin && y <= height + margin;

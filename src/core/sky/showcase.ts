@@ -11,23 +11,31 @@ export const SHOWCASE_TIME_MS = Date.UTC(2027, 7, 2, 4, 40);
 
 const SHOWCASE_SITE = { latitudeDeg: 32, longitudeDeg: -109.5, bortle: 1 };
 
-const BACKDROP_VIEW = { altitudeDeg: 22, azimuthDeg: 188, fovDeg: 85, limitMagnitude: MAX_LIMIT_MAGNITUDE };
-const THUMBNAIL_VIEW = { altitudeDeg: 22, azimuthDeg: 192, fovDeg: 58, limitMagnitude: 4 };
-const MAX_THUMBNAIL_SIZE = 200;
+const GALACTIC_CENTER_VIEW = { altitudeDeg: 27, azimuthDeg: 188 };
+const SHORT_EDGE_FOV_DEG = 40;
+const MAX_FOV_DEG = 78;
+const MIN_TALL_ASPECT_RATIO = 1.3;
+/** The field of view of a tall image reaches this far below the horizon, which leaves a strip of ground. */
+const GROUND_DEPTH_DEG = 7;
+const THUMBNAIL = { maxSize: 200, limitMagnitude: 4 };
 
 /**
  * Returns an unlabelled view of the Milky Way over Sagittarius and Scorpius, for backdrops and style previews.
  * `ephemeris` must cover `SHOWCASE_TIME_MS`.
  */
 export function createShowcaseRequest(ephemeris: Ephemeris, viewport: Viewport): SceneRequest {
-  const view =
-    Math.max(viewport.width, viewport.height) > MAX_THUMBNAIL_SIZE ? BACKDROP_VIEW : THUMBNAIL_VIEW;
+  const { width, height } = viewport;
+  const longEdge = Math.max(width, height);
+  const fovDeg = Math.min(MAX_FOV_DEG, (SHORT_EDGE_FOV_DEG * longEdge) / Math.min(width, height));
+  const isTall = height > MIN_TALL_ASPECT_RATIO * width;
+  const altitudeDeg = isTall ? fovDeg / 2 - GROUND_DEPTH_DEG : GALACTIC_CENTER_VIEW.altitudeDeg;
   return {
     state: computeSkyState(ephemeris, SHOWCASE_SITE, SHOWCASE_TIME_MS),
-    camera: { orientation: createLevelOrientation(view), fovDeg: view.fovDeg },
+    camera: { orientation: createLevelOrientation({ ...GALACTIC_CENTER_VIEW, altitudeDeg }), fovDeg },
     viewport,
-    limitMagnitude: view.limitMagnitude,
+    limitMagnitude: longEdge > THUMBNAIL.maxSize ? MAX_LIMIT_MAGNITUDE : THUMBNAIL.limitMagnitude,
     showLines: true,
     showLabels: false,
+    isDecorative: true,
   };
 }

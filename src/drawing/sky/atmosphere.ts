@@ -53,7 +53,7 @@ export function computeAtmosphere(
     eclipseDarkness,
     zenith: interpolateColor('zenith'),
     horizon: interpolateColor('horizon'),
-    halo: interpolateColor('halo'),
+    halo: mixColors(interpolateColor('halo'), interpolateColor('zenith'), eclipseDarkness),
     twilight: interpolateColor('twilight'),
   };
 }

@@ -19,16 +19,16 @@ export interface DiscLighting {
   readonly pixelRatio: number;
 }
 
-export const NIGHT_EARTHSHINE = 0.15;
+export const NIGHT_EARTHSHINE = 0.14;
 
 const PLANET_SURFACES: Record<PlanetId, Uniforms> = {
-  mercury: { bandFrequency: 5, bandDistortion: 0.35, ringOpacity: 0 },
-  venus: { bandFrequency: 4, bandDistortion: 0.15, ringOpacity: 0 },
-  mars: { bandFrequency: 6, bandDistortion: 0.2, ringOpacity: 0 },
-  jupiter: { bandFrequency: 13, bandDistortion: 0.012, ringOpacity: 0 },
-  saturn: { bandFrequency: 9, bandDistortion: 0, ringOpacity: 0.92 },
-  uranus: { bandFrequency: 4, bandDistortion: 0, ringOpacity: 0 },
-  neptune: { bandFrequency: 7, bandDistortion: 0.03, ringOpacity: 0 },
+  mercury: { bandFrequency: 9, mottling: 1, ringOpacity: 0 },
+  venus: { bandFrequency: 4, mottling: 0.5, ringOpacity: 0 },
+  mars: { bandFrequency: 6, mottling: 0.8, ringOpacity: 0 },
+  jupiter: { bandFrequency: 12, mottling: 0.08, ringOpacity: 0 },
+  saturn: { bandFrequency: 9, mottling: 0, ringOpacity: 0.92 },
+  uranus: { bandFrequency: 4, mottling: 0, ringOpacity: 0 },
+  neptune: { bandFrequency: 7, mottling: 0.2, ringOpacity: 0 },
 };
 
 const DISTANT_SHADOW: DiscShadow = { x: 100, y: 0, umbraRadius: 1, penumbraRadius: 2 };

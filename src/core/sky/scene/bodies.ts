@@ -22,7 +22,7 @@ interface PlacedBody {
 
 const PLANET_RADII: Record<PlanetId, number> = {
   mercury: 5,
-  venus: 8,
+  venus: 7.5,
   mars: 6.5,
   jupiter: 9.5,
   saturn: 6.5,
@@ -37,7 +37,7 @@ const SUN_AND_MOON_POINTS_PER_DEGREE = 61;
 export const PLANET_PHASE_ANGLE_RAD = 0.65;
 
 /** Discs are displaced while they are closer than this multiple of the sum of their radii. */
-const DISPLACEMENT_RANGE = 2.5;
+const DISPLACEMENT_RANGE = 1.7;
 
 /** The glow of a body extends to this many radii. */
 export const BODY_GLOW_RADII = 5;

@@ -14,7 +14,9 @@ const CELESTIAL_POLE_J2000 = { x: 0, y: 0, z: 1 };
 
 function isShown({ request, pinnedObjects }: FrameContext, object: DeepSkyObject): boolean {
   return (
-    (object.magnitude <= request.limitMagnitude && isDarkEnoughForDeepSky(request.state, object)) ||
+    (!request.isDecorative &&
+      object.magnitude <= request.limitMagnitude &&
+      isDarkEnoughForDeepSky(request.state, object)) ||
     pinnedObjects.some(({ kind, id }) => kind === 'deepSky' && id === object.id)
   );
 }

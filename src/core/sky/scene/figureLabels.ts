@@ -1,15 +1,20 @@
 import {
+  computeBoundingBox,
   computeDistance,
   containsPoint,
   interpolatePoints,
-  intersectsAnySegment,
   type Rectangle,
 } from '@/core/labels/geometry';
 import type { LabelSide } from '@/core/labels/labelLayout';
 import { transformVector, transposeMatrix } from '@/core/math/matrix3';
 import type { Vector3 } from '@/core/math/vector3';
 
-import { isInsideViewport, type ScreenPoint, unprojectScreenToCamera, type Viewport } from '../projection';
+import {
+  computeAltitudeSine,
+  isInsideViewport,
+  type ScreenPoint,
+  unprojectScreenToCamera,
+} from '../projection';
 import type { FigureGeometry, ProjectedFigure } from './figures';
 import { type FrameContext, projectJ2000ToScreen } from './frameContext';
 import type { LabelCollector } from './labelCollector';
@@ -33,7 +38,7 @@ export type AddFigureLabels = (
 ) => void;
 
 /** The level of detail from which constellations of rank 1, 2 and 3 are named. */
-const RANK_DETAIL_LEVELS = [-2, -0.35, 0.3];
+const RANK_DETAIL_LEVELS = [-2, -0.55, 0.3];
 const LINE_CLEARANCE = 7;
 const ANCHOR_SPACING = 60;
 const ANCHOR_INSET = 12;
@@ -52,33 +57,34 @@ function computeLineSides(start: ScreenPoint, end: ScreenPoint, length: number):
   ];
 }
 
-/** Returns points on the figure's lines that no control covers, those nearest to their centroid first. */
-function listLineAnchors(
-  { linePoints }: ProjectedFigure,
-  viewport: Viewport,
-  excludedAreas: readonly Rectangle[],
-): LineAnchor[] {
+/** Returns evenly spaced points on the figure's lines that are in view and under no control. */
+function sampleLines({ request }: FrameContext, { linePoints }: ProjectedFigure): LineAnchor[] {
   const anchors: LineAnchor[] = [];
-  let sumX = 0;
-  let sumY = 0;
   for (let index = 0; index < linePoints.length; index += 2) {
     const start = linePoints[index];
     const end = linePoints[index + 1];
     const length = computeDistance(start, end);
-    const sides = computeLineSides(start, end, length);
     const stepCount = Math.ceil(length / ANCHOR_SPACING);
     for (let step = 0; step < stepCount; step++) {
       const point = interpolatePoints(start, end, (step + 0.5) / stepCount);
-      if (!isInsideViewport(point, viewport, -ANCHOR_INSET)) continue;
-      if (excludedAreas.some((area) => containsPoint(area, point))) continue;
-      anchors.push({ point, sides });
-      sumX += point.x;
-      sumY += point.y;
+      if (!isInsideViewport(point, request.viewport, -ANCHOR_INSET)) continue;
+      if (request.excludedAreas?.some((area) => containsPoint(area, point))) continue;
+      anchors.push({ point, sides: computeLineSides(start, end, length) });
     }
   }
-  const centroid = { x: sumX / anchors.length, y: sumY / anchors.length };
+  return anchors;
+}
+
+/** Returns the candidate anchors, above the horizon if there are any, those nearest to their centre first. */
+function listLineAnchors(context: FrameContext, figure: ProjectedFigure): LineAnchor[] {
+  const allAnchors = sampleLines(context, figure);
+  if (allAnchors.length === 0) return allAnchors;
+  const risenAnchors = allAnchors.filter(({ point }) => computeAltitudeSine(context.projection, point) > 0);
+  const anchors = risenAnchors.length > 0 ? risenAnchors : allAnchors;
+  const { x, y, width, height } = computeBoundingBox(anchors.map(({ point }) => point));
+  const center = { x: x + width / 2, y: y + height / 2 };
   return anchors
-    .map((anchor) => ({ anchor, distance: computeDistance(anchor.point, centroid) }))
+    .map((anchor) => ({ anchor, distance: computeDistance(anchor.point, center) }))
     .sort((a, b) => a.distance - b.distance)
     .slice(0, MAX_ANCHOR_COUNT)
     .map(({ anchor }) => anchor);
@@ -90,8 +96,6 @@ export function createFigureLabeler(): AddFigureLabels {
   let placementCount = 0;
 
   return (context, collector, figures) => {
-    const { viewport, excludedAreas = [] } = context.request;
-
     function addName(
       figure: ProjectedFigure,
       key: string,
@@ -119,13 +123,13 @@ export function createFigureLabeler(): AddFigureLabels {
 
     function addNewName(figure: ProjectedFigure): void {
       const key = `figure:${placementCount}`;
-      const anchors = listLineAnchors(figure, viewport, excludedAreas);
-      const avoidsLines = (bounds: Rectangle) =>
-        !intersectsAnySegment(bounds, figure.linePoints) &&
-        !figures.some(({ linePoints }) => intersectsAnySegment(bounds, linePoints));
+      const anchors = listLineAnchors(context, figure);
+      // A name that crossed another figure's lines would seem to belong to that figure.
+      const avoidsOtherFigures = (bounds: Rectangle) =>
+        figure.isHighlighted || collector.avoidsLines(bounds, figure);
       const anchor =
-        anchors.find((candidate) => addName(figure, key, candidate, avoidsLines)) ??
-        anchors.find((candidate) => addName(figure, key, candidate));
+        anchors.find((candidate) => addName(figure, key, candidate, collector.avoidsLines)) ??
+        anchors.find((candidate) => addName(figure, key, candidate, avoidsOtherFigures));
       if (!anchor) return;
       const directionCamera = unprojectScreenToCamera(context.projection, anchor.point);
       const directionJ2000 = transformVector(transposeMatrix(context.j2000ToCamera), directionCamera);

@@ -7,7 +7,14 @@ import {
   type StarTable,
 } from '@/core/catalog/catalog';
 import { getFigureStarIndices } from '@/core/catalog/direction';
-import { computeDistance, interpolatePoints, intersectsSegment } from '@/core/labels/geometry';
+import {
+  computeBoundingBox,
+  computeDistance,
+  interpolatePoints,
+  intersectsRectangle,
+  intersectsSegment,
+  type Rectangle,
+} from '@/core/labels/geometry';
 import { addVectors, computeDotProduct, normalizeVector, type Vector3 } from '@/core/math/vector3';
 
 import type { ScreenPoint } from '../projection';
@@ -36,6 +43,8 @@ export interface FigureGeometry {
 
 export interface ProjectedFigure extends SceneFigure {
   readonly geometry: FigureGeometry;
+  /** Contains all of `linePoints`. */
+  readonly bounds: Rectangle;
 }
 
 const MIN_LINE_GAP = 4.5;
@@ -126,7 +135,23 @@ export function projectFigures(
     const isHighlighted = highlightedIds.includes(constellation.id);
     if (!isHighlighted && !(isDrawnByDefault && context.request.showLines)) continue;
     const linePoints = projectLines(context, geometry);
-    if (linePoints.length > 0) figures.push({ geometry, constellation, isHighlighted, linePoints });
+    if (linePoints.length > 0)
+      {figures.push({
+        geometry,
+        constellation,
+        isHighlighted,
+        linePoints,
+        bounds: computeBoundingBox(linePoints),
+      });}
   }
   return figures;
+}
+
+/** Returns true if a line of the figure crosses `rectangle`. */
+export function intersectsFigure(rectangle: Rectangle, { bounds, linePoints }: ProjectedFigure): boolean {
+  if (!intersectsRectangle(rectangle, bounds)) return false;
+  for (let index = 0; index < linePoints.length; index += 2) {
+    if (intersectsSegment(rectangle, linePoints[index], linePoints[index + 1])) return true;
+  }
+  return false;
 }

@@ -31,7 +31,7 @@ export interface FrameContext {
 }
 
 const REFERENCE_SCALE = computeProjectionScale(DEFAULT_FOV_DEG, { width: 390, height: 844 });
-const SYMBOL_SCALE = { zoomExponent: 0.3, minimum: 0.55, maximum: 1.6 };
+const SYMBOL_SCALE = { zoomExponent: 0.3, minimum: 0.5, maximum: 1.6 };
 const TANGENT_STEP = 1e-3;
 
 function listPinnedObjects({ selectedObject, targetObject, starHopPath }: SceneRequest): SkyObjectRef[] {

@@ -1,8 +1,10 @@
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
+import type { Rectangle } from '@/core/labels/geometry';
 import { createLabelLayout, type LabelLayout, type LabelRequest } from '@/core/labels/labelLayout';
 import { computeSmoothStep, interpolateLinear } from '@/core/math/scalars';
 
-import { isInsideViewport, type ScreenPoint, unprojectScreenToEnu } from '../projection';
+import { computeAltitudeSine, isInsideViewport, type ScreenPoint } from '../projection';
+import { intersectsFigure, type ProjectedFigure } from './figures';
 import type { FrameContext } from './frameContext';
 import type { LabelMetrics, LabelRole, SceneLabel } from './types';
 
@@ -22,6 +24,8 @@ export interface LabelCollector extends Pick<LabelLayout, 'reserveSymbol'> {
   admitsLabel(key: string, minDetailLevel: number): boolean;
   /** Returns false if the anchor is out of view, the label does not fit, or its key was already added. */
   addLabel(candidate: LabelCandidate): boolean;
+  /** Returns true if no constellation line, other than those of `ignoredFigure`, crosses `bounds`. */
+  avoidsLines(bounds: Rectangle, ignoredFigure?: ProjectedFigure): boolean;
   isAnimating(): boolean;
 }
 
@@ -38,11 +42,12 @@ const DIMMED_ALTITUDE_SINE = -0.03;
 export function createLabelCollectorFactory(): (
   context: FrameContext,
   metrics: LabelMetrics,
+  figures: readonly ProjectedFigure[],
 ) => LabelCollector {
   const layout = createLabelLayout();
   let entryTimesMs = new Map<string, number>();
 
-  return ({ request, projection, zoom }, metrics) => {
+  return ({ request, projection, zoom }, metrics, figures) => {
     const { viewport, excludedAreas = [], animationTimeMs } = request;
     const detailLevel = Math.log2(zoom) + metrics.detailOffset;
     const previousEntryTimesMs = entryTimesMs;
@@ -60,7 +65,7 @@ export function createLabelCollectorFactory(): (
     }
 
     function computeHorizonOpacity(anchor: ScreenPoint): number {
-      const dimming = computeSmoothStep(0, DIMMED_ALTITUDE_SINE, unprojectScreenToEnu(projection, anchor).z);
+      const dimming = computeSmoothStep(0, DIMMED_ALTITUDE_SINE, computeAltitudeSine(projection, anchor));
       return interpolateLinear(1, OPACITY_BELOW_HORIZON, dimming);
     }
 
@@ -100,6 +105,8 @@ export function createLabelCollectorFactory(): (
         detailLevel >= minDetailLevel - (layout.wasPlaced(key) ? DETAIL_HYSTERESIS : 0),
       addLabel,
       reserveSymbol: layout.reserveSymbol,
+      avoidsLines: (bounds, ignoredFigure) =>
+        !figures.some((figure) => figure !== ignoredFigure && intersectsFigure(bounds, figure)),
       isAnimating: () => isFading,
     };
   };

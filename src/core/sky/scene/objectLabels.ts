@@ -5,7 +5,7 @@ import { computeDistance } from '@/core/labels/geometry';
 import { POINT_LABEL_SIDES } from '@/core/labels/labelLayout';
 
 import type { FrameContext } from './frameContext';
-import { DETAIL_HYSTERESIS, type LabelCollector } from './labelCollector';
+import { DETAIL_HYSTERESIS, type LabelCandidate, type LabelCollector } from './labelCollector';
 import { getStarCircle } from './stars';
 import { computeRing, findSymbol, getBodyCircle, type SceneSymbols } from './symbols';
 import type { ScreenCircle } from './types';
@@ -19,7 +19,7 @@ const RESERVED_MAGNITUDE_RANGE = 1;
 /** A star this close to a brighter one looks like part of it and gets no name of its own. */
 const COMPANION_DISTANCE = 2;
 
-const DEEP_SKY_DETAIL_LEVELS = { nakedEye: -0.3, binoculars: 0.6 };
+const DEEP_SKY_DETAIL_LEVELS = { nakedEye: -0.55, binoculars: 0.6 };
 
 function addObjectLabel(
   collector: LabelCollector,
@@ -27,15 +27,18 @@ function addObjectLabel(
   text: string,
   symbol: ScreenCircle,
 ): void {
-  collector.addLabel({
-    key: getObjectKey(object),
-    text,
-    role: object.kind === 'deepSky' ? 'deepSky' : 'object',
-    object,
-    anchor: symbol,
-    offset: symbol.radius + SYMBOL_CLEARANCE,
-    sides: POINT_LABEL_SIDES,
-  });
+  const addLabel = (acceptsBounds?: LabelCandidate['acceptsBounds']) =>
+    collector.addLabel({
+      key: getObjectKey(object),
+      text,
+      role: object.kind === 'deepSky' ? 'deepSky' : 'object',
+      object,
+      anchor: symbol,
+      offset: symbol.radius + SYMBOL_CLEARANCE,
+      sides: POINT_LABEL_SIDES,
+      acceptsBounds,
+    });
+  if (!addLabel(collector.avoidsLines)) addLabel();
 }
 
 export function addPinnedLabels(
@@ -100,7 +103,8 @@ export function addDeepSkyLabels(collector: LabelCollector, { deepSkySymbols }: 
     const minDetailLevel = needsBinoculars
       ? DEEP_SKY_DETAIL_LEVELS.binoculars
       : DEEP_SKY_DETAIL_LEVELS.nakedEye;
-    if (collector.admitsLabel(getObjectKey(object), minDetailLevel))
-      {addObjectLabel(collector, object, name, symbol);}
+    if (collector.admitsLabel(getObjectKey(object), minDetailLevel)) {
+      addObjectLabel(collector, object, name, symbol);
+    }
   }
 }

@@ -37,19 +37,28 @@ export function createSceneBuilder(catalog: Catalog): SceneBuilder {
     figures: readonly ProjectedFigure[],
     metrics: LabelMetrics,
   ): LabelCollector {
-    const collector = createLabelCollector(context, metrics);
-    if (!context.request.showLabels) return collector;
+    const collector = createLabelCollector(context, metrics, figures);
+    const { showLabels, isDecorative } = context.request;
+    if (isDecorative) return collector;
 
-    const highlightedFigures = figures.filter((figure) => figure.isHighlighted);
-    const otherFigures = figures.filter((figure) => !figure.isHighlighted);
     reserveBodySymbols(collector, symbols);
     addPinnedLabels(context, collector, symbols);
     addCompassLabels(context, collector);
-    addBodyLabels(collector, symbols);
-    addFigureLabels(context, collector, highlightedFigures);
-    addStarLabels(collector, symbols);
-    addFigureLabels(context, collector, otherFigures);
-    addDeepSkyLabels(collector, symbols);
+    if (showLabels) addBodyLabels(collector, symbols);
+    addFigureLabels(
+      context,
+      collector,
+      figures.filter((figure) => figure.isHighlighted),
+    );
+    if (showLabels) {
+      addStarLabels(collector, symbols);
+      addFigureLabels(
+        context,
+        collector,
+        figures.filter((figure) => !figure.isHighlighted),
+      );
+      addDeepSkyLabels(collector, symbols);
+    }
     if (metrics.hasDegreeMarks) addDegreeLabels(context, collector);
     return collector;
   }

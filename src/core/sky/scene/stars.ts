@@ -5,12 +5,12 @@ import { isInsideViewport } from '../projection';
 import { type FrameContext, projectJ2000ToScreen } from './frameContext';
 import type { ScreenCircle, StarField } from './types';
 
-const STAR_RADIUS = { atMagnitudeZero: 3.9, ratioPerMagnitude: 0.715, minimum: 0.55, maximum: 4.6 };
+const STAR_RADIUS = { atMagnitudeZero: 3.9, ratioPerMagnitude: 0.715, minimum: 0.6, maximum: 4.6 };
 const MIN_PINNED_RADIUS = 1.5;
 
 /** Over this many magnitudes before the limit, a star shrinks to `RADIUS_FACTOR_AT_LIMIT` of its radius. */
 const FADE_MAGNITUDE_RANGE = 0.4;
-const RADIUS_FACTOR_AT_LIMIT = 0.55;
+const RADIUS_FACTOR_AT_LIMIT = 0.7;
 
 /** The glow of a star this many points outside the viewport can still reach into it. */
 const CULL_MARGIN = 14;

@@ -37,8 +37,10 @@ export interface SceneRequest {
   readonly limitMagnitude: number;
   /** Constellation lines and names. A highlighted constellation is drawn in any case. */
   readonly showLines: boolean;
-  /** All text, including the compass points. */
+  /** The names of objects and constellations. The compass points are drawn in any case. */
   readonly showLabels: boolean;
+  /** Omits all text and the deep-sky objects other than a target, as suits a backdrop or a thumbnail. */
+  readonly isDecorative?: boolean;
   /** Always drawn, ringed and labelled. A star also highlights its constellation. */
   readonly selectedObject?: SkyObjectRef | null;
   /** Always drawn and labelled. */

@@ -12,7 +12,13 @@ import { drawSprites } from './sprites';
 /** The eye resolves a wider cluster, such as the Hyades, into stars without a glow. */
 const MAX_GLOWING_CLUSTER_DEG = 2;
 const MAX_GALAXY_AXIS_RATIO = 0.7;
-const NEBULA_SQUARE = { halfSizeRadii: 0.85, cornerRadii: 0.4 };
+const DIAMOND_CORNERS = [
+  { x: 0, y: -1.2 },
+  { x: 1.2, y: 0 },
+  { x: 0, y: 1.2 },
+  { x: -1.2, y: 0 },
+  { x: 0, y: -1.2 },
+];
 /** A large glyph would dominate the object that it marks, so it fades over this range of radii. */
 const LARGE_GLYPH_FADE = { startRadius: 10, endRadius: 45, opacity: 0.4 };
 
@@ -56,15 +62,13 @@ function drawGlyph({ canvas, style, resources }: LayerContext, symbol: DeepSkySy
       canvas.drawLine(x - radius, y, x + radius, y, paint);
       canvas.drawLine(x, y - radius, x, y + radius, paint);
       break;
-    case 'nebula': {
-      const halfSize = radius * NEBULA_SQUARE.halfSizeRadii;
-      const cornerRadius = radius * NEBULA_SQUARE.cornerRadii;
-      canvas.drawRRect(
-        { rect: createCenteredRect(symbol, halfSize, halfSize), rx: cornerRadius, ry: cornerRadius },
+    case 'nebula':
+      canvas.drawPoints(
+        resources.skia.PointMode.Polygon,
+        DIAMOND_CORNERS.map((corner) => ({ x: x + corner.x * radius, y: y + corner.y * radius })),
         paint,
       );
       break;
-    }
     case 'galaxy':
       canvas.save();
       canvas.rotate(symbol.angleRad * DEGREES_PER_RADIAN, x, y);

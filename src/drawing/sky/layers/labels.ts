@@ -11,7 +11,9 @@ export function drawLabels({ canvas, scene, style, resources, pixelRatio }: Laye
     // Skia rounds each glyph to a pixel. From a whole-pixel origin, the spacing is the same in every frame.
     const x = Math.round(bounds.x * pixelRatio) / pixelRatio;
     const y = Math.round((bounds.y + baseline) * pixelRatio) / pixelRatio;
-    canvas.drawTextBlob(blob, x, y, paints.getStrokePaint(style.labelOutline, opacity));
+    // The outline shows through translucent glyphs, so it fades faster than they do.
+    const outlineOpacity = opacity ** 3;
+    canvas.drawTextBlob(blob, x, y, paints.getStrokePaint(style.labelOutline, outlineOpacity));
     canvas.drawTextBlob(blob, x, y, paints.getFillPaint(style.labelColors[role], opacity));
   }
 }

@@ -1,5 +1,9 @@
 import { VIEW_SKSL } from './common';
 
+/** The rates at which the horizon's colour decays with the sine of the altitude, and the halo away from the Sun. */
+export const HORIZON_FALLOFF = 4.2;
+export const HALO_FALLOFF = 5.5;
+
 /** The atmosphere and the Milky Way, with one texture sample per pixel. */
 export const BACKGROUND_SKSL = `
 ${VIEW_SKSL}
@@ -21,12 +25,12 @@ uniform float milkyWayOpacity;
 float3 computeAtmosphere(float3 direction) {
   // Below the horizon the gradient is mirrored and compressed, so that no glow shows through the ground.
   float height = max(direction.z, -4.0 * direction.z);
-  float3 color = mix(zenithColor.rgb, horizonColor.rgb, exp(-4.2 * height));
+  float3 color = mix(zenithColor.rgb, horizonColor.rgb, exp(-${HORIZON_FALLOFF} * height));
   color = mix(color, pollutionColor.rgb, pollutionColor.a * pollutionLevel * exp(-3.5 * height));
 
   float sunProximity = dot(direction, sunDirection) - 1.0;
   float groundShade = smoothstep(-0.15, 0.0, direction.z);
-  color = mix(color, haloColor.rgb, haloColor.a * groundShade * exp(5.0 * sunProximity));
+  color = mix(color, haloColor.rgb, haloColor.a * groundShade * exp(${HALO_FALLOFF} * sunProximity));
 
   // Red reaches higher than blue, which gives the sequence of gold, rose and violet.
   float3 band = exp(1.7 * sunProximity - height * float3(6.5, 8.5, 11.0));
@@ -40,9 +44,13 @@ float3 addMilkyWay(float3 color, float3 directionJ2000, float opacity) {
   float3 encoded = milkyWayTexture.eval(float2(u, v) * textureSize).rgb;
   float3 photograph = encoded * encoded;
   float luminance = dot(photograph, float3(0.34, 0.44, 0.22));
-  float density = 1.0 - exp(-2.1 * max(luminance - 0.006, 0.0));
-  float3 tint = mix(milkyWayOuterColor.rgb, milkyWayCoreColor.rgb, smoothstep(0.05, 0.9, density));
+  float signal = max(luminance - 0.006, 0.0);
+  // The first term lifts the faint arms, and the second keeps the contrast of the core.
+  float density = 0.2 * signal / (signal + 0.1) + 0.86 * signal;
+  float3 tint = mix(milkyWayOuterColor.rgb, milkyWayCoreColor.rgb, smoothstep(0.05, 0.8, density));
   float3 chroma = (photograph - luminance) * milkyWaySaturation;
+  // Removing the green excess turns the photograph's olive dust lanes to rose.
+  chroma.g = min(chroma.g, 0.0) - 0.25 * max(chroma.r, 0.0);
   return color + ((tint - color) * density + chroma) * opacity;
 }
 

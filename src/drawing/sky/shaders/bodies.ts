@@ -46,7 +46,7 @@ uniform float eclipseDarkness;
 half4 main(float2 point) {
   float2 disc = (point - center) / radius;
   float centerDistance = length(disc);
-  float3 color = mix(detailColor.rgb, surfaceColor.rgb, sqrt(computeNormal(disc).z));
+  float3 color = mix(detailColor.rgb, surfaceColor.rgb, computeNormal(disc).z);
 
   float2 aligned = alignToNorth(disc);
   float angle = atan(aligned.y, aligned.x + 0.0001);
@@ -69,7 +69,7 @@ uniform float2 shadowRadii;
 
 float3 computeShadowTransmission(float2 disc) {
   float axisDistance = distance(disc, shadowCenter);
-  float penumbra = mix(0.55, 1.0, smoothstep(shadowRadii.x, shadowRadii.y, axisDistance));
+  float penumbra = mix(0.7, 1.0, smoothstep(shadowRadii.x, shadowRadii.y, axisDistance));
   float3 umbra = detailColor.rgb * mix(0.5, 1.0, smoothstep(0.2 * shadowRadii.x, shadowRadii.x, axisDistance));
   return mix(umbra, float3(penumbra), smoothstep(-0.16, 0.2, axisDistance - shadowRadii.x));
 }
@@ -85,25 +85,34 @@ half4 main(float2 point) {
   float3 normal = computeNormal(disc);
   float2 aligned = alignToNorth(disc);
   float2 angles = float2(atan(aligned.x, normal.z), -asin(clamp(aligned.y, -1.0, 1.0)));
-  float albedo = saturate(0.2 + 1.2 * moonTexture.eval((0.5 + angles / 3.14159265) * textureSize).r);
+  float albedo = saturate(0.2 + 1.42 * moonTexture.eval((0.5 + angles / 3.14159265) * textureSize).r);
 
   // Lunar soil scatters light back, so the disc is evenly bright until close to the terminator.
   float incidence = dot(normal, light);
-  float sunlight = smoothstep(-0.04, 0.1, incidence / (normal.z + 0.35)) * (0.84 + 0.16 * saturate(incidence));
+  float sunlight = smoothstep(-0.04, 0.1, incidence / (normal.z + 0.35)) * (0.94 + 0.06 * saturate(incidence));
   float3 litColor = albedo * surfaceColor.rgb * computeShadowTransmission(disc);
   float3 unlitColor = skyColor.rgb + earthshine * albedo * albedo * glowColor.rgb;
   return half4(blendOver(float4(saturate(mix(unlitColor, litColor, sunlight)), 1.0) * coverage, glow));
 }
 `;
 
-/** A shaded, banded sphere, with rings if `ringOpacity` is above 0. */
+/** A shaded sphere with bands, or patches as `mottling` reaches 1, and with rings if `ringOpacity` is above 0. */
 export const PLANET_SKSL = `
 ${DISC_SKSL}
 uniform float bandFrequency;
-uniform float bandDistortion;
+uniform float mottling;
 uniform float ringOpacity;
 
 const float RING_FLATTENING = 0.36;
+
+float computeMarkings(float2 aligned, float height) {
+  float latitude = aligned.y + 0.12 * (height - 0.8) + 0.008 * sin(11.0 * aligned.x);
+  float bands = smoothstep(-0.4, 1.0, -cos(latitude * bandFrequency)) * exp(-2.2 * latitude * latitude);
+  bands += 0.1 * sin(latitude * bandFrequency * 2.7) + 0.45 * latitude * latitude;
+  float2 wave = aligned * bandFrequency / (1.0 + height);
+  float patches = sin(wave.x * 0.8 + 1.4 * sin(wave.y * 0.9 + 1.0)) * sin(wave.y + 1.2 * sin(wave.x * 1.3));
+  return saturate(mix(bands, 0.3 + 0.6 * patches, mottling));
+}
 
 float4 computeRings(float2 aligned) {
   float2 plane = float2(aligned.x, aligned.y / RING_FLATTENING);
@@ -121,10 +130,10 @@ half4 main(float2 point) {
   float2 aligned = alignToNorth(disc);
   float3 normal = computeNormal(disc);
 
-  float latitude = aligned.y + 0.12 * (normal.z - 0.8) + bandDistortion * sin(4.0 * aligned.x + 1.0);
-  float band = smoothstep(0.0, 0.9, -cos(latitude * bandFrequency)) * (1.0 - 0.6 * abs(aligned.y));
-  float shading = 0.4 + 0.6 * smoothstep(-0.25, 0.85, dot(normal, light));
-  float4 globe = float4(mix(surfaceColor.rgb, detailColor.rgb, band) * shading, 1.0);
+  float3 albedo = mix(surfaceColor.rgb, detailColor.rgb, computeMarkings(aligned, normal.z));
+  // Inside a glow, a deeply shaded side would look like a hole.
+  float3 ambient = mix(0.36, 0.72, glowStrength) * detailColor.rgb;
+  float4 globe = float4(albedo * mix(ambient, float3(1.0), smoothstep(-0.3, 0.95, dot(normal, light))), 1.0);
   globe *= computeCoverage(1.0 - centerDistance);
 
   float4 rings = computeRings(aligned);

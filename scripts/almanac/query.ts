@@ -3,15 +3,16 @@ import { z } from 'zod';
 import { isSupportedTime, UNSUPPORTED_DATE_MESSAGE } from '@/core/astronomy/ephemerisLayout';
 import { findUtcOffsetLookup } from '@/core/time/timeZones';
 
-const UTC_OFFSET_PATTERN = /(?:Z|[+-]\d{2}:\d{2})$/;
+const UTC_OFFSET_PATTERN = /([+-]\d{2}):?(\d{2})$/;
 
-/** Adds the "T", seconds and "Z" that a typed or exported time may lack. */
+/** Adds the "T", seconds, offset colon or "Z" that a typed or exported time may lack. */
 function normalizeTimeText(text: string): string {
   const isoText = text.replace(
     /[ T](\d{2}:\d{2})(:\d{2})?/,
     (_, clockTime, seconds = ':00') => `T${clockTime}${seconds}`,
   );
-  return UTC_OFFSET_PATTERN.test(isoText) ? isoText : `${isoText}Z`;
+  if (UTC_OFFSET_PATTERN.test(isoText)) return isoText.replace(UTC_OFFSET_PATTERN, '$1:$2');
+  return isoText.endsWith('Z') ? isoText : `${isoText}Z`;
 }
 
 const timeSchema = z

@@ -49,6 +49,7 @@ describe('answerQueryLine', () => {
     '2027-01-09 01:00:00',
     '2027-01-09T01:00:00.000000+00:00',
     '2027-01-09T12:00+11:00',
+    '2027-01-08T20:00:00-0500',
   ])('reads timeUtc %s as the same instant', async (timeUtc) => {
     expect(await answerWith({ timeUtc })).toEqual(await answerWith({}));
   });

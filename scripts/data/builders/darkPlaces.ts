@@ -2,8 +2,9 @@ import { find as findTimeZones } from 'geo-tz/all';
 
 import { DARK_PLACE_ASSET_PATHS } from '@/data/darkPlaces';
 import { loadLightPollutionGrid } from '@/data/lightPollution';
-import { readGeoNamesSettlements } from '@scripts/data/places/geoNames';
-import { readParks, verifyParks } from '@scripts/data/places/parks';
+import { type GeoNamesSettlement, readGeoNamesSettlements } from '@scripts/data/places/geoNames';
+import type { PlaceNames } from '@scripts/data/places/nameKeys';
+import { type Park, readParks, verifyParks } from '@scripts/data/places/parks';
 import { type PlaceRow, writePlaceAssets } from '@scripts/data/places/placeAssets';
 import { rankSites } from '@scripts/data/places/sites';
 import { readAssetFile } from '@scripts/support/assetFiles';
@@ -14,12 +15,16 @@ const PARK_EQUIVALENT_POPULATION = 100_000;
 
 const DESIGNATION_SUFFIX = / (National|State|Provincial|Regional|Natural|Nature|Biosphere|Dark Sky) .*$/;
 
-/** Returns "Zion" and "Zion NP" for "Zion National Park". */
-function listShortNames(name: string): string[] {
-  return [
-    name.replace(DESIGNATION_SUFFIX, ''),
-    name.replace('National Park', 'NP').replace('State Park', 'SP'),
-  ];
+function getParkNames({ name }: Park): PlaceNames {
+  return {
+    name,
+    commonName: name.replace(DESIGNATION_SUFFIX, ''),
+    alternateNames: [name.replace('National Park', 'NP').replace('State Park', 'SP')],
+  };
+}
+
+function getSiteNames({ name, asciiName }: GeoNamesSettlement): PlaceNames {
+  return { name, commonName: `Near ${name}`, alternateNames: [asciiName] };
 }
 
 export async function buildAssets(): Promise<void> {
@@ -27,7 +32,7 @@ export async function buildAssets(): Promise<void> {
   const settlements = readGeoNamesSettlements();
   const parks = verifyParks(readParks(), settlements).map((park) => ({
     ...park,
-    alternateNames: listShortNames(park.name),
+    ...getParkNames(park),
     population: PARK_EQUIVALENT_POPULATION,
   }));
   const sites = rankSites(settlements, parks, grid)
@@ -35,7 +40,7 @@ export async function buildAssets(): Promise<void> {
     .map((village) => ({
       ...village,
       kind: 'site' as const,
-      alternateNames: [village.asciiName, `Near ${village.name}`],
+      ...getSiteNames(village),
     }));
 
   const rows = [...parks, ...sites].map((row): PlaceRow => ({

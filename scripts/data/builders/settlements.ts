@@ -1,5 +1,6 @@
 import { loadLightPollutionGrid } from '@/data/lightPollution';
 import { SETTLEMENT_ASSET_PATHS } from '@/data/settlements';
+import englishNames from '@scripts/data/places/englishNames.json';
 import { type GeoNamesSettlement, readGeoNamesSettlements } from '@scripts/data/places/geoNames';
 import { type PlaceRow, writePlaceAssets } from '@scripts/data/places/placeAssets';
 import { getCountryLocale } from '@scripts/data/places/regions';
@@ -8,6 +9,9 @@ import { readAssetFile } from '@scripts/support/assetFiles';
 const MIN_POPULATION = 5000;
 /** A city of this size keeps its names in every script, and codes such as "NYC". */
 const MAJOR_CITY_POPULATION = 500_000;
+
+/** English names of cities that GeoNames lists under another name, keyed by country code and that name. */
+const ENGLISH_NAMES: Partial<Record<string, Partial<Record<string, string>>>> = englishNames;
 
 /** The Unicode scripts of the ISO 15924 codes that are not Unicode scripts themselves. */
 const COMPOSITE_SCRIPTS: Partial<Record<string, string[]>> = {
@@ -48,6 +52,8 @@ export async function buildAssets(): Promise<void> {
     .filter(({ population, isCapital }) => population >= MIN_POPULATION || isCapital)
     .map((settlement): PlaceRow => ({
       ...settlement,
+      name: ENGLISH_NAMES[settlement.countryCode]?.[settlement.name] ?? settlement.name,
+      commonName: settlement.name,
       alternateNames: selectAlternateNames(settlement),
       kind: settlement.isDistrict ? 'district' : 'settlement',
       bortle: grid.getBortleClass(settlement),

@@ -22,6 +22,9 @@ export interface GeoNamesSettlement extends Observer {
 /** Historical, abandoned and destroyed settlements. */
 const UNINHABITED_FEATURE_CODES = ['PPLH', 'PPLQ', 'PPLW'];
 
+/** Territories whose first-level divisions are districts of one city. */
+const CITY_STATE_CODES = ['HK', 'MO', 'SG'];
+
 const COLUMN = {
   name: 1,
   asciiName: 2,
@@ -43,7 +46,8 @@ export function readGeoNamesSettlements(): GeoNamesSettlement[] {
     .map((line) => line.split('\t'))
     .filter((fields) => !UNINHABITED_FEATURE_CODES.includes(fields[COLUMN.featureCode]))
     .map((fields) => ({
-      name: fields[COLUMN.name],
+      // A few names end in a qualifier, as "Basford, Stoke-on-Trent" does.
+      name: fields[COLUMN.name].split(',')[0],
       asciiName: fields[COLUMN.asciiName],
       alternateNames: fields[COLUMN.alternateNames].split(',').filter(Boolean),
       latitudeDeg: Number(fields[COLUMN.latitude]),
@@ -51,7 +55,7 @@ export function readGeoNamesSettlements(): GeoNamesSettlement[] {
       isDistrict: fields[COLUMN.featureCode] === 'PPLX',
       isCapital: fields[COLUMN.featureCode] === 'PPLC',
       countryCode: fields[COLUMN.countryCode],
-      divisionCode: fields[COLUMN.divisionCode],
+      divisionCode: CITY_STATE_CODES.includes(fields[COLUMN.countryCode]) ? '' : fields[COLUMN.divisionCode],
       population: Number(fields[COLUMN.population]),
       timeZone: fields[COLUMN.timeZone],
     }));

@@ -1,6 +1,14 @@
 import { splitSearchWords } from '@/core/places/nameMatching';
 import type { NameKeyKind } from '@/core/places/searchIndex';
 
+export interface PlaceNames {
+  /** The displayed name. */
+  readonly name: string;
+  /** A name that users type as readily as `name`, such as "Köln" for Cologne. It may equal `name`. */
+  readonly commonName: string;
+  readonly alternateNames: readonly string[];
+}
+
 /** Words that users type interchangeably. */
 const SYNONYM_GROUPS = [
   ['saint', 'st'],
@@ -30,15 +38,15 @@ function removeConnectingWords(name: string): string {
   return name.replace(/[ -]\p{Ll}+(?=[ -])/gu, '');
 }
 
-/** Returns "Cava d'Aliga" from each later word on: "d'Aliga" and "Aliga". */
+/** Returns `name` from each later word on: "d'Alene" and "Alene" for "Coeur d'Alene". */
 function listSuffixes(name: string): string[] {
   return [...name.matchAll(/[ /–-]|['’](?=\p{Lu})/gu)].map(({ index }) => name.slice(index + 1));
 }
 
 /** Returns the search keys of a place. A key that several names produce gets the kind that ranks highest. */
-export function buildNameKeys(name: string, alternateNames: readonly string[]): Map<string, NameKeyKind> {
+export function buildNameKeys({ name, commonName, alternateNames }: PlaceNames): Map<string, NameKeyKind> {
   const namesByKind: [NameKeyKind, readonly string[]][] = [
-    ['primary', [name]],
+    ['primary', [name, commonName]],
     ['alternate', [removeConnectingWords(name), ...alternateNames]],
     ['suffix', listSuffixes(name)],
   ];

@@ -10,6 +10,7 @@ import { normalizeSearchText } from '@/core/text/normalizeSearchText';
 import type { GeoNamesSettlement } from './geoNames';
 
 const PARK_DIRECTORY = path.join(__dirname, 'parks');
+const CSV_OPTIONS = { columns: true, relaxColumnCountLess: true };
 const MAX_GATEWAY_DISTANCE_KM = 60;
 
 const parkSchema = z.object({
@@ -19,6 +20,8 @@ const parkSchema = z.object({
   latitudeDeg: z.coerce.number().min(-90).max(90),
   longitudeDeg: z.coerce.number().min(-180).max(180),
   gatewayName: z.string().min(1),
+  /** Given only where the gateway is in another state or province than the park. */
+  divisionCode: z.string().optional(),
 });
 
 export type Park = z.infer<typeof parkSchema>;
@@ -30,7 +33,7 @@ export function readParks(): Park[] {
   return readdirSync(PARK_DIRECTORY)
     .sort()
     .flatMap((fileName) =>
-      parkSchema.array().parse(parse(readFileSync(path.join(PARK_DIRECTORY, fileName)), { columns: true })),
+      parkSchema.array().parse(parse(readFileSync(path.join(PARK_DIRECTORY, fileName)), CSV_OPTIONS)),
     );
 }
 
@@ -54,7 +57,7 @@ function hasName(settlement: GeoNamesSettlement, name: string): boolean {
 
 /**
  * Checks each position against its gateway town, and throws an error that lists every park that fails.
- * A park gets the division of its gateway only if the nearest settlement is in the same division.
+ * A park without a `divisionCode` gets that of its gateway if the nearest settlement has the same one.
  */
 export function verifyParks(
   parks: readonly Park[],
@@ -67,7 +70,7 @@ export function verifyParks(
     const gateway = nearbySettlements.find((settlement) => hasName(settlement, park.gatewayName));
     if (gateway) {
       const isDivisionCertain = gateway.divisionCode === nearbySettlements[0].divisionCode;
-      verifiedParks.push({ ...park, divisionCode: isDivisionCertain ? gateway.divisionCode : '' });
+      verifiedParks.push({ divisionCode: isDivisionCertain ? gateway.divisionCode : '', ...park });
     } else {
       failures.push(
         `${park.name}: gatewayName "${park.gatewayName}" is not a settlement of ${park.countryCode} within ${MAX_GATEWAY_DISTANCE_KM} km`,

@@ -12,12 +12,10 @@ import {
 import { NAME_KEY_KINDS, SEARCH_INDEX_COLUMNS, type SearchIndex } from '@/core/places/searchIndex';
 import { writeAssetFile } from '@scripts/support/assetFiles';
 
-import { buildNameKeys } from './nameKeys';
+import { buildNameKeys, type PlaceNames } from './nameKeys';
 import { describeRegion, getRegionCode, type Region, type RegionCodes } from './regions';
 
-export interface PlaceRow extends Observer, RegionCodes {
-  readonly name: string;
-  readonly alternateNames: readonly string[];
+export interface PlaceRow extends Observer, PlaceNames, RegionCodes {
   readonly kind: PlaceKind;
   /** Sets the rank in search results. */
   readonly population: number;
@@ -71,9 +69,7 @@ function compareKeys(a: { key: string }, b: { key: string }): number {
 
 function encodeSearchIndex(rows: readonly PlaceRow[], regions: readonly Region[]): Uint8Array {
   const nameEntries = rows
-    .flatMap(({ name, alternateNames }, rowIndex) =>
-      [...buildNameKeys(name, alternateNames)].map(([key, kind]) => ({ key, kind, rowIndex })),
-    )
+    .flatMap((row, rowIndex) => [...buildNameKeys(row)].map(([key, kind]) => ({ key, kind, rowIndex })))
     .sort(compareKeys);
   const regionEntries = regions
     .flatMap(({ searchTerms }, regionIndex) =>

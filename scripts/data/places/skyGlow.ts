@@ -31,6 +31,8 @@ function computeKernel(distanceSquaredKm2: number, coreRadiusSquaredKm2: number)
 }
 
 function addSourceGlow(glow: Float32Array, source: LightSource): void {
+  // An imported constant is read through a getter, which is slow in the inner loop.
+  const columnCount = GRID_COLUMN_COUNT;
   const sourceRow = (source.latitudeDeg + 90) * CELLS_PER_DEGREE - 0.5;
   const sourceColumn = (source.longitudeDeg + 180) * CELLS_PER_DEGREE - 0.5;
   const cellWidthKm = CELL_HEIGHT_KM * Math.cos(source.latitudeDeg * RADIANS_PER_DEGREE);
@@ -40,14 +42,14 @@ function addSourceGlow(glow: Float32Array, source: LightSource): void {
   for (let row = firstRow; row <= lastRow; row++) {
     const northKm = (row - sourceRow) * CELL_HEIGHT_KM;
     const halfChordKm = Math.sqrt(CUTOFF_DISTANCE_KM ** 2 - northKm ** 2);
-    const halfChordCells = Math.min(GRID_COLUMN_COUNT / 2, halfChordKm / cellWidthKm);
+    const halfChordCells = Math.min(columnCount / 2, halfChordKm / cellWidthKm);
     for (
       let column = Math.ceil(sourceColumn - halfChordCells);
       column < sourceColumn + halfChordCells;
       column++
     ) {
       const eastKm = (column - sourceColumn) * cellWidthKm;
-      const cellIndex = row * GRID_COLUMN_COUNT + ((column + GRID_COLUMN_COUNT) % GRID_COLUMN_COUNT);
+      const cellIndex = row * columnCount + ((column + columnCount) % columnCount);
       glow[cellIndex] +=
         source.intensity * computeKernel(northKm * northKm + eastKm * eastKm, source.coreRadiusSquaredKm2);
     }

@@ -62,8 +62,9 @@ function evaluateCoordinate(
   const magnitudeDeg = components.reduce(
     (sum, component, index) => sum + component / SEXAGESIMAL_BASE ** index,
   );
-  if (magnitudeDeg > limitDeg)
+  if (magnitudeDeg > limitDeg) {
     return createInvalidResult(`${title} must be between -${limitDeg} and ${limitDeg}.`);
+  }
 
   const isNegative = (hemisphere ? HEMISPHERES[hemisphere].sign : sign) === '-' && magnitudeDeg > 0;
   return { status: 'valid', valueDeg: isNegative ? -magnitudeDeg : magnitudeDeg };
@@ -77,8 +78,9 @@ export function parseCoordinate(text: string, axis: CoordinateAxis): CoordinateR
   if (text.trim() === '') return createInvalidResult(`Enter a ${axis}.`);
 
   const parts = matchCoordinate(normalizeCoordinateText(text));
-  if (!parts)
+  if (!parts) {
     return createInvalidResult(`${AXES[axis].title} must be a number, like ${AXES[axis].examples}.`);
+  }
   return evaluateCoordinate(parts, axis);
 }
 
@@ -104,8 +106,9 @@ function parsePairText(text: string): CoordinatePairResult {
 
   const normalizedText = normalizeCoordinateText(text);
   const pairs = matchCoordinate(normalizedText) ? [] : matchCoordinatePairs(normalizedText);
-  if (pairs.length === 0)
+  if (pairs.length === 0) {
     return createInvalidResult(`Enter a latitude and a longitude, like ${PAIR_EXAMPLE}.`);
+  }
 
   const results = pairs.map((pair) => evaluatePair(pair, /^\W*(lon|lng)/i.test(text)));
   const validResults = results.filter((result) => result.status === 'valid');
@@ -124,9 +127,10 @@ function parsePairText(text: string): CoordinatePairResult {
  */
 export function parseCoordinatePair(text: string): CoordinatePairResult {
   const pairText = isLink(text) ? extractLinkCoordinates(text) : text;
-  if (pairText === null)
+  if (pairText === null) {
     return createInvalidResult(
       'This link has no coordinates in it. Copy the numbers from your maps app instead.',
     );
+  }
   return parsePairText(pairText);
 }

@@ -1,6 +1,6 @@
 import type { Observer } from '@/core/astronomy/coordinates';
 
-import { computeBearingDeg } from './geodesy';
+import { computeBearingDeg, computeDistanceKm } from './geodesy';
 import { getItemText } from './packedList';
 import type { Place } from './place';
 import {
@@ -13,6 +13,7 @@ import {
   getRowTimeZone,
   type PlaceKind,
   type PlaceTable,
+  type RowDistance,
 } from './placeTable';
 
 export type DarkPlaceKind = Extract<PlaceKind, 'park' | 'reserve' | 'site'>;
@@ -39,12 +40,12 @@ export interface DarkPlaceOptions {
   readonly maxBortle?: number;
 }
 
-export const DARKEST_MAX_BORTLE = 2;
+/** The brightest class in which the Milky Way stands out. Darker classes are too far to drive to from most cities. */
+export const DARKEST_MAX_BORTLE = 3;
 
 const DEFAULT_MAX_COUNT = 50;
 const BORTLE_OVERRIDE_RADIUS_KM = 5;
 
-/** `darkPlaces` is the table of dark places, here and below. */
 export function readDarkPlace(darkPlaces: PlaceTable, rowIndex: number): DarkPlace {
   const name = getItemText(darkPlaces.names, rowIndex);
   const kind = getRowKind(darkPlaces, rowIndex) as DarkPlaceKind;
@@ -63,19 +64,32 @@ export function readDarkPlace(darkPlaces: PlaceTable, rowIndex: number): DarkPla
   };
 }
 
+/** Returns the `maxCount` rows of least finite distance, nearest first. */
+function selectNearestRows(distancesKm: Float64Array, maxCount: number): RowDistance[] {
+  // A typed array sorts natively, so only the selected rows need a sort with a comparator.
+  const cutoffDistanceKm = distancesKm.slice().sort()[maxCount - 1] ?? Infinity;
+  const rows: RowDistance[] = [];
+  distancesKm.forEach((distanceKm, rowIndex) => {
+    if (distanceKm <= cutoffDistanceKm && distanceKm !== Infinity) rows.push({ rowIndex, distanceKm });
+  });
+  return rows.sort((a, b) => a.distanceKm - b.distanceKm).slice(0, maxCount);
+}
+
 /** Returns the dark places nearest to `observer`, at any distance, nearest first. */
 export function findNearestDarkPlaces(
   darkPlaces: PlaceTable,
   observer: Observer,
   { maxCount = DEFAULT_MAX_COUNT, maxBortle = Infinity }: DarkPlaceOptions = {},
 ): NearbyDarkPlace[] {
-  return findRowsWithin(darkPlaces, observer, Infinity)
-    .filter(({ rowIndex }) => darkPlaces.bortleClasses[rowIndex] <= maxBortle)
-    .slice(0, maxCount)
-    .map(({ rowIndex, distanceKm }) => {
-      const darkPlace = readDarkPlace(darkPlaces, rowIndex);
-      return { ...darkPlace, distanceKm, bearingDeg: computeBearingDeg(observer, darkPlace) };
-    });
+  const distancesKm = new Float64Array(darkPlaces.bortleClasses.length).map((_, rowIndex) =>
+    darkPlaces.bortleClasses[rowIndex] <= maxBortle
+      ? computeDistanceKm(observer, getRowPosition(darkPlaces, rowIndex))
+      : Infinity,
+  );
+  return selectNearestRows(distancesKm, maxCount).map(({ rowIndex, distanceKm }) => {
+    const darkPlace = readDarkPlace(darkPlaces, rowIndex);
+    return { ...darkPlace, distanceKm, bearingDeg: computeBearingDeg(observer, darkPlace) };
+  });
 }
 
 /** Returns the Bortle class of the nearest dark place within 5 km of `observer`, or null if there is none. */

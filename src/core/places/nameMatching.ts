@@ -23,7 +23,7 @@ export const MAX_MATCH_COUNT = 20;
 /** In decades of population: a bonus of 1 ranks a place with one that is 10 times as large. */
 const NAME_BONUS_DECADES: Record<NameKeyKind, { exact: number; prefix: number }> = {
   primary: { exact: 1.5, prefix: 0 },
-  alternate: { exact: 0.25, prefix: -1.75 },
+  alternate: { exact: -0.25, prefix: -1.75 },
   suffix: { exact: -0.5, prefix: -1.25 },
 };
 const EXACT_NAME_BONUSES = NAME_KEY_KINDS.map(

@@ -1,7 +1,7 @@
 import { findLowerBound } from './lowerBound';
 import { copyItemBuffer, decodePackedList, getItemBytes, getItemText, type PackedList } from './packedList';
 
-/** What a key of `nameKeys` was made from: the displayed name, another name, or the name from a later word on. */
+/** What a key of `nameKeys` was made from: a name in common use, a rarer name, or a name from a later word on. */
 export const NAME_KEY_KINDS = ['primary', 'alternate', 'suffix'] as const;
 
 export type NameKeyKind = (typeof NAME_KEY_KINDS)[number];

@@ -9,13 +9,14 @@ import { listPhotoFileNames } from '@server/storage/photoFiles';
 import { type ServerProcess, startServerProcess } from './serverProcess';
 import { createTemporaryStorage, type TemporaryStorage } from './temporaryStorage';
 import { uploadWithFaults } from './uploadWithFaults';
-import { createPhotoBytes, runConcurrently, sampleObserver } from './workload';
+import { createPhotoBytes, runConcurrently, sampleBorderObserver, sampleObserver } from './workload';
 
 const MIN_PHOTO_SIZE_BYTES = 1000;
 const LOOKUP_CONCURRENCY = 50;
 
 interface EnduranceOptions {
   readonly maxPhotoSizeBytes: number;
+  /** The run makes this many lookups over the globe, and as many again near detailed borders. */
   readonly lookupCount: number;
   /** Called with each server process before that process ends. */
   readonly inspectServer?: (server: ServerProcess) => Promise<void>;
@@ -24,7 +25,9 @@ interface EnduranceOptions {
 async function countFailedLookups(backend: Backend, lookupCount: number): Promise<number> {
   let failedLookupCount = 0;
   await runConcurrently(lookupCount, LOOKUP_CONCURRENCY, async (lookupIndex) => {
-    if ((await backend.lookUpTimeZone(sampleObserver(lookupIndex))) === null) failedLookupCount++;
+    for (const observer of [sampleObserver(lookupIndex), sampleBorderObserver(lookupIndex)]) {
+      if ((await backend.lookUpTimeZone(observer)) === null) failedLookupCount++;
+    }
   });
   return failedLookupCount;
 }

@@ -27,6 +27,12 @@ export function sampleObserver(seed: number): Observer {
   return { latitudeDeg: random.sampleUniform(-90, 90), longitudeDeg: random.sampleUniform(-180, 180) };
 }
 
+/** Returns a position in central Europe, where the time-zone boundaries have the most vertices. */
+export function sampleBorderObserver(seed: number): Observer {
+  const random = createSeededRandom(seed);
+  return { latitudeDeg: random.sampleUniform(45, 51), longitudeDeg: random.sampleUniform(5, 23) };
+}
+
 /** Calls `task` with each index in [0, `taskCount`), `concurrency` calls at a time. */
 export async function runConcurrently(
   taskCount: number,

@@ -24,6 +24,6 @@ export interface Backend {
   uploadChartPhoto(upload: ChartPhotoUpload, abortSignal?: AbortSignal): Promise<UploadResult>;
   /** Drops the event if the request fails. */
   sendUsageEvent(event: UsageEvent): Promise<void>;
-  /** Sends `observer` rounded to 0.01°. Returns an IANA identifier, or null after 5 s or any failure. */
+  /** Sends `observer` rounded to 0.01°. Returns an IANA zone that the phone knows, or null after 5 s or any failure. */
   lookUpTimeZone(observer: Observer): Promise<string | null>;
 }

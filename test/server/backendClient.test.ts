@@ -167,7 +167,7 @@ describe('lookUpTimeZone', () => {
     expect(await createClient(standIn.url).lookUpTimeZone(OSLO)).toBeNull();
   });
 
-  it.each(['<html>', '{}', '{"timeZone":""}', '{"timeZone":"not a zone"}'])(
+  it.each(['<html>', '{}', '{"timeZone":""}', '{"timeZone":"Europe/Atlantis"}'])(
     'returns null for the body %s',
     async (body) => {
       expect(await callWithFixedResponse(200, body, (client) => client.lookUpTimeZone(OSLO))).toBeNull();

@@ -5,6 +5,7 @@ import { CHART_PHOTOS_PATH, TIME_ZONE_PATH, USAGE_EVENTS_PATH } from '@/core/bac
 import { timeZoneResponseSchema } from '@/core/backend/timeZoneLookup';
 import { usageEventSchema } from '@/core/backend/usageEvents';
 import { MS_PER_MINUTE, MS_PER_SECOND } from '@/core/time/intervals';
+import { findUtcOffsetLookup } from '@/core/time/timeZones';
 import type { Backend, UploadResult } from '@/services/backend';
 
 const UPLOAD_TIMEOUT_MS = 3 * MS_PER_MINUTE;
@@ -91,7 +92,9 @@ export function createBackendClient(
       const response = await sendRequest(request, TIME_ZONE_TIMEOUT_MS);
       if (response?.status !== 200) return null;
 
-      return timeZoneResponseSchema.safeParse(response.data).data?.timeZone ?? null;
+      // The server's zone data can be newer than the phone's.
+      const timeZone = timeZoneResponseSchema.safeParse(response.data).data?.timeZone;
+      return timeZone && findUtcOffsetLookup(timeZone) ? timeZone : null;
     },
   };
 }

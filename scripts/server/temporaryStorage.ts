@@ -29,13 +29,17 @@ async function queryRows<Row extends QueryResultRow>(
   }
 }
 
-/** Creates an empty database, in the cluster at `DATABASE_URL`, and an empty photo directory. */
-export async function createTemporaryStorage(): Promise<TemporaryStorage> {
+/** Returns `DATABASE_URL`, or throws if it is unset. */
+export function getClusterUrl(): string {
   const clusterUrl = process.env.DATABASE_URL;
   if (!clusterUrl) {
     throw new Error('DATABASE_URL must be set to a PostgreSQL URL whose role can create databases');
   }
+  return clusterUrl;
+}
 
+/** Creates an empty database, in the cluster at `clusterUrl`, and an empty photo directory. */
+export async function createTemporaryStorage(clusterUrl = getClusterUrl()): Promise<TemporaryStorage> {
   const databaseName = `starwend_test_${randomUUID().replaceAll('-', '')}`;
   const databaseUrl = new URL(clusterUrl);
   databaseUrl.pathname = databaseName;

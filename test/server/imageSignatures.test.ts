@@ -4,14 +4,17 @@ import sharp from 'sharp';
 import { detectImageExtension } from '@server/http/imageSignatures';
 
 describe('detectImageExtension', () => {
-  it.each(['jpg', 'png', 'webp', 'avif', 'tiff'] as const)(
-    'detects an encoded %s file',
-    async (extension) => {
-      const image = sharp({ create: { width: 16, height: 16, channels: 3, background: 'black' } });
+  it.each([
+    ['jpeg', 'jpg'],
+    ['png', 'png'],
+    ['webp', 'webp'],
+    ['avif', 'avif'],
+    ['tiff', 'tiff'],
+  ] as const)('detects an encoded %s file', async (format, extension) => {
+    const image = sharp({ create: { width: 16, height: 16, channels: 3, background: 'black' } });
 
-      expect(detectImageExtension(await image.toFormat(extension).toBuffer())).toBe(extension);
-    },
-  );
+    expect(detectImageExtension(await image.toFormat(format).toBuffer())).toBe(extension);
+  });
 
   it.each(['heic', 'heix', 'mif1'])('detects the HEIF brand %s', (brand) => {
     expect(detectImageExtension(Buffer.from(`\0\0\0\x18ftyp${brand}`))).toBe('heic');

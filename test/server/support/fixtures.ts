@@ -1,7 +1,11 @@
 import { rm } from 'node:fs/promises';
 
 import { type ServerProcess, startServerProcess } from '@scripts/server/serverProcess';
-import { createTemporaryStorage, type TemporaryStorage } from '@scripts/server/temporaryStorage';
+import {
+  createTemporaryStorage,
+  getClusterUrl,
+  type TemporaryStorage,
+} from '@scripts/server/temporaryStorage';
 
 interface StorageFixture {
   readonly storage: TemporaryStorage;
@@ -14,15 +18,16 @@ interface StorageFixture {
  * `registerServerTeardown` sets when the started servers are killed.
  */
 export function setUpStorage(registerServerTeardown: jest.Lifecycle = afterEach): StorageFixture {
+  const clusterUrl = getClusterUrl();
   const servers: ServerProcess[] = [];
   let storage: TemporaryStorage;
 
   beforeAll(async () => {
-    storage = await createTemporaryStorage();
+    storage = await createTemporaryStorage(clusterUrl);
   });
   registerServerTeardown(() => Promise.all(servers.splice(0).map((server) => server.kill('SIGKILL'))));
-  afterEach(() => storage && emptyStorage(storage));
-  afterAll(() => storage?.dispose());
+  afterEach(() => emptyStorage(storage));
+  afterAll(() => storage.dispose());
 
   return {
     get storage() {
@@ -48,7 +53,7 @@ async function emptyStorage(storage: TemporaryStorage): Promise<void> {
 export function setUpSharedServer(): StorageFixture & { readonly url: string } {
   const fixture = Object.assign(setUpStorage(afterAll), { url: '' });
   beforeAll(async () => {
-    if (fixture.storage) fixture.url = (await fixture.startServer()).url;
+    fixture.url = (await fixture.startServer()).url;
   });
   return fixture;
 }

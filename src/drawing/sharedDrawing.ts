@@ -1,0 +1,45 @@
+import { LRUCache } from 'lru-cache';
+
+import type { ReadAssetBytes } from '@/data/assets';
+import { memoizeLoad } from '@/data/memoizeLoad';
+import { yieldToEventLoop } from '@/services/scheduling';
+
+import type { SkiaModule } from './skiaModule';
+import { loadSkyResources, type SkyResources } from './sky/resources';
+
+const MAX_CACHED_CHARACTER_COUNT = 12_000_000;
+
+export type RenderDataUri = (resources: SkyResources) => string | Promise<string>;
+
+/** The Skia resources and rendered images that all screens share. */
+export interface SharedDrawing {
+  loadResources(): Promise<SkyResources>;
+  /** Returns the image for `cacheKey`, rendering it if needed. Images render one per event-loop turn. */
+  loadImage(cacheKey: string, renderDataUri: RenderDataUri): Promise<string>;
+  findCachedImage(cacheKey: string): string | undefined;
+}
+
+export function createSharedDrawing(skia: SkiaModule, readAssetBytes: ReadAssetBytes): SharedDrawing {
+  const loadResources = memoizeLoad(() => loadSkyResources(skia, readAssetBytes));
+  const images = new LRUCache<string, string>({
+    maxSize: MAX_CACHED_CHARACTER_COUNT,
+    sizeCalculation: (dataUri) => dataUri.length,
+  });
+  let renderQueue: Promise<unknown> = Promise.resolve();
+
+  async function renderImage(cacheKey: string, renderDataUri: RenderDataUri): Promise<string> {
+    const dataUri = images.get(cacheKey) ?? (await renderDataUri(await loadResources()));
+    images.set(cacheKey, dataUri);
+    return dataUri;
+  }
+
+  return {
+    loadResources,
+    loadImage(cacheKey, renderDataUri) {
+      const pendingImage = renderQueue.then(() => renderImage(cacheKey, renderDataUri));
+      renderQueue = Promise.allSettled([pendingImage]).then(yieldToEventLoop);
+      return pendingImage;
+    },
+    findCachedImage: (cacheKey) => images.get(cacheKey),
+  };
+}

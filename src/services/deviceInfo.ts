@@ -1,8 +1,7 @@
-export interface DeviceDetails {
-  readonly platform: 'ios' | 'android';
-  readonly osVersion: string;
-  readonly model: string;
-}
+import type { UsageEvent } from '@/core/backend/usageEvents';
+
+/** The platform, system version, form factor and app version. */
+export type DeviceDetails = UsageEvent['device'];
 
 export interface FormatPreferences {
   readonly uses24HourClock: boolean;
@@ -10,7 +9,6 @@ export interface FormatPreferences {
 }
 
 export interface DeviceInfo {
-  readonly appVersion: string;
   readonly details: DeviceDetails;
   getFormatPreferences(): FormatPreferences;
 }

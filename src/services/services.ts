@@ -1,5 +1,8 @@
 import type { ReadAssetBytes } from '@/data/assets';
 
+import type { AttitudeSensor } from './attitude';
+import type { Backend } from './backend';
+import type { Billing } from './billing';
 import type { Clock } from './clock';
 import type { DeviceInfo } from './deviceInfo';
 import type { Display } from './display';
@@ -14,6 +17,9 @@ import type { KeyValueStorage } from './storage';
 
 /** Everything outside the JavaScript runtime that the app uses. An entry point creates it and passes it to `App`. */
 export interface Services {
+  readonly attitude: AttitudeSensor;
+  readonly backend: Backend;
+  readonly billing: Billing;
   readonly clock: Clock;
   readonly deviceInfo: DeviceInfo;
   readonly display: Display;
@@ -21,6 +27,8 @@ export interface Services {
   readonly identifiers: Identifiers;
   readonly lifecycle: AppLifecycle;
   readonly links: Links;
+  /** Registers the bundled typefaces and the icon font for React Native text. */
+  readonly loadFonts: () => Promise<void>;
   readonly location: LocationProvider;
   readonly logError: LogError;
   readonly network: NetworkMonitor;

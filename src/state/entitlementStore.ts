@@ -5,7 +5,6 @@ import { applyStoreEntitlement, type Entitlement } from '@/core/entitlements/acc
 import { PREMIUM_SOURCES, type StoreEntitlement } from '@/core/entitlements/entitlement';
 import { advancePremiumCache, getCacheStatus } from '@/core/entitlements/premiumCache';
 import type {
-  Billing,
   EntitlementResult,
   PurchaseResult,
   RedeemResult,
@@ -35,9 +34,7 @@ export const ENTITLEMENT_RECORD: RecordDefinition<Entitlement> = {
   }),
 };
 
-type EntitlementServices = Pick<Services, 'clock' | 'deviceInfo' | 'lifecycle' | 'network'> & {
-  readonly billing: Billing;
-};
+type EntitlementServices = Pick<Services, 'billing' | 'clock' | 'deviceInfo' | 'lifecycle' | 'network'>;
 
 /** One runs at a time; starting another returns `busy`. */
 type BillingOperation = 'purchase' | 'restore';
@@ -118,7 +115,7 @@ function createEntitlementState(
   return {
     premiumCache: null,
     chartsUsed: 0,
-    installedVersion: deviceInfo.appVersion,
+    installedVersion: deviceInfo.details.appVersion,
     isChecking: false,
     activeOperation: null,
     checkEntitlement,

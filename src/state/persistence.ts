@@ -29,6 +29,10 @@ export interface Persistence {
   readonly saveStatus: StoreApi<SaveStatus>;
 }
 
+export function serializeRecord<Data>({ formatVersion }: RecordDefinition<Data>, data: Data): string {
+  return JSON.stringify({ formatVersion, data });
+}
+
 export function createPersistence(services: Pick<Services, 'clock' | 'logError' | 'storage'>): Persistence {
   const { clock, logError, storage } = services;
   const unreadableKeys = new Set<string>();
@@ -81,8 +85,8 @@ export function createPersistence(services: Pick<Services, 'clock' | 'logError' 
 
   return {
     readRecord,
-    writeRecord: ({ key, formatVersion }, data) =>
-      enqueueWrite(() => writeText(key, JSON.stringify({ formatVersion, data }))),
+    writeRecord: (definition, data) =>
+      enqueueWrite(() => writeText(definition.key, serializeRecord(definition, data))),
     removeRecord: (key) => enqueueWrite(() => writeText(key, null)),
     saveStatus,
   };

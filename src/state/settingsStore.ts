@@ -19,6 +19,7 @@ const settingsSchema = z.object({
   showLines: z.boolean(),
   showLabels: z.boolean(),
   analyticsOn: z.boolean(),
+  hasAnsweredAnalyticsPrompt: z.boolean(),
   hasCompletedOnboarding: z.boolean(),
 });
 
@@ -42,6 +43,7 @@ export const DEFAULT_SETTINGS: Settings = {
   showLines: true,
   showLabels: true,
   analyticsOn: false,
+  hasAnsweredAnalyticsPrompt: false,
   hasCompletedOnboarding: false,
 };
 

@@ -1,14 +1,18 @@
 import { createHash, randomUUID } from 'node:crypto';
 
+import Ionicons from '@expo/vector-icons/Ionicons';
 import { Platform } from 'react-native';
 
 import type { Services } from '@/services/services';
+import { createFakeBilling } from '@dev/billing/fakeBilling';
 import { createAdjustableClock, createFixedClock } from '@dev/standIns/adjustableClock';
 import { createEmitter } from '@dev/standIns/emitter';
 import { createSimulatedLocation } from '@dev/standIns/simulatedLocation';
 import { createSimulatedNetwork } from '@dev/standIns/simulatedNetwork';
 import { readAssetFile } from '@scripts/support/assetFiles';
 
+import { createFakeAttitudeSensor } from './fakeAttitudeSensor';
+import { createFakeBackend } from './fakeBackend';
 import { createFakeStorage } from './fakeStorage';
 
 /** A dark January evening in London. */
@@ -33,13 +37,16 @@ function createFakeLinks() {
 /** Returns in-memory services with the controls and spies that tests need. Assets are the real files. */
 export function createFakeServices() {
   return {
+    attitude: createFakeAttitudeSensor(),
+    backend: createFakeBackend(),
+    billing: createFakeBilling(),
     clock: createAdjustableClock(createFixedClock(DEFAULT_TIME_MS, 'Europe/London')),
     deviceInfo: {
-      appVersion: '2.0.0',
       details: {
         platform: Platform.OS === 'ios' ? 'ios' : 'android',
-        osVersion: '18.1',
-        model: 'Test phone',
+        osMajorVersion: 18,
+        formFactor: 'phone',
+        appVersion: '2.0.0',
       },
       getFormatPreferences: jest.fn(() => ({ uses24HourClock: true, usesMiles: false })),
     },
@@ -51,6 +58,7 @@ export function createFakeServices() {
     },
     lifecycle: createFakeLifecycle(),
     links: createFakeLinks(),
+    loadFonts: () => Ionicons.loadFont(),
     location: createSimulatedLocation(),
     logError: jest.fn(),
     network: createSimulatedNetwork(),

@@ -89,7 +89,10 @@ describe('launch', () => {
     const { services, stopChecks } = await launchApp(createServices({ installedVersion: null }));
     stopChecks();
 
-    const app = await launchApp({ ...services, deviceInfo: { ...services.deviceInfo, appVersion: '10.0' } });
+    const app = await launchApp({
+      ...services,
+      deviceInfo: { ...services.deviceInfo, details: { ...services.deviceInfo.details, appVersion: '10.0' } },
+    });
 
     expect(app.getState().installedVersion).toBe('2.0.0');
   });

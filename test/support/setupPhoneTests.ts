@@ -14,5 +14,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 30 }),
 }));
 
+// Test views have no native handle, without which the bottom sheet warns.
+jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
+
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });

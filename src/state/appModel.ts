@@ -1,0 +1,30 @@
+import { createBundledData } from '@/data/bundledData';
+import type { Services } from '@/services/services';
+
+import { createEntitlementStore } from './entitlementStore';
+import { createEnvironmentStore } from './environmentStore';
+import { createLocationStore } from './locationStore';
+import { createPersistence } from './persistence';
+import { createSettingsStore } from './settingsStore';
+import { createUsageRecorder } from './usageStatistics';
+
+/** Creates the stores and restores them from storage. It reads no asset and makes no request. */
+export async function createAppModel(services: Services) {
+  const data = createBundledData(services.readAssetBytes);
+  const persistence = createPersistence(services);
+  const [settings, location, entitlement] = await Promise.all([
+    createSettingsStore(persistence),
+    createLocationStore(persistence, services, data.gazetteer),
+    createEntitlementStore(persistence, services),
+  ]);
+  const environment = createEnvironmentStore(services);
+
+  return {
+    services,
+    data,
+    stores: { entitlement, environment, location, saveStatus: persistence.saveStatus, settings },
+    recordUsage: createUsageRecorder(persistence, services, settings),
+  };
+}
+
+export type AppModel = Awaited<ReturnType<typeof createAppModel>>;

@@ -1,0 +1,13 @@
+import { combineSubscriptions, type Unsubscribe } from '@/services/subscriptions';
+
+import type { AppModel } from './appModel';
+import { startEntitlementChecks } from './entitlementStore';
+import { startEnvironmentUpdates } from './environmentStore';
+
+/** Starts everything that keeps the stores current while the app runs. */
+export function startBackgroundWork({ services, stores }: AppModel): Unsubscribe {
+  return combineSubscriptions(
+    startEnvironmentUpdates(stores.environment, services),
+    startEntitlementChecks(stores.entitlement, services),
+  );
+}

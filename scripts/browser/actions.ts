@@ -1,0 +1,23 @@
+import type { Page } from 'playwright-core';
+
+export function openTab(page: Page, name: string): Promise<void> {
+  return page.getByRole('tab', { name }).click();
+}
+
+/** Presses the first button whose accessible name equals a string `name` or matches a pattern. */
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).first().click();
+}
+
+export function waitForText(page: Page, text: string | RegExp): Promise<void> {
+  return page.getByText(text).filter({ visible: true }).first().waitFor();
+}
+
+/** Scrolls the first element with `text` to the top of its list. */
+export function scrollToText(page: Page, text: string | RegExp): Promise<void> {
+  return page
+    .getByText(text)
+    .filter({ visible: true })
+    .first()
+    .evaluate((element) => element.scrollIntoView({ block: 'start' }));
+}

@@ -1,10 +1,14 @@
-import { Screen } from '@/components/Screen';
-import { TabHeader } from '@/components/TabHeader';
+import type { StaticScreenProps } from '@react-navigation/native';
 
-export function PlacePickerScreen() {
+import { Screen } from '@/components/Screen';
+import { StackHeader } from '@/components/StackHeader';
+
+type Props = StaticScreenProps<{ purpose: 'own' | 'browse' }>;
+
+export function PlacePickerScreen({ route }: Props) {
   return (
     <Screen>
-      <TabHeader title="PlacePicker" />
+      <StackHeader title={route.params.purpose === 'own' ? 'My location' : 'Choose a place'} />
     </Screen>
   );
 }

@@ -43,6 +43,8 @@ export interface EntitlementState extends Entitlement {
   /** True until the most recent check ends. */
   readonly isChecking: boolean;
   readonly activeOperation: BillingOperation | null;
+  /** The action that the open paywall interrupted. The paywall clears it when it closes. */
+  readonly blockedAction: (() => void) | null;
   /** Asks the store. Any status but `checked` keeps the cached entitlement. */
   checkEntitlement(): Promise<EntitlementResult['status']>;
   /** Access is already granted when this resolves with `purchased`. */
@@ -118,6 +120,7 @@ function createEntitlementState(
     installedVersion: deviceInfo.details.appVersion,
     isChecking: false,
     activeOperation: null,
+    blockedAction: null,
     checkEntitlement,
     purchaseProduct: (productId) => runExclusively('purchase', () => purchaseProduct(productId)),
     restorePurchases: () => runExclusively('restore', restorePurchases),

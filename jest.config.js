@@ -47,6 +47,9 @@ module.exports = {
   projects: [
     defineNodeProject('node', ['core', 'data', 'scripts']),
     defineNodeProject('server', ['server']),
+    defineNodeProject('chromium', ['browser'], {
+      globalSetup: '<rootDir>/test/support/setupBrowserTests.ts',
+    }),
     definePhoneProject('ios'),
     definePhoneProject('android'),
   ],

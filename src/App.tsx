@@ -5,7 +5,6 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { createSharedDrawing } from '@/drawing/sharedDrawing';
-import { ErrorBoundary } from '@/features/shell/ErrorBoundary';
 import { SaveFailureBanner } from '@/features/shell/SaveFailureBanner';
 import { AppContext, type AppContextValue, useApp, useAppStore } from '@/hooks/useApp';
 import { useNightMode, usePalette } from '@/hooks/usePalette';
@@ -38,7 +37,7 @@ export function App({ services }: { services: Services }) {
 
 function AppContent() {
   const appModel = useApp();
-  const { display, logError } = appModel.services;
+  const { display } = appModel.services;
   const palette = usePalette();
   const isNightMode = useNightMode();
   const hasUnsavedChanges = useAppStore('saveStatus', (status) => status.hasUnsavedChanges);
@@ -50,9 +49,7 @@ function AppContent() {
   return (
     <GestureHandlerRootView style={[styles.root, { backgroundColor: palette.background }]}>
       <SafeAreaProvider>
-        <ErrorBoundary logError={logError}>
-          <RootNavigator />
-        </ErrorBoundary>
+        <RootNavigator />
         {hasUnsavedChanges && <SaveFailureBanner />}
       </SafeAreaProvider>
     </GestureHandlerRootView>

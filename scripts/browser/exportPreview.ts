@@ -2,7 +2,7 @@ import { execFile } from 'node:child_process';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
-import { PROJECT_DIRECTORY } from '../support/assetFiles';
+import { PROJECT_DIRECTORY } from '@scripts/support/assetFiles';
 
 export const PREVIEW_DIRECTORY = path.join(PROJECT_DIRECTORY, 'dev/dist');
 

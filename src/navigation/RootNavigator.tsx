@@ -1,23 +1,65 @@
-import { createStaticNavigation, DarkTheme, type Theme } from '@react-navigation/native';
+import {
+  createStaticNavigation,
+  DarkTheme,
+  type Theme,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 
+import type { UsageFeature } from '@/core/backend/usageFeatures';
+import { ErrorBoundary } from '@/features/shell/ErrorBoundary';
+import { useApp, useAppStore } from '@/hooks/useApp';
 import { usePalette } from '@/hooks/usePalette';
+import type { Palette } from '@/theme/palette';
 
+import { startDeepLinks } from './deepLinks';
 import { RootStack } from './routes';
 
 const Navigation = createStaticNavigation(RootStack);
 
-export function RootNavigator() {
-  const palette = usePalette();
-  const theme: Theme = {
+const ROUTE_USAGE_FEATURES: Partial<Record<string, UsageFeature>> = {
+  Sky: 'sky.open',
+  Calendar: 'calendar.open',
+  Charts: 'charts.open',
+  Settings: 'settings.open',
+  DarkPlaces: 'darkPlaces.open',
+  Paywall: 'paywall.open',
+  Reminders: 'reminders.open',
+};
+
+function createNavigationTheme(palette: Palette): Theme {
+  return {
     ...DarkTheme,
-    colors: {
-      primary: palette.accent,
-      background: palette.background,
-      card: palette.surface,
-      text: palette.text,
-      border: palette.cardBorder,
-      notification: palette.accent,
-    },
+    colors: { ...DarkTheme.colors, background: palette.background, card: palette.surface },
   };
-  return <Navigation theme={theme} />;
+}
+
+export function RootNavigator() {
+  const { services, recordUsage } = useApp();
+  const palette = usePalette();
+  const hasCompletedOnboarding = useAppStore('settings', (settings) => settings.hasCompletedOnboarding);
+  const navigation = useNavigationContainerRef();
+  const [routeName, setRouteName] = useState<string>();
+  const canOpenLinks = routeName !== undefined && hasCompletedOnboarding;
+  const usageFeature = routeName && ROUTE_USAGE_FEATURES[routeName];
+
+  useEffect(() => {
+    if (canOpenLinks) return startDeepLinks(navigation, services);
+  }, [canOpenLinks, navigation, services]);
+
+  useEffect(() => {
+    if (usageFeature) recordUsage(usageFeature);
+  }, [usageFeature, recordUsage]);
+
+  const updateRouteName = () => setRouteName(navigation.getCurrentRoute()?.name);
+  return (
+    <ErrorBoundary logError={services.logError}>
+      <Navigation
+        ref={navigation}
+        theme={createNavigationTheme(palette)}
+        onReady={updateRouteName}
+        onStateChange={updateRouteName}
+      />
+    </ErrorBoundary>
+  );
 }

@@ -5,7 +5,8 @@ import { startEntitlementChecks } from './entitlementStore';
 import { startEnvironmentUpdates } from './environmentStore';
 
 /** Starts everything that keeps the stores current while the app runs. */
-export function startBackgroundWork({ services, stores }: AppModel): Unsubscribe {
+export function startBackgroundWork({ services, stores, recordUsage }: AppModel): Unsubscribe {
+  recordUsage('app.open');
   return combineSubscriptions(
     startEnvironmentUpdates(stores.environment, services),
     startEntitlementChecks(stores.entitlement, services),

@@ -1,0 +1,23 @@
+import type { NavigationContainerRef } from '@react-navigation/native';
+
+import { parseDeepLink } from '@/core/links/deepLinks';
+import type { Services } from '@/services/services';
+import type { Unsubscribe } from '@/services/subscriptions';
+
+type Navigation = NavigationContainerRef<ReactNavigation.RootParamList>;
+
+/** Opens the link that launched the app, and each later one. */
+export function startDeepLinks(navigation: Navigation, { links, logError }: Services): Unsubscribe {
+  function openEvent(eventId: string): void {
+    navigation.navigate('EventDetail', { eventId });
+  }
+
+  function openUrl(url: string | null): void {
+    const link = url === null ? null : parseDeepLink(url);
+    if (link?.target === 'event') openEvent(link.eventId);
+    if (link?.target === 'calendar') navigation.navigate('Tabs', { screen: 'Calendar' }, { pop: true });
+  }
+
+  links.getLaunchUrl().then(openUrl, (error) => logError('Reading the launch URL', error));
+  return links.subscribeToUrls(openUrl);
+}

@@ -13,7 +13,7 @@ import { usePalette } from '@/hooks/usePalette';
 import type { Palette } from '@/theme/palette';
 
 import { startDeepLinks } from './deepLinks';
-import { RootStack } from './routes';
+import { RootStack, type RootStackParamList } from './routes';
 
 const Navigation = createStaticNavigation(RootStack);
 
@@ -38,7 +38,7 @@ export function RootNavigator() {
   const { services, recordUsage } = useApp();
   const palette = usePalette();
   const hasCompletedOnboarding = useAppStore('settings', (settings) => settings.hasCompletedOnboarding);
-  const navigation = useNavigationContainerRef();
+  const navigation = useNavigationContainerRef<RootStackParamList>();
   const [routeName, setRouteName] = useState<string>();
   const canOpenLinks = routeName !== undefined && hasCompletedOnboarding;
   const usageFeature = routeName && ROUTE_USAGE_FEATURES[routeName];

@@ -58,9 +58,11 @@ export const RootStack = createNativeStackNavigator({
   },
 });
 
+export type RootStackParamList = StaticParamList<typeof RootStack>;
+
 declare global {
   namespace ReactNavigation {
     // eslint-disable-next-line @typescript-eslint/no-empty-object-type -- Declaration merging needs an interface.
-    interface RootParamList extends StaticParamList<typeof RootStack> {}
+    interface RootParamList extends RootStackParamList {}
   }
 }

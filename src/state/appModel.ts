@@ -6,6 +6,7 @@ import { createEnvironmentStore } from './environmentStore';
 import { createLocationStore } from './locationStore';
 import { createPersistence } from './persistence';
 import { createSettingsStore } from './settingsStore';
+import { createSkyStore } from './skyStore';
 import { createUsageRecorder } from './usageStatistics';
 
 /** Creates the stores and restores them from storage. It reads no asset and makes no request. */
@@ -22,7 +23,14 @@ export async function createAppModel(services: Services) {
   return {
     services,
     data,
-    stores: { entitlement, environment, location, saveStatus: persistence.saveStatus, settings },
+    stores: {
+      entitlement,
+      environment,
+      location,
+      saveStatus: persistence.saveStatus,
+      settings,
+      sky: createSkyStore(),
+    },
     recordUsage: createUsageRecorder(persistence, services, settings),
   };
 }

@@ -3,7 +3,7 @@ export type DeepLink =
 
 export const CALENDAR_URL = 'starwend://calendar';
 
-const EVENT_URL_PATTERN = /^starwend:\/\/event\/([\w:.-]+)$/;
+const EVENT_URL_PATTERN = /^starwend:\/\/event\/([\w-]+)$/;
 
 /** An event ID consists of URL-safe characters. */
 export function getEventUrl(eventId: string): string {

@@ -13,23 +13,26 @@ interface Point {
   readonly y: number;
 }
 
+export function createCenteredRectangle({ x, y }: Point, halfWidth: number, halfHeight: number): Rectangle {
+  return { x: x - halfWidth, y: y - halfHeight, width: 2 * halfWidth, height: 2 * halfHeight };
+}
+
 export function containsPoint({ x, y, width, height }: Rectangle, point: Point): boolean {
   return point.x >= x && point.x <= x + width && point.y >= y && point.y <= y + height;
 }
 
 /** Returns true if any part of the segment from `start` to `end` is inside `rectangle`. */
 export function intersectsSegment(rectangle: Rectangle, start: Point, end: Point): boolean {
-  // Separating-axis test on x, y and the segment's normal. All lengths are doubled.
-  const { width, height } = rectangle;
-  const deltaY = end.y - start.y;
-  const offsetY = start.y + end.y - 2 * rectangle.y - height;
-  if (Math.abs(offsetY) > height + Math.abs(deltaY)) return false;
-  const deltaX = end.x - start.x;
-  const offsetX = start.x + end.x - 2 * rectangle.x - width;
-  if (Math.abs(offsetX) > width + Math.abs(deltaX)) return false;
-  return (
-    Math.abs(offsetX * deltaY - offsetY * deltaX) <= width * Math.abs(deltaY) + height * Math.abs(deltaX)
-  );
+  // A separating-axis test on y, x and the segment's normal.
+  const { x: left, y: top, width, height } = rectangle;
+  const { x: startX, y: startY } = start;
+  const { x: endX, y: endY } = end;
+  if ((startY < top && endY < top) || (startY > top + height && endY > top + height)) return false;
+  if ((startX < left && endX < left) || (startX > left + width && endX > left + width)) return false;
+  const deltaX = endX - startX;
+  const deltaY = endY - startY;
+  const normalOffset = (startX - left - width / 2) * deltaY - (startY - top - height / 2) * deltaX;
+  return 2 * Math.abs(normalOffset) <= width * Math.abs(deltaY) + height * Math.abs(deltaX);
 }
 
 export function intersectsRectangle(a: Rectangle, b: Rectangle): boolean {
@@ -51,7 +54,9 @@ export function computeBoundingBox(points: readonly Point[]): Rectangle {
 }
 
 export function computeDistance(a: Point, b: Point): number {
-  return Math.hypot(a.x - b.x, a.y - b.y);
+  const deltaX = a.x - b.x;
+  const deltaY = a.y - b.y;
+  return Math.sqrt(deltaX * deltaX + deltaY * deltaY);
 }
 
 /** Returns `start` for a `fraction` of 0 and `end` for a `fraction` of 1. */

@@ -35,6 +35,11 @@ export function createProjection(enuToCamera: Matrix3, fovDeg: number, viewport:
   return { enuToCamera, viewport, scale: computeProjectionScale(fovDeg, viewport) };
 }
 
+/** Returns the angle from the centre of the view to a corner of the viewport extended by `margin` points. */
+export function computeViewRadiusRad({ viewport, scale }: SkyProjection, margin = 0): number {
+  return 2 * Math.atan(Math.hypot(viewport.width / 2 + margin, viewport.height / 2 + margin) / scale);
+}
+
 /** Returns the position of a unit vector in camera axes, which may be far outside the viewport. */
 export function projectCameraToScreen({ viewport, scale }: SkyProjection, { x, y, z }: Vector3): ScreenPoint {
   if (1 - z < MIN_PROJECTION_DIVISOR) return { x: scale / MIN_PROJECTION_DIVISOR, y: viewport.height / 2 };

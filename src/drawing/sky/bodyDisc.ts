@@ -1,6 +1,7 @@
 import type { SkCanvas } from '@shopify/react-native-skia';
 
 import { isPlanet, type PlanetId } from '@/core/astronomy/bodies';
+import { createCenteredRectangle } from '@/core/labels/geometry';
 import { computeSmoothStep, interpolateLinear } from '@/core/math/scalars';
 import { BODY_GLOW_RADII } from '@/core/sky/scene/bodies';
 import type { BodyDisc, DiscShadow } from '@/core/sky/scene/types';
@@ -81,7 +82,7 @@ export function drawBodyDisc(
     ...(isPlanet(bodyId) && PLANET_SURFACES[bodyId]),
   };
   const extent = radius * BODY_GLOW_RADII;
-  const bounds = { x: x - extent, y: y - extent, width: 2 * extent, height: 2 * extent };
+  const bounds = createCenteredRectangle(disc, extent, extent);
   resources.programs[isPlanet(bodyId) ? 'planet' : bodyId].fillRect(
     canvas,
     bounds,

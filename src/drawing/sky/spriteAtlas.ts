@@ -1,10 +1,12 @@
 import type { SkCanvas, SkImage, SkPaint, SkRect } from '@shopify/react-native-skia';
 
+import { createCenteredRectangle } from '@/core/labels/geometry';
 import type { StarShape } from '@/core/sky/appearance';
 import type { SkyStyle, StarStyle } from '@/theme/skyStyleTypes';
 
 import type { Paints } from '../paints';
 import { requireSkiaObject, type SkiaModule } from '../skiaModule';
+import type { ShaderProgram } from './shaders/shaderProgram';
 
 /** Sprites with their colours built in: per-sprite colours would add four native property reads per star. */
 export interface SpriteAtlas {
@@ -19,7 +21,14 @@ interface SpriteTools {
   readonly skia: SkiaModule;
   readonly paints: Paints;
   readonly canvas: SkCanvas;
-  readonly gradientPaint: SkPaint;
+  readonly fadeProgram: ShaderProgram;
+  readonly fadePaint: SkPaint;
+}
+
+interface RadialFade {
+  readonly radius: number;
+  readonly coreFraction: number;
+  readonly decayRate: number;
 }
 
 export const CELL_SIZE_PX = 128;
@@ -38,11 +47,10 @@ export const STAR_TIERS = [
   { maxMagnitude: Infinity, opacity: 0.75, glow: 0, hasShape: false },
 ];
 
-/** Opacities at equal steps from the centre to the edge. */
-const STAR_GLOW_PROFILE = [1, 0.9, 0.56, 0.3, 0.17, 0.1, 0.06, 0.034, 0.017, 0.006, 0];
-const SOFT_DISC_PROFILE = [1, 1, 1, 1, 0.75, 0];
-const HIGHLIGHT_PROFILE = [1, 0.85, 0.4, 0];
-const DEEP_SKY_GLOW_PROFILE = [1, 0.78, 0.45, 0.22, 0.09, 0.025, 0];
+const STAR_GLOW: RadialFade = { radius: STAR_CELL_RADII, coreFraction: 0.08, decayRate: 4.4 };
+const SOFT_DISC: RadialFade = { radius: 1.2, coreFraction: 0.7, decayRate: 0 };
+const HIGHLIGHT: RadialFade = { radius: 0.95, coreFraction: 0.2, decayRate: 0 };
+const DEEP_SKY_GLOW: RadialFade = { radius: GLOW_CELL_RADII, coreFraction: 0.05, decayRate: 1.7 };
 
 /** Outlines in star radii. */
 const SHAPE_PATHS = {
@@ -51,26 +59,14 @@ const SHAPE_PATHS = {
 };
 const DISC_SHAPE_RADIUS = 1.45;
 
-function drawRadialProfile(
-  { skia, paints, canvas, gradientPaint }: SpriteTools,
+function drawRadialFade(
+  { paints, canvas, fadeProgram, fadePaint }: SpriteTools,
+  fade: RadialFade,
   color: string,
-  radius: number,
-  profile: readonly number[],
   opacity: number,
 ): void {
-  const [red, green, blue, alpha] = paints.getColor(color);
-  const colors = profile.map((value) => Float32Array.of(red, green, blue, alpha * value * opacity));
-  const positions = profile.map((_, index) => index / (profile.length - 1));
-  const shader = skia.Skia.Shader.MakeRadialGradient(
-    { x: 0, y: 0 },
-    radius,
-    colors,
-    positions,
-    skia.TileMode.Clamp,
-  );
-  gradientPaint.setShader(shader);
-  canvas.drawCircle(0, 0, radius, gradientPaint);
-  shader.dispose();
+  const bounds = createCenteredRectangle({ x: 0, y: 0 }, fade.radius, fade.radius);
+  fadeProgram.fillRect(canvas, bounds, { ...fade, color: paints.getColor(color), opacity }, fadePaint);
 }
 
 function drawStarSprite(
@@ -82,26 +78,27 @@ function drawStarSprite(
 ): void {
   const { skia, paints, canvas } = tools;
   const glow = glowOpacity * tier.glow;
-  if (glow > 0) drawRadialProfile(tools, color, STAR_CELL_RADII, STAR_GLOW_PROFILE, glow);
+  if (glow > 0) drawRadialFade(tools, STAR_GLOW, color, glow);
 
   if (shape === 'disc') {
     canvas.drawCircle(0, 0, DISC_SHAPE_RADIUS, paints.getFillPaint(color, tier.opacity));
     return;
   }
   if (shape === 'dot' || !tier.hasShape) {
-    drawRadialProfile(tools, color, 1.2, SOFT_DISC_PROFILE, tier.opacity);
+    drawRadialFade(tools, SOFT_DISC, color, tier.opacity);
   } else {
     const path = requireSkiaObject(skia.Skia.Path.MakeFromSVGString(SHAPE_PATHS[shape]), `the ${shape} path`);
     canvas.drawPath(path, paints.getFillPaint(color, tier.opacity));
     path.dispose();
   }
-  if (highlight) drawRadialProfile(tools, highlight, 0.95, HIGHLIGHT_PROFILE, tier.opacity);
+  if (highlight) drawRadialFade(tools, HIGHLIGHT, highlight, tier.opacity);
 }
 
 /** Draws the sprites of one style and star shape into a raster image, which any thread and GPU context can use. */
 export function createSpriteAtlas(
   skia: SkiaModule,
   paints: Paints,
+  fadeProgram: ShaderProgram,
   style: SkyStyle,
   shape: StarShape,
 ): SpriteAtlas {
@@ -112,7 +109,7 @@ export function createSpriteAtlas(
     'the sprite atlas',
   );
   const canvas = surface.getCanvas();
-  const tools = { skia, paints, canvas, gradientPaint: Skia.Paint() };
+  const tools = { skia, paints, canvas, fadeProgram, fadePaint: Skia.Paint() };
   canvas.clear(paints.getColor('transparent'));
 
   function drawCell(row: number, column: number, cellRadius: number, drawSprite: () => void): SkRect {
@@ -133,11 +130,11 @@ export function createSpriteAtlas(
   const deepSkyGlowCells = GLOW_AXIS_RATIOS.map((axisRatio, column) =>
     drawCell(STAR_TIERS.length, column, GLOW_CELL_RADII, () => {
       canvas.scale(1, axisRatio);
-      drawRadialProfile(tools, style.deepSkyGlow, GLOW_CELL_RADII, DEEP_SKY_GLOW_PROFILE, style.glowStrength);
+      drawRadialFade(tools, DEEP_SKY_GLOW, style.deepSkyGlow, style.glowStrength);
     }),
   );
   const image = surface.makeImageSnapshot();
-  tools.gradientPaint.dispose();
+  tools.fadePaint.dispose();
   surface.dispose();
   return { image, starCells, deepSkyGlowCells };
 }

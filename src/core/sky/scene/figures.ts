@@ -15,9 +15,10 @@ import {
   intersectsSegment,
   type Rectangle,
 } from '@/core/labels/geometry';
-import { addVectors, computeDotProduct, normalizeVector, type Vector3 } from '@/core/math/vector3';
+import type { Vector3 } from '@/core/math/vector3';
 
 import type { ScreenPoint } from '../projection';
+import { computeBoundingCap, createCapTest, type SphericalCap } from './culling';
 import { type FrameContext, projectJ2000ToScreen } from './frameContext';
 import { computeStarRadius } from './stars';
 import type { SceneFigure } from './types';
@@ -36,9 +37,7 @@ export interface FigureGeometry {
   readonly vertices: readonly FigureVertex[];
   /** Indices into `vertices`: the start and end of each line. */
   readonly lineVertexIndices: readonly number[];
-  /** The centre and radius of a spherical cap that contains the figure. */
-  readonly center: Vector3;
-  readonly radiusRad: number;
+  readonly boundingCap: SphericalCap;
 }
 
 export interface ProjectedFigure extends SceneFigure {
@@ -49,7 +48,8 @@ export interface ProjectedFigure extends SceneFigure {
 
 const MIN_LINE_GAP = 4.5;
 const STAR_CLEARANCE = 3;
-const MIN_LINE_LENGTH = 1;
+/** Each gap takes at most this fraction of a line, so that short lines such as Orion's belt stay visible. */
+const MAX_GAP_FRACTION = 0.38;
 
 function createGeometry(
   stars: StarTable,
@@ -62,16 +62,13 @@ function createGeometry(
     direction: getStarVector(stars, starIndex),
     gap: Math.max(MIN_LINE_GAP, computeStarRadius(stars.magnitudes[starIndex]) + STAR_CLEARANCE),
   }));
-  const directions = vertices.map(({ direction }) => direction);
-  const center = normalizeVector(directions.reduce(addVectors));
   return {
     constellation,
     name: part.name,
     isDrawnByDefault,
     vertices,
     lineVertexIndices: part.lines.flat().map((starIndex) => starIndices.indexOf(starIndex)),
-    center,
-    radiusRad: Math.acos(Math.min(...directions.map((direction) => computeDotProduct(direction, center)))),
+    boundingCap: computeBoundingCap(vertices.map(({ direction }) => direction)),
   };
 }
 
@@ -82,7 +79,8 @@ export function createFigureGeometries({ stars, constellations, extraAsterisms }
       constellation.parts.map((part) => createGeometry(stars, constellation, part, isDrawnByDefault)),
     );
   return [...createAll(constellations, true), ...createAll(extraAsterisms, false)].sort(
-    (a, b) => a.constellation.rank - b.constellation.rank || a.radiusRad - b.radiusRad,
+    (a, b) =>
+      a.constellation.rank - b.constellation.rank || a.boundingCap.sinRadius - b.boundingCap.sinRadius,
   );
 }
 
@@ -108,13 +106,10 @@ function projectLines(context: FrameContext, { vertices, lineVertexIndices }: Fi
     const end = vertexPoints[endIndex];
     if (!intersectsSegment(area, start, end)) continue;
 
-    const length = computeDistance(start, end);
-    const startGap = vertices[startIndex].gap * context.symbolScale;
-    const endGap = vertices[endIndex].gap * context.symbolScale;
-    if (length - startGap - endGap < MIN_LINE_LENGTH) continue;
+    const fractionPerPoint = context.symbolScale / computeDistance(start, end);
     linePoints.push(
-      interpolatePoints(start, end, startGap / length),
-      interpolatePoints(end, start, endGap / length),
+      interpolatePoints(start, end, Math.min(vertices[startIndex].gap * fractionPerPoint, MAX_GAP_FRACTION)),
+      interpolatePoints(end, start, Math.min(vertices[endIndex].gap * fractionPerPoint, MAX_GAP_FRACTION)),
     );
   }
   return linePoints;
@@ -126,23 +121,24 @@ export function projectFigures(
   geometries: readonly FigureGeometry[],
   highlightedIds: readonly string[],
 ): ProjectedFigure[] {
+  const isInView = createCapTest(context, 0);
   const figures: ProjectedFigure[] = [];
   for (const geometry of geometries) {
-    const { constellation, center, radiusRad, isDrawnByDefault } = geometry;
-    const centerCosine = -computeDotProduct(context.j2000ToCamera[2], center);
-    if (centerCosine < Math.cos(context.viewRadiusRad + radiusRad)) continue;
+    if (!isInView(geometry.boundingCap)) continue;
+    const { constellation, isDrawnByDefault } = geometry;
 
     const isHighlighted = highlightedIds.includes(constellation.id);
     if (!isHighlighted && !(isDrawnByDefault && context.request.showLines)) continue;
     const linePoints = projectLines(context, geometry);
-    if (linePoints.length > 0)
-      {figures.push({
+    if (linePoints.length > 0) {
+      figures.push({
         geometry,
         constellation,
         isHighlighted,
         linePoints,
         bounds: computeBoundingBox(linePoints),
-      });}
+      });
+    }
   }
   return figures;
 }

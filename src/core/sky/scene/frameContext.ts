@@ -21,7 +21,6 @@ export interface FrameContext {
   readonly request: SceneRequest;
   readonly projection: SkyProjection;
   readonly j2000ToCamera: Matrix3;
-  readonly viewRadiusRad: number;
   /** The magnification relative to a phone's screen at the default field of view. */
   readonly zoom: number;
   /** The factor for symbol sizes, which grow more slowly than `zoom`. */
@@ -53,7 +52,6 @@ export function createFrameContext(catalog: Catalog, request: SceneRequest): Fra
     request,
     projection,
     j2000ToCamera: multiplyMatrices(enuToCamera, state.j2000ToEnu),
-    viewRadiusRad: 2 * Math.atan(Math.hypot(viewport.width, viewport.height) / 2 / projection.scale),
     zoom,
     symbolScale: clampValue(zoom ** SYMBOL_SCALE.zoomExponent, SYMBOL_SCALE.minimum, SYMBOL_SCALE.maximum),
     pinnedObjects: listPinnedObjects(request),

@@ -78,7 +78,6 @@ export function createSceneBuilder(catalog: Catalog): SceneBuilder {
       ...symbols,
       state,
       projection: context.projection,
-      viewRadiusRad: context.viewRadiusRad,
       figures,
       hasHighlightedFigure: highlightedIds.length > 0,
       starHop: projectStarHop(context, symbols),

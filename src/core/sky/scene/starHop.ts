@@ -1,4 +1,3 @@
-import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import { computeDistance } from '@/core/labels/geometry';
 import { RADIANS_PER_DEGREE } from '@/core/math/angles';
 import { addVectors, computeSeparationDeg, normalizeVector, scaleVector } from '@/core/math/vector3';
@@ -7,7 +6,7 @@ import { isInsideViewport, projectEnuToScreen, type ScreenPoint } from '../proje
 import { getObjectDirectionEnu } from '../skyState';
 import type { FrameContext } from './frameContext';
 import { findSymbol, type SceneSymbols } from './symbols';
-import type { ScreenCircle, StarHopPath, StarHopStrokes } from './types';
+import type { StarHopPath, StarHopStrokes } from './types';
 
 type Leg = StarHopPath['legs'][number];
 
@@ -17,31 +16,20 @@ const END_CLEARANCE = 7;
 const ARROWHEAD = { length: 9, halfAngleRad: 0.5 };
 const CULL_MARGIN = 24;
 
-/** Returns evenly spaced points of the leg's great circle, without those that touch the symbols at its ends. */
-function sampleLeg(
-  { catalog, request, projection }: FrameContext,
-  symbols: SceneSymbols,
-  leg: Leg,
-): ScreenPoint[] {
-  const getDirection = (object: SkyObjectRef) => getObjectDirectionEnu(catalog, request.state, object);
-  const from = getDirection(leg.from);
-  const to = getDirection(leg.to);
-  const endSymbols = [leg.from, leg.to]
-    .map((object) => findSymbol(symbols, object))
-    .filter((symbol) => symbol !== null);
+/** Returns evenly spaced points of the leg's great circle, from its end back to its start. */
+function sampleLeg({ catalog, request, projection }: FrameContext, leg: Leg): ScreenPoint[] {
+  const from = getObjectDirectionEnu(catalog, request.state, leg.from);
+  const to = getObjectDirectionEnu(catalog, request.state, leg.to);
   const lengthRad = computeSeparationDeg(from, to) * RADIANS_PER_DEGREE;
   const stepRad = (2 * DASH_LENGTH) / projection.scale;
 
   const points: ScreenPoint[] = [];
   for (let angleRad = 0; angleRad < lengthRad; angleRad += stepRad) {
     const direction = addVectors(
-      scaleVector(from, Math.sin(lengthRad - angleRad)),
-      scaleVector(to, Math.sin(angleRad)),
+      scaleVector(to, Math.sin(lengthRad - angleRad)),
+      scaleVector(from, Math.sin(angleRad)),
     );
-    const point = projectEnuToScreen(projection, normalizeVector(direction));
-    const isClearOf = (symbol: ScreenCircle) =>
-      computeDistance(point, symbol) > symbol.radius + END_CLEARANCE;
-    if (endSymbols.every(isClearOf)) points.push(point);
+    points.push(projectEnuToScreen(projection, normalizeVector(direction)));
   }
   return points;
 }
@@ -55,12 +43,20 @@ function createArrowhead(previous: ScreenPoint, tip: ScreenPoint): ScreenPoint[]
 }
 
 function projectLeg(context: FrameContext, symbols: SceneSymbols, leg: Leg): ScreenPoint[] {
-  const points = sampleLeg(context, symbols, leg);
+  const endSymbols = [leg.from, leg.to].map((object) => findSymbol(symbols, object));
+  const isClearOfEnds = (point: ScreenPoint) =>
+    endSymbols.every((symbol) => !symbol || computeDistance(point, symbol) > symbol.radius + END_CLEARANCE);
+  const points = sampleLeg(context, leg);
   const strokePoints: ScreenPoint[] = [];
-  for (let index = points.length - 1; index > 0; index -= 2) {
-    if (!isInsideViewport(points[index], context.projection.viewport, CULL_MARGIN)) continue;
-    strokePoints.push(points[index - 1], points[index]);
-    if (index === points.length - 1) strokePoints.push(...createArrowhead(points[index - 1], points[index]));
+  let isLastDash = true;
+  for (let index = 0; index + 1 < points.length; index += 2) {
+    const dashEnd = points[index];
+    const dashStart = points[index + 1];
+    if (!isClearOfEnds(dashStart) || !isClearOfEnds(dashEnd)) continue;
+    if (isInsideViewport(dashEnd, context.projection.viewport, CULL_MARGIN)) {
+      strokePoints.push(dashStart, dashEnd, ...(isLastDash ? createArrowhead(dashStart, dashEnd) : []));
+    }
+    isLastDash = false;
   }
   return strokePoints;
 }

@@ -2,8 +2,15 @@ import { getStarIndex, getStarVector, type StarTable } from '@/core/catalog/cata
 import { clampValue } from '@/core/math/scalars';
 
 import { isInsideViewport } from '../projection';
+import { createCapTest, partitionStars, type StarCells } from './culling';
 import { type FrameContext, projectJ2000ToScreen } from './frameContext';
 import type { ScreenCircle, StarField } from './types';
+
+interface StarGeometry {
+  /** The radii at the default zoom, by `starIndex`. */
+  readonly baseRadii: readonly number[];
+  readonly cells: StarCells;
+}
 
 const STAR_RADIUS = { atMagnitudeZero: 3.9, ratioPerMagnitude: 0.715, minimum: 0.6, maximum: 4.6 };
 const MIN_PINNED_RADIUS = 1.5;
@@ -25,6 +32,12 @@ export function getStarCircle({ xs, ys, radii }: StarField, fieldIndex: number):
   return { x: xs[fieldIndex], y: ys[fieldIndex], radius: radii[fieldIndex] };
 }
 
+/** Returns the star's index in the arrays of `field`, or -1 if it is not drawn. */
+export function findFieldIndex({ starIndices, count }: StarField, starIndex: number): number {
+  const fieldIndex = starIndices.indexOf(starIndex);
+  return fieldIndex < count ? fieldIndex : -1;
+}
+
 function countStarsWithinLimit({ magnitudes, count }: StarTable, limitMagnitude: number): number {
   const storedLimit = Math.fround(limitMagnitude);
   let low = 0;
@@ -37,11 +50,11 @@ function countStarsWithinLimit({ magnitudes, count }: StarTable, limitMagnitude:
   return low;
 }
 
-/** This loop visits every star on every frame, so it inlines the projection and allocates nothing. */
+/** This loop runs over thousands of stars in every frame, so it inlines the projection and allocates nothing. */
 function projectBrightestStars(
   context: FrameContext,
   starCount: number,
-  baseRadii: Float32Array,
+  { baseRadii, cells }: StarGeometry,
   field: StarField,
 ): void {
   const { unitVectors, magnitudes } = context.catalog.stars;
@@ -55,18 +68,19 @@ function projectBrightestStars(
   const centerY = viewport.height / 2;
   const maxOffsetX = centerX + CULL_MARGIN;
   const maxOffsetY = centerY + CULL_MARGIN;
-  const maxDepth = -Math.cos(2 * Math.atan(Math.hypot(maxOffsetX, maxOffsetY) / scale));
+  const { cellIndices } = cells;
+  const isCellInView = cells.caps.map(createCapTest(context, CULL_MARGIN));
   const fadeStartMagnitude = context.request.limitMagnitude - FADE_MAGNITUDE_RANGE;
   const fadePerMagnitude = (1 - RADIUS_FACTOR_AT_LIMIT) / FADE_MAGNITUDE_RANGE;
 
   let count = 0;
-  for (let starIndex = 0, offset = 0; starIndex < starCount; starIndex++, offset += 3) {
+  for (let starIndex = 0; starIndex < starCount; starIndex++) {
+    if (!isCellInView[cellIndices[starIndex]]) continue;
+    const offset = 3 * starIndex;
     const x = unitVectors[offset];
     const y = unitVectors[offset + 1];
     const z = unitVectors[offset + 2];
-    const depth = backX * x + backY * y + backZ * z;
-    if (depth > maxDepth) continue;
-    const factor = scale / (1 - depth);
+    const factor = scale / (1 - (backX * x + backY * y + backZ * z));
     const offsetX = (rightX * x + rightY * y + rightZ * z) * factor;
     if (offsetX > maxOffsetX || offsetX < -maxOffsetX) continue;
     const offsetY = (upX * x + upY * y + upZ * z) * factor;
@@ -85,7 +99,7 @@ function projectBrightestStars(
 function addPinnedStar(context: FrameContext, starIndex: number, baseRadius: number, field: StarField): void {
   const point = projectJ2000ToScreen(context, getStarVector(context.catalog.stars, starIndex));
   if (!isInsideViewport(point, context.projection.viewport, CULL_MARGIN)) return;
-  const existingIndex = field.starIndices.subarray(0, field.count).indexOf(starIndex);
+  const existingIndex = findFieldIndex(field, starIndex);
   const fieldIndex = existingIndex >= 0 ? existingIndex : field.count++;
   field.starIndices[fieldIndex] = starIndex;
   field.xs[fieldIndex] = point.x;
@@ -95,26 +109,23 @@ function addPinnedStar(context: FrameContext, starIndex: number, baseRadius: num
 
 /** Returns a function that projects the stars of a frame. Each call overwrites the previous result. */
 export function createStarProjector(stars: StarTable): (context: FrameContext) => StarField {
-  const baseRadii = stars.magnitudes.map(computeStarRadius);
-  const field: StarField = {
-    count: 0,
-    starIndices: new Uint16Array(stars.count),
-    xs: new Float32Array(stars.count),
-    ys: new Float32Array(stars.count),
-    radii: new Float32Array(stars.count),
+  const geometry = {
+    baseRadii: Array.from(stars.magnitudes, computeStarRadius),
+    cells: partitionStars(stars),
   };
+  const field: StarField = { count: 0, starIndices: [], xs: [], ys: [], radii: [] };
 
   return (context) => {
     projectBrightestStars(
       context,
       countStarsWithinLimit(stars, context.request.limitMagnitude),
-      baseRadii,
+      geometry,
       field,
     );
     for (const object of context.pinnedObjects) {
       if (object.kind !== 'star') continue;
       const starIndex = getStarIndex(context.catalog, object.id);
-      addPinnedStar(context, starIndex, baseRadii[starIndex], field);
+      addPinnedStar(context, starIndex, geometry.baseRadii[starIndex], field);
     }
     return field;
   };

@@ -1,7 +1,7 @@
 import { getStarIndex } from '@/core/catalog/catalog';
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
 
-import { getStarCircle } from './stars';
+import { findFieldIndex, getStarCircle } from './stars';
 import type { BodyDisc, ScreenCircle, SkyScene } from './types';
 
 export type SceneSymbols = Pick<SkyScene, 'catalog' | 'stars' | 'bodies' | 'deepSkySymbols'>;
@@ -28,7 +28,7 @@ export function findSymbol(
       return disc ? getBodyCircle(disc) : null;
     }
     case 'star': {
-      const fieldIndex = stars.starIndices.subarray(0, stars.count).indexOf(getStarIndex(catalog, object.id));
+      const fieldIndex = findFieldIndex(stars, getStarIndex(catalog, object.id));
       return fieldIndex >= 0 ? getStarCircle(stars, fieldIndex) : null;
     }
     case 'deepSky':

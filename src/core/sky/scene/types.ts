@@ -60,10 +60,10 @@ export interface ScreenCircle extends ScreenPoint {
 /** The drawn stars as parallel arrays, of which the first `count` entries are valid, brightest first. */
 export interface StarField {
   count: number;
-  readonly starIndices: Uint16Array;
-  readonly xs: Float32Array;
-  readonly ys: Float32Array;
-  readonly radii: Float32Array;
+  readonly starIndices: number[];
+  readonly xs: number[];
+  readonly ys: number[];
+  readonly radii: number[];
 }
 
 /** The Earth's shadow relative to the Moon's centre, in Moon radii and screen axes. */
@@ -118,8 +118,6 @@ export interface SkyScene {
   readonly catalog: Catalog;
   readonly state: SkyState;
   readonly projection: SkyProjection;
-  /** The angle from the centre of the view to its corners. */
-  readonly viewRadiusRad: number;
   readonly stars: Readonly<StarField>;
   /** Farthest first. */
   readonly bodies: readonly BodyDisc[];

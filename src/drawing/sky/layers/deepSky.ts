@@ -1,7 +1,6 @@
-import type { Rectangle } from '@/core/labels/geometry';
+import { createCenteredRectangle } from '@/core/labels/geometry';
 import { DEGREES_PER_RADIAN } from '@/core/math/angles';
 import { computeSmoothStep, interpolateLinear } from '@/core/math/scalars';
-import type { ScreenPoint } from '@/core/sky/projection';
 import type { DeepSkySymbol } from '@/core/sky/scene/types';
 
 import type { SpriteTransform } from '../../spriteTransforms';
@@ -39,10 +38,6 @@ function createGlowTransform({ x, y, semiMajorAxis, angleRad }: DeepSkySymbol): 
   return { scos, ssin, tx: x - halfCellPx * (scos - ssin), ty: y - halfCellPx * (scos + ssin) };
 }
 
-function createCenteredRect({ x, y }: ScreenPoint, halfWidth: number, halfHeight: number): Rectangle {
-  return { x: x - halfWidth, y: y - halfHeight, width: 2 * halfWidth, height: 2 * halfHeight };
-}
-
 function drawGlyph({ canvas, style, resources }: LayerContext, symbol: DeepSkySymbol): void {
   const { x, y, radius } = symbol;
   const { startRadius, endRadius, opacity } = LARGE_GLYPH_FADE;
@@ -73,7 +68,11 @@ function drawGlyph({ canvas, style, resources }: LayerContext, symbol: DeepSkySy
       canvas.save();
       canvas.rotate(symbol.angleRad * DEGREES_PER_RADIAN, x, y);
       canvas.drawOval(
-        createCenteredRect(symbol, radius, radius * Math.min(getAxisRatio(symbol), MAX_GALAXY_AXIS_RATIO)),
+        createCenteredRectangle(
+          symbol,
+          radius,
+          radius * Math.min(getAxisRatio(symbol), MAX_GALAXY_AXIS_RATIO),
+        ),
         paint,
       );
       canvas.restore();

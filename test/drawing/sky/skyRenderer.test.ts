@@ -1,0 +1,39 @@
+import * as skiaModule from '@shopify/react-native-skia';
+
+import { loadSkyResources } from '@/drawing/sky/resources';
+import { createSkyRenderer } from '@/drawing/sky/skyRenderer';
+import { readAssetFile } from '@scripts/support/assetFiles';
+import { instrumentSkia, type SkiaCounts } from '@scripts/support/instrumentSkia';
+import { loadSkyFixture, MOON, type SkyView } from '@test/support/skyScenes';
+
+const OPTIONS = { styleId: 'deepSpace', starShape: 'dot', isNightMode: false, pixelRatio: 3 } as const;
+const WARM_UP_FRAME_COUNT = 10;
+
+async function countSteadyFrame(view: SkyView): Promise<SkiaCounts> {
+  const { skia, counts } = instrumentSkia(skiaModule);
+  const { catalog, createRequest } = await loadSkyFixture();
+  const renderer = createSkyRenderer(await loadSkyResources(skia, readAssetFile), catalog);
+  for (let index = 0; index < WARM_UP_FRAME_COUNT; index++)
+    {renderer.renderFrame(createRequest(view), OPTIONS);}
+
+  const before = { ...counts };
+  renderer.renderFrame(createRequest(view), OPTIONS);
+  return {
+    callCount: counts.callCount - before.callCount,
+    createdCount: counts.createdCount - before.createdCount,
+    disposedCount: counts.disposedCount - before.disposedCount,
+  };
+}
+
+it('disposes of as many objects as it creates, except the canvas that the recorder owns', async () => {
+  const { createdCount, disposedCount } = await countSteadyFrame({ center: MOON });
+
+  expect(createdCount - disposedCount).toBe(1);
+});
+
+it('makes the same number of Skia calls for few stars and for all stars', async () => {
+  const fewStars = await countSteadyFrame({ isDecorative: true, limitMagnitude: 2 });
+  const allStars = await countSteadyFrame({ isDecorative: true, limitMagnitude: 6.5 });
+
+  expect(allStars.callCount).toBe(fewStars.callCount);
+});

@@ -15,13 +15,16 @@ const COMPASS_POINTS = [
 
 const MIN_OVERHEAD_ALTITUDE_DEG = 75;
 
-/** The lowest band starts where refraction still shows the upper limb of the Sun or Moon. */
+/** Down to this altitude, refraction still shows the upper limb of the Sun or Moon. */
+const MIN_HORIZON_ALTITUDE_DEG = -0.9;
+
 const ALTITUDE_BANDS = [
+  { minAltitudeDeg: MIN_OVERHEAD_ALTITUDE_DEG, text: 'almost overhead' },
   { minAltitudeDeg: 55, text: 'high' },
   { minAltitudeDeg: 30, text: 'halfway up' },
   { minAltitudeDeg: 10, text: 'low' },
   { minAltitudeDeg: 2, text: 'very low' },
-  { minAltitudeDeg: -0.9, text: 'on the horizon' },
+  { minAltitudeDeg: MIN_HORIZON_ALTITUDE_DEG, text: 'on the horizon' },
 ];
 
 function getCompassPoint(azimuthDeg: number) {
@@ -39,11 +42,18 @@ export function getCompassAbbreviation(azimuthDeg: number): string {
   return getCompassPoint(azimuthDeg).abbreviation;
 }
 
+/** Returns a lowercase phrase such as "low", "almost overhead" or "below the horizon". */
+export function describeAltitude(altitudeDeg: number): string {
+  return (
+    ALTITUDE_BANDS.find(({ minAltitudeDeg }) => altitudeDeg >= minAltitudeDeg)?.text ?? 'below the horizon'
+  );
+}
+
 /** Returns a lowercase phrase such as "low in the southwest", "almost overhead" or "below the horizon". */
 export function describePosition({ altitudeDeg, azimuthDeg }: HorizontalPosition): string {
-  if (altitudeDeg >= MIN_OVERHEAD_ALTITUDE_DEG) return 'almost overhead';
-  const band = ALTITUDE_BANDS.find(({ minAltitudeDeg }) => altitudeDeg >= minAltitudeDeg);
-  return band ? `${band.text} in the ${getCompassName(azimuthDeg)}` : 'below the horizon';
+  const altitudeText = describeAltitude(altitudeDeg);
+  const hasDirection = altitudeDeg >= MIN_HORIZON_ALTITUDE_DEG && altitudeDeg < MIN_OVERHEAD_ALTITUDE_DEG;
+  return hasDirection ? `${altitudeText} in the ${getCompassName(azimuthDeg)}` : altitudeText;
 }
 
 /** Returns a compass name, or "overhead" where the azimuth means little. */

@@ -1,4 +1,4 @@
-import { intersectIntervals, type TimeInterval } from '@/core/time/intervals';
+import { intersectIntervals, roundStartUpToMinute, type TimeInterval } from '@/core/time/intervals';
 import { findNearestInterval, findPositiveIntervals } from '@/core/time/timeSearch';
 
 import { type BodyId, PLANET_IDS, type PlanetId } from './bodies';
@@ -114,7 +114,9 @@ function getPlanetVisibility(context: VisibilityContext, planetId: PlanetId): Bo
   const position = positions[planetId];
   const opticalAid = getOpticalAid(planetId);
   const intervals = night.civilNightInterval
-    ? findIntervalsAbove(track, MIN_VISIBLE_ALTITUDE_DEG, [night.civilNightInterval])
+    ? findIntervalsAbove(track, MIN_VISIBLE_ALTITUDE_DEG, [night.civilNightInterval]).map(
+        roundStartUpToMinute,
+      )
     : [];
   const preferredInterval =
     opticalAid === 'none' ? null : (night.darkInterval ?? night.nauticalNightInterval);
@@ -146,4 +148,19 @@ export function listBodyVisibilities(
     getMoonVisibility(context),
     ...PLANET_IDS.map((planetId) => getPlanetVisibility(context, planetId)),
   ];
+}
+
+function getViewingRank({ bodyId, isVisibleNow, tonight, opticalAid }: BodyVisibility): number {
+  if (bodyId === 'moon') return 0;
+  if (!isVisibleNow && !tonight.isVisible) return 4;
+  if (opticalAid !== 'none') return 3;
+  return isVisibleNow ? 1 : 2;
+}
+
+/**
+ * Returns the Moon, the naked-eye planets that are visible now, those visible later tonight, the planets that need an
+ * optical aid, and last those that are not visible. The order within each group is unchanged.
+ */
+export function sortByViewingRank(visibilities: readonly BodyVisibility[]): BodyVisibility[] {
+  return [...visibilities].sort((a, b) => getViewingRank(a) - getViewingRank(b));
 }

@@ -5,6 +5,7 @@ import {
   createIntervalAround,
   getEnclosingInterval,
   MS_PER_HOUR,
+  roundStartUpToMinute,
   type TimeInterval,
 } from '@/core/time/intervals';
 import { getLocalDate } from '@/core/time/localDates';
@@ -49,7 +50,9 @@ function findVisibleEclipse(
   if (!contacts) return null;
 
   const track = createSkyTrack(ephemeris, bodyId, site);
-  const upIntervals = findUpIntervals(track, [contacts]);
+  const upIntervals = findUpIntervals(track, [contacts]).map((interval) =>
+    interval.startMs > contacts.startMs ? roundStartUpToMinute(interval) : interval,
+  );
   const viewingWindow = getEnclosingInterval(upIntervals);
   if (!viewingWindow) return null;
 

@@ -30,6 +30,15 @@ export function isWithinTonight(event: SkyEvent, { todayDate, tonightDate }: Cur
   return event.localDate <= tonightDate || (isSolarEclipse(event) && event.localDate === todayDate);
 }
 
+function formatNight(eveningDate: LocalDate): string {
+  return `Night of ${formatDateRange(eveningDate, addDays(eveningDate, 1))}`;
+}
+
+/** Returns "Night of August 12–13" or, for a solar eclipse, "Monday, August 2". */
+export function formatEventDate(event: SkyEvent): string {
+  return isSolarEclipse(event) ? formatDate(event.localDate, 'long') : formatNight(event.localDate);
+}
+
 function describeDay(localDate: LocalDate, { todayDate }: CurrentDates): Omit<EventGroup, 'events'> {
   return {
     key: `${localDate}-day`,
@@ -44,10 +53,7 @@ function describeGroup(event: SkyEvent, dates: CurrentDates): Omit<EventGroup, '
   if (localDate < dates.tonightDate) return describeDay(dates.todayDate, dates);
   return {
     key: `${localDate}-night`,
-    heading:
-      localDate === dates.tonightDate
-        ? 'Tonight'
-        : `Night of ${formatDateRange(localDate, addDays(localDate, 1))}`,
+    heading: localDate === dates.tonightDate ? 'Tonight' : formatNight(localDate),
   };
 }
 

@@ -12,6 +12,8 @@ import type { SkyEvent } from './skyEvent';
 
 export const CALENDAR_DAY_COUNT = 30;
 
+const CALENDAR_DURATION_MS = CALENDAR_DAY_COUNT * MS_PER_DAY;
+
 /** Returns the events of one kind whose geocentric instant is in `window`. */
 type EventFinder = (ephemeris: Ephemeris, site: ObservingSite, window: TimeInterval) => SkyEvent[];
 
@@ -49,11 +51,25 @@ export function findEvents(ephemeris: Ephemeris, site: ObservingSite, window: Ti
   );
 }
 
-/** Returns the Calendar's events, in order of `startMs`: those that have not ended and peak within 30 days. */
+/** Returns the input of `selectUpcomingEvents` for every `nowMs` in `validity`, in order of `startMs`. */
+export function findCalendarCandidates(
+  ephemeris: Ephemeris,
+  site: ObservingSite,
+  validity: TimeInterval,
+): SkyEvent[] {
+  return findEventsNear(ephemeris, site, { ...validity, endMs: validity.endMs + CALENDAR_DURATION_MS });
+}
+
+/** Returns the `candidates` that have not ended at `nowMs` and peak within 30 days. */
+export function selectUpcomingEvents(candidates: readonly SkyEvent[], nowMs: number): SkyEvent[] {
+  return candidates.filter(({ endMs, peakMs }) => endMs > nowMs && peakMs < nowMs + CALENDAR_DURATION_MS);
+}
+
+/** Returns the Calendar's events at `nowMs`, in order of `startMs`. */
 export function findUpcomingEvents(ephemeris: Ephemeris, site: ObservingSite, nowMs: number): SkyEvent[] {
-  const window = { startMs: nowMs, endMs: nowMs + CALENDAR_DAY_COUNT * MS_PER_DAY };
-  return findEventsNear(ephemeris, site, window).filter(
-    ({ endMs, peakMs }) => endMs > nowMs && peakMs < window.endMs,
+  return selectUpcomingEvents(
+    findCalendarCandidates(ephemeris, site, { startMs: nowMs, endMs: nowMs }),
+    nowMs,
   );
 }
 

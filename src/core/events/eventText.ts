@@ -1,10 +1,11 @@
 import { BODY_NAMES, type PlanetId } from '@/core/astronomy/bodies';
 import { describeDirection, describePosition } from '@/core/astronomy/positionText';
 import { getOpticalAid } from '@/core/astronomy/visibility';
+import { OPTICAL_AID_TEXTS } from '@/core/astronomy/visibilityText';
 import { formatClockTime, formatTimeRange, type TimeFormat } from '@/core/time/timeText';
 
 import { listEclipseAdvice, summarizeEclipse } from './eclipseText';
-import { listShowerAdvice, summarizeShower } from './meteorShowerText';
+import { describeMeteorRate, listShowerAdvice } from './meteorShowerText';
 import { type ConjunctionEvent, isSolarEclipse, type NewMoonEvent, type SkyEvent } from './skyEvent';
 
 const SOLAR_SAFETY_WARNING =
@@ -15,11 +16,18 @@ export function getSafetyWarning(event: SkyEvent): string | null {
   return isSolarEclipse(event) ? SOLAR_SAFETY_WARNING : null;
 }
 
+/** Returns the short caution or rate that an event's card adds to `summarizeEvent`, or null if it has none. */
+export function getEventCardNote(event: SkyEvent): string | null {
+  if (isSolarEclipse(event)) return 'Never look without eclipse glasses';
+  if (event.kind === 'meteorShower') return `Expect ${describeMeteorRate(event.meteorsPerHour)}`;
+  return 'planetId' in event ? OPTICAL_AID_TEXTS[getOpticalAid(event.planetId)] : null;
+}
+
 function summarizeTiming(event: SkyEvent, timeFormat: TimeFormat): string {
   const bestTimeText = formatClockTime(event.bestMoment.timeMs, timeFormat);
   switch (event.kind) {
     case 'meteorShower':
-      return summarizeShower(event, timeFormat);
+      return `Best ${formatTimeRange(event.bestHours, timeFormat)}`;
     case 'eclipse':
       return summarizeEclipse(event, timeFormat);
     case 'conjunction':
@@ -36,7 +44,7 @@ function summarizeTiming(event: SkyEvent, timeFormat: TimeFormat): string {
   }
 }
 
-/** Returns one line on when and where to look, such as "Best after moonset · northeast". */
+/** Returns one line on when and where to look, such as "Highest at 00:40 · south". */
 export function summarizeEvent(event: SkyEvent, timeFormat: TimeFormat): string {
   const timingText = summarizeTiming(event, timeFormat);
   return event.visibleFromPlace ? `${timingText} · ${describeDirection(event.bestMoment)}` : timingText;

@@ -1,5 +1,5 @@
 import { describePosition } from '@/core/astronomy/positionText';
-import { formatClockTime, formatTimeRange, type TimeFormat } from '@/core/time/timeText';
+import { formatClockTime, type TimeFormat } from '@/core/time/timeText';
 
 import type { MeteorShowerEvent } from './skyEvent';
 
@@ -19,12 +19,6 @@ export function describeMeteorRate(meteorsPerHour: number): string {
   const step = meteorsPerHour > MAX_EXACT_RATE ? RATE_ROUNDING_STEP : 1;
   const roundedRate = Math.round(meteorsPerHour / step) * step;
   return roundedRate > 1 ? `up to ${roundedRate} meteors an hour` : 'one meteor an hour at most';
-}
-
-export function summarizeShower({ moonlight, bestHours }: MeteorShowerEvent, timeFormat: TimeFormat): string {
-  if (moonlight === 'untilMoonset') return 'Best after moonset';
-  if (moonlight === 'fromMoonrise') return 'Best before moonrise';
-  return `Best ${formatTimeRange(bestHours, timeFormat)}`;
 }
 
 export function listShowerAdvice(event: MeteorShowerEvent, timeFormat: TimeFormat): string[] {

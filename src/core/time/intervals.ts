@@ -40,3 +40,12 @@ export function getEnclosingInterval(intervals: readonly TimeInterval[]): TimeIn
   if (intervals.length === 0) return null;
   return { startMs: intervals[0].startMs, endMs: intervals[intervals.length - 1].endMs };
 }
+
+/**
+ * Rounds `startMs` up to a whole minute, unless that would empty `interval`. Clock times drop their seconds, so the
+ * displayed start of a viewing window would otherwise precede it.
+ */
+export function roundStartUpToMinute(interval: TimeInterval): TimeInterval {
+  const startMs = Math.ceil(interval.startMs / MS_PER_MINUTE) * MS_PER_MINUTE;
+  return startMs < interval.endMs ? { startMs, endMs: interval.endMs } : interval;
+}

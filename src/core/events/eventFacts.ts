@@ -1,0 +1,78 @@
+import { describeAltitude, getCompassAbbreviation, getCompassName } from '@/core/astronomy/positionText';
+import { normalizeDegrees } from '@/core/math/angles';
+import { capitalizeText } from '@/core/text/capitalizeText';
+import { getLocalDate } from '@/core/time/localDates';
+import {
+  formatClockTime,
+  formatDate,
+  formatIntervalDuration,
+  formatTimeRange,
+  type TimeFormat,
+} from '@/core/time/timeText';
+
+import type { NewMoonEvent, SkyEvent } from './skyEvent';
+
+export interface EventFact {
+  readonly label: string;
+  readonly value: string;
+  readonly note: string;
+}
+
+/** When and where to look, as the detail of an event shows it. */
+export interface EventFacts {
+  readonly headlineLabel: string;
+  /** The hours in which to look, if there are any. */
+  readonly headline: string;
+  readonly facts: readonly EventFact[];
+}
+
+function describeInstant(label: string, timeMs: number, timeFormat: TimeFormat): EventFact {
+  return {
+    label,
+    value: formatClockTime(timeMs, timeFormat),
+    note: formatDate(getLocalDate(timeMs, timeFormat.getUtcOffsetMs)),
+  };
+}
+
+function describeNewMoonFacts(
+  { isFullyDark, viewingWindow, peakMs }: NewMoonEvent,
+  timeFormat: TimeFormat,
+): EventFacts {
+  const instant = describeInstant('Exact new Moon', peakMs, timeFormat);
+  if (!isFullyDark) return { headlineLabel: 'No moonlight', headline: 'Not fully dark', facts: [instant] };
+  return {
+    headlineLabel: 'Fully dark',
+    headline: formatTimeRange(viewingWindow, timeFormat),
+    facts: [
+      { label: 'Darkness', value: formatIntervalDuration(viewingWindow), note: 'No moonlight' },
+      instant,
+    ],
+  };
+}
+
+/** A new Moon has no altitude or direction. */
+export function describeEventFacts(event: SkyEvent, timeFormat: TimeFormat): EventFacts {
+  if (event.kind === 'newMoon') return describeNewMoonFacts(event, timeFormat);
+  const { timeMs, altitudeDeg, azimuthDeg } = event.bestMoment;
+  return {
+    headlineLabel: 'When to look',
+    headline: formatTimeRange(
+      event.kind === 'meteorShower' ? event.bestHours : event.viewingWindow,
+      timeFormat,
+    ),
+    facts: [
+      describeInstant('Best time', timeMs, timeFormat),
+      // Refraction shows a rising body whose geometric altitude is still negative.
+      {
+        label: 'Altitude',
+        value: `${Math.max(0, Math.round(altitudeDeg))}°`,
+        note: capitalizeText(describeAltitude(altitudeDeg)),
+      },
+      {
+        label: 'Direction',
+        value: `${getCompassAbbreviation(azimuthDeg)} · ${normalizeDegrees(Math.round(azimuthDeg))}°`,
+        note: capitalizeText(getCompassName(azimuthDeg)),
+      },
+    ],
+  };
+}

@@ -1,0 +1,127 @@
+import type { StarTable } from '@/core/catalog/catalog';
+import {
+  computeDistancePx,
+  getLongEdgePx,
+  type PhotoPoint,
+  type PhotoSize,
+  WORKING_LONG_EDGE_PX,
+} from '@/core/photos/photoSize';
+
+import { listFrameStars } from '../frameStars';
+import { type Lens, type PhotoCamera, projectJ2000ToPhoto } from '../photoCamera';
+import { selectSmallest } from '../ranking';
+import type { LensPrior } from './cameraParameters';
+import { computeLog10Chance } from './chance';
+import { estimateCamera, improveCamera, type Observation } from './fitCamera';
+import { computeExplainedShare, computeResidualRmsPx, matchStars, type StarMatch } from './starMatches';
+
+/** A camera that fits the stars of one pattern. */
+export interface SeedFit {
+  readonly camera: PhotoCamera;
+  readonly inliers: readonly Observation[];
+}
+
+export interface FrameFit {
+  readonly camera: PhotoCamera;
+  readonly matches: readonly StarMatch[];
+  readonly residualRmsPx: number;
+  /** See `computeExplainedShare`. */
+  readonly explainedShare: number;
+  readonly log10Chance: number;
+}
+
+export const MIN_MATCH_COUNT = 6;
+
+const MATCH_RADIUS_PX = 3.5;
+/** Each fit takes one step per scale, so that it first follows distant matches and then rejects the false ones. */
+const OUTLIER_SCALES_PX = [16, 5, 1.5];
+/** The error of a fit, and so the search radius, grows with the distance from the stars that it was fitted to. */
+const RADIUS_GROWTH_PER_PX = 0.06;
+/** That distance is taken to the nth nearest of them, because a lone match may be false. */
+const SUPPORT_COUNT = 3;
+/** Limits the search radius, so that brighter stars, which are rarer, are sought farther. */
+const MAX_FALSE_MATCH_CHANCE = 0.03;
+const MAX_ROUND_COUNT = 12;
+const MIN_FRAME_STAR_COUNT = 40;
+const MAX_FRAME_STAR_COUNT = 300;
+const FRAME_STARS_PER_MATCH = 4;
+const MIN_GROWTH_FACTOR = 1.02;
+
+/** Centroid errors shrink with a photo that is smaller than the working size, but not in proportion. */
+export function getMatchRadiusPx(size: PhotoSize): number {
+  return MATCH_RADIUS_PX * Math.sqrt(getLongEdgePx(size) / WORKING_LONG_EDGE_PX);
+}
+
+function computeSearchRadiusPx({ camera, inliers }: SeedFit, star: PhotoPoint, rank: number): number {
+  const distancesPx = inliers.map(({ point }) => computeDistancePx(point, star));
+  const extrapolationPx = distancesPx[selectSmallest(distancesPx, SUPPORT_COUNT)[SUPPORT_COUNT - 1]];
+  const areaPerStar = (camera.widthPx * camera.heightPx) / (rank + 1);
+  return Math.min(
+    Math.sqrt((MAX_FALSE_MATCH_CHANCE * areaPerStar) / Math.PI),
+    getMatchRadiusPx(camera) + RADIUS_GROWTH_PER_PX * extrapolationPx,
+  );
+}
+
+/** Fits a camera to the observations of a confirmed pattern. Returns null unless `MIN_MATCH_COUNT` of them agree. */
+export function fitSeed(lens: Lens, observations: readonly Observation[], prior: LensPrior): SeedFit | null {
+  const camera = OUTLIER_SCALES_PX.reduce(
+    (estimate, scalePx) => improveCamera(estimate, observations, prior, scalePx),
+    estimateCamera(lens, observations),
+  );
+  const inliers = observations.filter(({ point, direction }) => {
+    const projected = projectJ2000ToPhoto(camera, direction);
+    return projected !== null && computeDistancePx(projected, point) <= getMatchRadiusPx(camera);
+  });
+  return inliers.length >= MIN_MATCH_COUNT ? { camera, inliers } : null;
+}
+
+/**
+ * Extends a seed over the frame and to fainter stars, by matching and fitting in turn while the matches increase.
+ * Returns null if fewer than `MIN_MATCH_COUNT` remain. Before each slice, yields the number of stars in it.
+ */
+export function* growFit(
+  seed: SeedFit,
+  prior: LensPrior,
+  stars: StarTable,
+  detections: readonly PhotoPoint[],
+): Generator<number, FrameFit | null> {
+  const matchRadiusPx = getMatchRadiusPx(seed.camera);
+  let previous = seed;
+  for (let round = 1; ; round++) {
+    let { camera } = previous;
+    const starCount = Math.min(
+      MAX_FRAME_STAR_COUNT,
+      MIN_FRAME_STAR_COUNT + FRAME_STARS_PER_MATCH * previous.inliers.length,
+    );
+    yield starCount;
+    const candidates = matchStars(
+      listFrameStars(camera, stars, starCount),
+      detections,
+      (residualPx, star, rank) =>
+        residualPx <= matchRadiusPx || residualPx <= computeSearchRadiusPx(previous, star, rank),
+    );
+    if (candidates.length < MIN_MATCH_COUNT) return null;
+    for (const scalePx of OUTLIER_SCALES_PX) {
+      yield candidates.length;
+      camera = improveCamera(camera, candidates, prior, scalePx);
+    }
+    yield starCount;
+    const frameStars = listFrameStars(camera, stars, starCount);
+    const matches = matchStars(frameStars, detections, (residualPx) => residualPx <= matchRadiusPx);
+    if (matches.length < MIN_MATCH_COUNT) return null;
+    if (
+      round === MAX_ROUND_COUNT ||
+      (round > 1 && matches.length < MIN_GROWTH_FACTOR * previous.inliers.length)
+    ) {
+      yield starCount;
+      return {
+        camera,
+        matches,
+        residualRmsPx: computeResidualRmsPx(matches),
+        explainedShare: computeExplainedShare(matches, frameStars, detections),
+        log10Chance: computeLog10Chance(camera, frameStars, detections, prior.freeMatchCount),
+      };
+    }
+    previous = { camera, inliers: matches };
+  }
+}

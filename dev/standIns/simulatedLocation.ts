@@ -4,24 +4,30 @@ import type { LocationProvider, LocationResult } from '@/services/location';
 export type SimulatedLocationResult = LocationResult | { readonly status: 'pending' };
 
 export interface SimulatedLocation extends LocationProvider {
-  /** Overrides the result of `getLocation`. Null returns to the base provider. */
+  /** Overrides both the last known and the current location. Null returns to the base provider. */
   setResult(result: SimulatedLocationResult | null): void;
 }
 
 const DENIED_PROVIDER: LocationProvider = {
   requestPermission: async () => {},
-  getLocation: async () => ({ status: 'denied' }),
+  getLastKnownLocation: async () => ({ status: 'denied' }),
+  getCurrentLocation: async () => ({ status: 'denied' }),
 };
 
 export function createSimulatedLocation(baseProvider = DENIED_PROVIDER): SimulatedLocation {
   let resultOverride: SimulatedLocationResult | null = null;
 
+  async function getResult(getBaseResult: () => Promise<LocationResult>): Promise<LocationResult> {
+    if (resultOverride?.status === 'pending') return new Promise<never>(() => {});
+    return resultOverride ?? getBaseResult();
+  }
+
   return {
-    requestPermission: baseProvider.requestPermission,
-    async getLocation() {
-      if (resultOverride?.status === 'pending') return new Promise<never>(() => {});
-      return resultOverride ?? baseProvider.getLocation();
+    async requestPermission() {
+      if (!resultOverride) await baseProvider.requestPermission();
     },
+    getLastKnownLocation: () => getResult(baseProvider.getLastKnownLocation),
+    getCurrentLocation: () => getResult(baseProvider.getCurrentLocation),
     setResult(result) {
       resultOverride = result;
     },

@@ -12,6 +12,7 @@ import { searchPlaces } from '@/core/places/placeSearch';
 import type { ReadAssetBytes } from './assets';
 import { loadDarkPlaceSearchIndex, loadDarkPlaceTable } from './darkPlaces';
 import { loadLightPollutionGrid } from './lightPollution';
+import { memoizeLoad } from './memoizeLoad';
 import { loadSettlementSearchIndex, loadSettlementTable } from './settlements';
 
 /** Offline place lookups. A method rejects if an asset cannot be read, and its next call reads it again. */
@@ -28,20 +29,11 @@ export interface Gazetteer {
 
 /** Creates a gazetteer that reads each asset on first use. */
 export function createGazetteer(readAssetBytes: ReadAssetBytes): Gazetteer {
-  function memoizeLoader<Table>(loadTable: (read: ReadAssetBytes) => Promise<Table>): () => Promise<Table> {
-    let tablePromise: Promise<Table> | null = null;
-    return () =>
-      (tablePromise ??= loadTable(readAssetBytes).catch((error: unknown) => {
-        tablePromise = null;
-        throw error;
-      }));
-  }
-
-  const getGrid = memoizeLoader(loadLightPollutionGrid);
-  const getDarkPlaces = memoizeLoader(loadDarkPlaceTable);
-  const getDarkPlaceIndex = memoizeLoader(loadDarkPlaceSearchIndex);
-  const getSettlements = memoizeLoader(loadSettlementTable);
-  const getSettlementIndex = memoizeLoader(loadSettlementSearchIndex);
+  const getGrid = memoizeLoad(() => loadLightPollutionGrid(readAssetBytes));
+  const getDarkPlaces = memoizeLoad(() => loadDarkPlaceTable(readAssetBytes));
+  const getDarkPlaceIndex = memoizeLoad(() => loadDarkPlaceSearchIndex(readAssetBytes));
+  const getSettlements = memoizeLoad(() => loadSettlementTable(readAssetBytes));
+  const getSettlementIndex = memoizeLoad(() => loadSettlementSearchIndex(readAssetBytes));
 
   return {
     async getBortleClass(observer) {

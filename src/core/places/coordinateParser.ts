@@ -37,6 +37,8 @@ const HEMISPHERES: Record<HemisphereLetter, { axis: CoordinateAxis; sign: '+' | 
 const SEXAGESIMAL_BASE = 60;
 /** Longer than any pair of coordinates. A link may be longer. */
 const MAX_PAIR_LENGTH = 200;
+/** The limit for a field that accepts a pasted maps link. */
+export const MAX_LINK_LENGTH = 4000;
 const PAIR_EXAMPLE = '-33.87, 151.21';
 
 function createInvalidResult(message: string): InvalidResult {
@@ -101,11 +103,20 @@ function evaluatePair(
   return { status: 'valid', observer: { latitudeDeg: latitude.valueDeg, longitudeDeg: longitude.valueDeg } };
 }
 
+function findPairReadings(text: string): [CoordinateParts, CoordinateParts][] {
+  const normalizedText = normalizeCoordinateText(text);
+  return matchCoordinate(normalizedText) ? [] : matchCoordinatePairs(normalizedText);
+}
+
+/** Returns true if `text` is a link or has the form of two coordinates, whether or not they are in range. */
+export function hasCoordinatePairForm(text: string): boolean {
+  return isLink(text) || (text.length <= MAX_PAIR_LENGTH && findPairReadings(text).length > 0);
+}
+
 function parsePairText(text: string): CoordinatePairResult {
   if (text.length > MAX_PAIR_LENGTH) return createInvalidResult('This is too long to be coordinates.');
 
-  const normalizedText = normalizeCoordinateText(text);
-  const pairs = matchCoordinate(normalizedText) ? [] : matchCoordinatePairs(normalizedText);
+  const pairs = findPairReadings(text);
   if (pairs.length === 0) {
     return createInvalidResult(`Enter a latitude and a longitude, like ${PAIR_EXAMPLE}.`);
   }

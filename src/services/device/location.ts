@@ -9,7 +9,7 @@ import {
 } from 'expo-location';
 
 import { MS_PER_SECOND } from '@/core/time/intervals';
-import type { LocationProvider } from '@/services/location';
+import type { LocationProvider, LocationResult } from '@/services/location';
 
 import { logError } from './errorLog';
 
@@ -29,24 +29,28 @@ function requestFix(accuracy: Accuracy, timeoutMs: number): Promise<LocationObje
   });
 }
 
+/** Balanced accuracy may rely on the network alone, so a phone without signal needs the second request. */
+async function requestCurrentFix(): Promise<LocationObject | null> {
+  const balancedFix = await requestFix(Accuracy.Balanced, BALANCED_TIMEOUT_MS);
+  return balancedFix ?? requestFix(Accuracy.High, SATELLITE_TIMEOUT_MS);
+}
+
+async function readLocation(getFix: () => Promise<LocationObject | null>): Promise<LocationResult> {
+  if (!(await hasServicesEnabledAsync())) return { status: 'disabled' };
+  if (!(await getForegroundPermissionsAsync()).granted) return { status: 'denied' };
+
+  const fix = await getFix();
+  if (!fix) return { status: 'noFix' };
+  return {
+    status: 'located',
+    observer: { latitudeDeg: fix.coords.latitude, longitudeDeg: fix.coords.longitude },
+  };
+}
+
 export const deviceLocation: LocationProvider = {
   async requestPermission() {
     await requestForegroundPermissionsAsync();
   },
-
-  async getLocation() {
-    if (!(await hasServicesEnabledAsync())) return { status: 'disabled' };
-    if (!(await getForegroundPermissionsAsync()).granted) return { status: 'denied' };
-
-    // Balanced accuracy may rely on the network alone, so a phone without signal needs the second request.
-    const fix =
-      (await requestFix(Accuracy.Balanced, BALANCED_TIMEOUT_MS)) ??
-      (await requestFix(Accuracy.High, SATELLITE_TIMEOUT_MS)) ??
-      (await getLastKnownPositionAsync());
-    if (!fix) return { status: 'noFix' };
-    return {
-      status: 'located',
-      observer: { latitudeDeg: fix.coords.latitude, longitudeDeg: fix.coords.longitude },
-    };
-  },
+  getLastKnownLocation: () => readLocation(getLastKnownPositionAsync),
+  getCurrentLocation: () => readLocation(requestCurrentFix),
 };

@@ -13,7 +13,6 @@ export function buildStoredValues(
     [LOCATION_RECORD.key]: serializeRecord(LOCATION_RECORD, { ownPlace }),
     [SETTINGS_RECORD.key]: serializeRecord(SETTINGS_RECORD, {
       ...DEFAULT_SETTINGS,
-      hasAnsweredAnalyticsPrompt: true,
       hasCompletedOnboarding: true,
       ...settings,
     }),

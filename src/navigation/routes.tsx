@@ -7,6 +7,7 @@ import { useAppStore } from '@/hooks/useApp';
 import { CalendarScreen } from '@/screens/CalendarScreen';
 import { ChartScreen } from '@/screens/ChartScreen';
 import { ChartsScreen } from '@/screens/ChartsScreen';
+import { CoordinatesScreen } from '@/screens/CoordinatesScreen';
 import { CreditsScreen } from '@/screens/CreditsScreen';
 import { DarkPlacesScreen } from '@/screens/DarkPlacesScreen';
 import { EventDetailScreen } from '@/screens/EventDetailScreen';
@@ -45,6 +46,7 @@ export const RootStack = createNativeStackNavigator({
     Onboarding: { screen: OnboardingScreen, if: useIsOnboarding },
     Tabs: { screen: Tabs, if: useHasCompletedOnboarding },
     Chart: ChartScreen,
+    Coordinates: CoordinatesScreen,
     Credits: CreditsScreen,
     DarkPlaces: DarkPlacesScreen,
     EventDetail: EventDetailScreen,

@@ -3,12 +3,14 @@ import { combineSubscriptions, type Unsubscribe } from '@/services/subscriptions
 import type { AppModel } from './appModel';
 import { startEntitlementChecks } from './entitlementStore';
 import { startEnvironmentUpdates } from './environmentStore';
+import { startLocationUpdates } from './locationStore';
 
 /** Starts everything that keeps the stores current while the app runs. */
 export function startBackgroundWork({ services, stores, recordUsage }: AppModel): Unsubscribe {
   recordUsage('app.open');
   return combineSubscriptions(
     startEnvironmentUpdates(stores.environment, services),
+    startLocationUpdates(stores.location, stores.environment),
     startEntitlementChecks(stores.entitlement, services),
   );
 }

@@ -19,7 +19,6 @@ const settingsSchema = z.object({
   showLines: z.boolean(),
   showLabels: z.boolean(),
   analyticsOn: z.boolean(),
-  hasAnsweredAnalyticsPrompt: z.boolean(),
   hasCompletedOnboarding: z.boolean(),
 });
 
@@ -43,7 +42,6 @@ export const DEFAULT_SETTINGS: Settings = {
   showLines: true,
   showLabels: true,
   analyticsOn: false,
-  hasAnsweredAnalyticsPrompt: false,
   hasCompletedOnboarding: false,
 };
 

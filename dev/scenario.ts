@@ -4,6 +4,7 @@ import type { FakeBillingConfiguration } from './billing/fakeBilling';
 import type { Faults } from './standIns/faults';
 import type { SimulatedPose } from './standIns/simulatedAttitude';
 import type { SimulatedLocationResult } from './standIns/simulatedLocation';
+import type { NotifierFault } from './standIns/simulatedNotifier';
 
 /** Changes to the stand-ins, as JSON. An omitted field stays as it is, and null returns to the real service. */
 export interface Scenario {
@@ -11,6 +12,7 @@ export interface Scenario {
   readonly connectionType?: ConnectionType;
   readonly faults?: Faults;
   readonly location?: SimulatedLocationResult | null;
+  readonly notifierFault?: NotifierFault | null;
   readonly pose?: SimulatedPose | null;
   readonly timeMs?: number | null;
 }

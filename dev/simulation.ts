@@ -7,6 +7,7 @@ import { type Faults, injectFaults } from './standIns/faults';
 import { createSimulatedAttitude } from './standIns/simulatedAttitude';
 import { createSimulatedLocation } from './standIns/simulatedLocation';
 import { connectThroughNetwork, createSimulatedNetwork } from './standIns/simulatedNetwork';
+import { createSimulatedNotifier } from './standIns/simulatedNotifier';
 
 export type BaseServices = Omit<Services, 'billing'>;
 
@@ -22,6 +23,7 @@ export function createSimulation(baseServices: BaseServices): Simulation {
   const clock = createAdjustableClock(baseServices.clock);
   const location = createSimulatedLocation(baseServices.location);
   const network = createSimulatedNetwork(baseServices.network);
+  const notifier = createSimulatedNotifier(baseServices.notifier);
   let faults: Faults = {};
 
   return {
@@ -34,11 +36,13 @@ export function createSimulation(baseServices: BaseServices): Simulation {
       clock,
       location,
       network,
+      notifier,
     },
     applyScenario(scenario) {
       if (scenario.timeMs !== undefined) clock.setTimeMs(scenario.timeMs);
       if (scenario.location !== undefined) location.setResult(scenario.location);
       if (scenario.pose !== undefined) attitude.setPose(scenario.pose);
+      if (scenario.notifierFault !== undefined) notifier.setFault(scenario.notifierFault);
       if (scenario.connectionType) network.setConnectionType(scenario.connectionType);
       if (scenario.faults) faults = scenario.faults;
       if (scenario.billing) {

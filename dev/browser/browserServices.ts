@@ -11,6 +11,7 @@ import { deviceLocation } from '@/services/device/location';
 import type { FormatPreferences } from '@/services/deviceInfo';
 import type { Links } from '@/services/links';
 import type { BaseServices } from '@dev/simulation';
+import { createMemoryNotifier } from '@dev/standIns/memoryNotifier';
 import { createSimulatedNetwork } from '@dev/standIns/simulatedNetwork';
 
 import { createKeyboardSensor } from './keyboardSensor';
@@ -58,6 +59,7 @@ export function createBrowserServices(backendUrl: string): BaseServices {
     location: deviceLocation,
     logError,
     network: createSimulatedNetwork(),
+    notifier: createMemoryNotifier(),
     readAssetBytes: fetchAssetBytes,
     storage: AsyncStorage,
   };

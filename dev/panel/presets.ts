@@ -35,6 +35,11 @@ export const SCENARIO_PRESETS: Record<string, Record<string, Scenario>> = {
     'Services off': { location: { status: 'disabled' } },
     Timeout: { location: { status: 'noFix' } },
   },
+  Notifications: {
+    Device: { notifierFault: null },
+    Denied: { notifierFault: 'denied' },
+    'Scheduling fails': { notifierFault: 'failing' },
+  },
   Clock: {
     Now: { timeMs: null },
     'In 5 days': { timeMs: Date.now() + 5.1 * MS_PER_DAY },

@@ -2,12 +2,12 @@ import type { NavigationContainerRef } from '@react-navigation/native';
 
 import { parseDeepLink } from '@/core/links/deepLinks';
 import type { Services } from '@/services/services';
-import type { Unsubscribe } from '@/services/subscriptions';
+import { combineSubscriptions, type Unsubscribe } from '@/services/subscriptions';
 
 type Navigation = NavigationContainerRef<ReactNavigation.RootParamList>;
 
-/** Opens the link that launched the app, and each later one. */
-export function startDeepLinks(navigation: Navigation, { links, logError }: Services): Unsubscribe {
+/** Opens the link or notification that launched the app, and each later one. */
+export function startDeepLinks(navigation: Navigation, { links, logError, notifier }: Services): Unsubscribe {
   function openEvent(eventId: string): void {
     navigation.navigate('EventDetail', { eventId });
   }
@@ -19,5 +19,5 @@ export function startDeepLinks(navigation: Navigation, { links, logError }: Serv
   }
 
   links.getLaunchUrl().then(openUrl, (error) => logError('Reading the launch URL', error));
-  return links.subscribeToUrls(openUrl);
+  return combineSubscriptions(links.subscribeToUrls(openUrl), notifier.subscribeToTaps(openEvent));
 }

@@ -13,6 +13,7 @@ import type { AppLifecycle } from './lifecycle';
 import type { Links } from './links';
 import type { LocationProvider } from './location';
 import type { NetworkMonitor } from './network';
+import type { Notifier } from './notifier';
 import type { KeyValueStorage } from './storage';
 
 /** Everything outside the JavaScript runtime that the app uses. An entry point creates it and passes it to `App`. */
@@ -32,6 +33,7 @@ export interface Services {
   readonly location: LocationProvider;
   readonly logError: LogError;
   readonly network: NetworkMonitor;
+  readonly notifier: Notifier;
   readonly readAssetBytes: ReadAssetBytes;
   readonly storage: KeyValueStorage;
 }

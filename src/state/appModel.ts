@@ -5,6 +5,7 @@ import { createEntitlementStore } from './entitlementStore';
 import { createEnvironmentStore } from './environmentStore';
 import { createLocationStore } from './locationStore';
 import { createPersistence } from './persistence';
+import { createReminderStore } from './reminderStore';
 import { createSettingsStore } from './settingsStore';
 import { createSkyStore } from './skyStore';
 import { createUsageRecorder } from './usageStatistics';
@@ -13,10 +14,11 @@ import { createUsageRecorder } from './usageStatistics';
 export async function createAppModel(services: Services) {
   const data = createBundledData(services.readAssetBytes);
   const persistence = createPersistence(services);
-  const [settings, location, entitlement] = await Promise.all([
+  const [settings, location, entitlement, reminders] = await Promise.all([
     createSettingsStore(persistence),
     createLocationStore(persistence, services, data.gazetteer),
     createEntitlementStore(persistence, services),
+    createReminderStore(persistence, services),
   ]);
   const environment = createEnvironmentStore(services);
 
@@ -27,6 +29,7 @@ export async function createAppModel(services: Services) {
       entitlement,
       environment,
       location,
+      reminders,
       saveStatus: persistence.saveStatus,
       settings,
       sky: createSkyStore(),

@@ -4,13 +4,16 @@ import type { AppModel } from './appModel';
 import { startEntitlementChecks } from './entitlementStore';
 import { startEnvironmentUpdates } from './environmentStore';
 import { startLocationUpdates } from './locationStore';
+import { startReminderUpdates } from './reminderUpdates';
 
 /** Starts everything that keeps the stores current while the app runs. */
-export function startBackgroundWork({ services, stores, recordUsage }: AppModel): Unsubscribe {
+export function startBackgroundWork(appModel: AppModel): Unsubscribe {
+  const { services, stores, recordUsage } = appModel;
   recordUsage('app.open');
   return combineSubscriptions(
     startEnvironmentUpdates(stores.environment, services),
     startLocationUpdates(stores.location, stores.environment),
     startEntitlementChecks(stores.entitlement, services),
+    startReminderUpdates(appModel),
   );
 }

@@ -13,6 +13,7 @@ import { readAssetFile } from '@scripts/support/assetFiles';
 
 import { createFakeAttitudeSensor } from './fakeAttitudeSensor';
 import { createFakeBackend } from './fakeBackend';
+import { createFakeNotifier } from './fakeNotifier';
 import { createFakeStorage } from './fakeStorage';
 
 /** A dark January evening in London. */
@@ -62,6 +63,7 @@ export function createFakeServices() {
     location: createSimulatedLocation(),
     logError: jest.fn(),
     network: createSimulatedNetwork(),
+    notifier: createFakeNotifier(),
     readAssetBytes: jest.fn(readAssetFile),
     storage: createFakeStorage(),
   } satisfies Services;

@@ -16,6 +16,7 @@ import { deviceLifecycle } from './lifecycle';
 import { deviceLinks } from './links';
 import { deviceLocation } from './location';
 import { deviceNetwork } from './network';
+import { createDeviceNotifier } from './notifier';
 import { createFilePhotoPart } from './photoPart';
 
 /** Returns the services that need no custom native code, and therefore also run in Expo Go. */
@@ -34,6 +35,7 @@ export function createDeviceServices(backendUrl: string): Omit<Services, 'billin
     location: deviceLocation,
     logError,
     network: deviceNetwork,
+    notifier: createDeviceNotifier(),
     readAssetBytes: async (assetPath) => readBundledAsset(getBundledAsset(assetPath)),
     storage: AsyncStorage,
   };

@@ -1,20 +1,30 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { useState } from 'react';
 
-import { Screen } from '@/components/Screen';
-import { TabHeader } from '@/components/TabHeader';
 import type { PaidFeature } from '@/core/entitlements/access';
+import { ConfirmationPanel } from '@/features/paywall/ConfirmationPanel';
+import { OfferPanel } from '@/features/paywall/OfferPanel';
+import { PaywallFrame } from '@/features/paywall/PaywallFrame';
+import { SuccessPanel } from '@/features/paywall/SuccessPanel';
 import { useBlockedAction } from '@/features/paywall/useBlockedAction';
 import { useFeatureAccess } from '@/features/paywall/useFeatureAccess';
 
+/** `useAccessGate` passes `feature`. Without it, the screen stays open after a purchase to show the result. */
 type Props = StaticScreenProps<{ feature: PaidFeature } | undefined>;
 
 export function PaywallScreen({ route }: Props) {
   const feature = route.params?.feature;
   const access = useFeatureAccess(feature);
+  const [initialAccess] = useState(access);
   useBlockedAction(feature !== undefined && access === 'granted');
+
   return (
-    <Screen>
-      <TabHeader title="Paywall" />
-    </Screen>
+    <PaywallFrame>
+      {access === 'locked' && (
+        <OfferPanel reason={initialAccess === 'locked' ? (feature ?? 'general') : 'lapsed'} />
+      )}
+      {access === 'needsConfirmation' && <ConfirmationPanel />}
+      {access === 'granted' && <SuccessPanel />}
+    </PaywallFrame>
   );
 }

@@ -1,10 +1,6 @@
-import { Screen } from '@/components/Screen';
-import { TabHeader } from '@/components/TabHeader';
+import { LegalDocument } from '@/features/settings/LegalDocument';
+import { PRIVACY_TEXT } from '@/features/settings/privacyText';
 
 export function PrivacyScreen() {
-  return (
-    <Screen>
-      <TabHeader title="Privacy" />
-    </Screen>
-  );
+  return <LegalDocument {...PRIVACY_TEXT} />;
 }

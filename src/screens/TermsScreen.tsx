@@ -1,10 +1,6 @@
-import { Screen } from '@/components/Screen';
-import { TabHeader } from '@/components/TabHeader';
+import { LegalDocument } from '@/features/settings/LegalDocument';
+import { TERMS_TEXT } from '@/features/settings/termsText';
 
 export function TermsScreen() {
-  return (
-    <Screen>
-      <TabHeader title="Terms" />
-    </Screen>
-  );
+  return <LegalDocument {...TERMS_TEXT} />;
 }

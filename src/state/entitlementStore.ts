@@ -5,6 +5,7 @@ import { applyStoreEntitlement, type Entitlement } from '@/core/entitlements/acc
 import { PREMIUM_SOURCES, type StoreEntitlement } from '@/core/entitlements/entitlement';
 import { advancePremiumCache, getCacheStatus } from '@/core/entitlements/premiumCache';
 import type {
+  BillingFailure,
   EntitlementResult,
   PurchaseResult,
   RedeemResult,
@@ -40,8 +41,8 @@ type EntitlementServices = Pick<Services, 'billing' | 'clock' | 'deviceInfo' | '
 type BillingOperation = 'purchase' | 'restore';
 
 export interface EntitlementState extends Entitlement {
-  /** True until the most recent check ends. */
-  readonly isChecking: boolean;
+  /** The progress or failure of the most recent check; `idle` after a successful one. */
+  readonly checkStatus: 'idle' | 'checking' | BillingFailure['status'];
   readonly activeOperation: BillingOperation | null;
   /** The action that the open paywall interrupted. The paywall clears it when it closes. */
   readonly blockedAction: (() => void) | null;
@@ -75,10 +76,12 @@ function createEntitlementState(
   async function checkEntitlement() {
     const sequence = ++issuedSequence;
     latestCheckSequence = sequence;
-    set({ isChecking: true, ...recordClockReading(get(), clock.getTimeMs()) });
+    set({ checkStatus: 'checking', ...recordClockReading(get(), clock.getTimeMs()) });
     const result = await billing.getEntitlement();
     if (result.status === 'checked') applyEntitlement(result.entitlement, sequence);
-    if (sequence === latestCheckSequence) set({ isChecking: false });
+    if (sequence === latestCheckSequence) {
+      set({ checkStatus: result.status === 'checked' ? 'idle' : result.status });
+    }
     return result.status;
   }
 
@@ -118,7 +121,7 @@ function createEntitlementState(
     premiumCache: null,
     chartsUsed: 0,
     installedVersion: deviceInfo.details.appVersion,
-    isChecking: false,
+    checkStatus: 'idle',
     activeOperation: null,
     blockedAction: null,
     checkEntitlement,

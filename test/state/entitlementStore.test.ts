@@ -76,7 +76,7 @@ describe('launch', () => {
     });
 
     expect(app.getAccess()).toBe('granted');
-    expect(app.getState().isChecking).toBe(true);
+    expect(app.getState().checkStatus).toBe('checking');
   });
 
   it('grants nothing when the store has never been available', async () => {

@@ -7,26 +7,26 @@ import { getCacheStatus, getCacheTimeToLiveMs } from './premiumCache';
 export interface PremiumStatusText {
   readonly title: string;
   readonly detail: string;
-  /** The button that belongs beside the status, or null if there is nothing to do. */
-  readonly action: 'seePlans' | 'manageSubscription' | 'checkAgain' | null;
+  /** The label of the button that opens the Paywall route, or null while Premium is granted. */
+  readonly actionLabel: string | null;
 }
 
 export const CONNECT_TO_CONFIRM_TEXT: PremiumStatusText = {
   title: 'Connect to confirm',
   detail: 'We haven’t reached the store for over a week. Go online for a moment to confirm your Premium.',
-  action: 'checkAgain',
+  actionLabel: 'Confirm now',
 };
 
 const FREE_TEXT: PremiumStatusText = {
   title: 'Starwend Premium',
   detail: 'Every chart, every night',
-  action: 'seePlans',
+  actionLabel: 'See plans',
 };
 
 const LEGACY_CALENDAR_TEXT: PremiumStatusText = {
   title: 'Full Calendar included',
   detail: 'Yours to keep as an early user. Premium adds unlimited charts and Aim to planets.',
-  action: 'seePlans',
+  actionLabel: 'See plans',
 };
 
 const SOURCE_NAMES: Record<PremiumSource, string> = {
@@ -69,7 +69,7 @@ export function describePremiumStatus(
   return {
     title: 'Premium is active',
     detail: renewal ? `${sourceName} · ${renewal}` : sourceName,
-    action: premiumCache.grant.source === 'legacyUnlock' ? null : 'manageSubscription',
+    actionLabel: null,
   };
 }
 

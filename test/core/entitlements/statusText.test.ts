@@ -15,13 +15,16 @@ function describeStatus(entitlement: Entitlement, nowMs = CHECK_TIME_MS) {
 
 describe('describePremiumStatus', () => {
   it('offers the plans to a free user', () => {
-    expect(describeStatus(FREE_ENTITLEMENT)).toMatchObject({ title: 'Starwend Premium', action: 'seePlans' });
+    expect(describeStatus(FREE_ENTITLEMENT)).toMatchObject({
+      title: 'Starwend Premium',
+      actionLabel: 'See plans',
+    });
   });
 
   it('tells a legacy user that the Calendar is included', () => {
     expect(describeStatus({ ...FREE_ENTITLEMENT, installedVersion: '1.9' })).toMatchObject({
       title: 'Full Calendar included',
-      action: 'seePlans',
+      actionLabel: 'See plans',
     });
   });
 
@@ -37,21 +40,21 @@ describe('describePremiumStatus', () => {
     expect(describeStatus(createPremiumEntitlement(grantFields))).toEqual({
       title: 'Premium is active',
       detail,
-      action: 'manageSubscription',
+      actionLabel: null,
     });
   });
 
-  it('has no action for the legacy unlock', () => {
+  it('says that the legacy unlock never expires', () => {
     expect(describeStatus(createPremiumEntitlement({ source: 'legacyUnlock' }))).toMatchObject({
       detail: 'One-time unlock · Never expires',
-      action: null,
+      actionLabel: null,
     });
   });
 
   it('asks for a connection instead of offering plans on day 8', () => {
     expect(describeStatus(createPremiumEntitlement(), getDayTimeMs(8))).toMatchObject({
       title: 'Connect to confirm',
-      action: 'checkAgain',
+      actionLabel: 'Confirm now',
     });
   });
 });

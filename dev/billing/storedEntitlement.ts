@@ -1,0 +1,19 @@
+import { MS_PER_DAY } from '@/core/time/intervals';
+import { ENTITLEMENT_RECORD } from '@/state/entitlementStore';
+import { serializeRecord } from '@/state/persistence';
+
+/** Returns the storage of a subscriber whose last successful store check was `ageDays` before the launch. */
+export function buildStoredSubscription(ageDays: number): Record<string, string> {
+  return {
+    [ENTITLEMENT_RECORD.key]: serializeRecord(ENTITLEMENT_RECORD, {
+      premiumCache: {
+        grant: { source: 'subscription', expiresAtMs: null, willRenew: true },
+        ageMs: ageDays * MS_PER_DAY,
+        // A reading later than any launch time adds no age.
+        observedAtMs: Number.MAX_SAFE_INTEGER,
+      },
+      chartsUsed: 1,
+      installedVersion: '2.0.0',
+    }),
+  };
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { SPACING } from '@/theme/tokens';
+
+interface Props {
+  title: string;
+  message?: string;
+  children: ReactNode;
+}
+
+/** The headline and content of one paywall state. */
+export function PaywallPanel({ title, message, children }: Props) {
+  return (
+    <View style={styles.panel}>
+      <View aria-live="polite" style={styles.text}>
+        <AppText role="heading" variant="largeTitle">
+          {title}
+        </AppText>
+        {message !== undefined && <AppText tone="secondary">{message}</AppText>}
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: { gap: SPACING.card },
+  text: { gap: 2 },
+});

@@ -3,7 +3,7 @@ import type { SkFont, SkTextBlob, SkTypeface } from '@shopify/react-native-skia'
 import { FONT_NAMES, type FontName, getFontAssetPath, type ReadAssetBytes } from '@/data/assets';
 import type { LabelFont } from '@/theme/skyStyleTypes';
 
-import { requireSkiaObject, type SkiaModule } from './skiaModule';
+import { loadSkiaData, requireSkiaObject, type SkiaModule } from './skiaModule';
 import { castToSkiaTransforms } from './spriteTransforms';
 
 export interface ShapedText {
@@ -29,12 +29,11 @@ interface FontEntry {
 const LINE_HEIGHT_EM = 1.1;
 const BASELINE_EM = 0.88;
 
-export async function loadTextCache(
-  { Skia, FontHinting }: SkiaModule,
-  readAssetBytes: ReadAssetBytes,
-): Promise<TextCache> {
+export async function loadTextCache(skia: SkiaModule, readAssetBytes: ReadAssetBytes): Promise<TextCache> {
+  const { Skia, FontHinting } = skia;
+
   async function loadTypeface(fontName: FontName): Promise<SkTypeface> {
-    const data = Skia.Data.fromBytes(await readAssetBytes(getFontAssetPath(fontName)));
+    const data = await loadSkiaData(skia, readAssetBytes, getFontAssetPath(fontName));
     return requireSkiaObject(Skia.Typeface.MakeFreeTypeFaceFromData(data), `typeface ${fontName}`);
   }
 

@@ -28,7 +28,8 @@ export function getPixel({ width, bytes }: DecodedPixels, x: number, y: number) 
 /** Returns the largest value of each colour channel. */
 export function computeChannelMaxima({ bytes }: DecodedPixels) {
   const maxima = [0, 0, 0, 0];
-  for (let index = 0; index < bytes.length; index++)
-    {maxima[index % 4] = Math.max(maxima[index % 4], bytes[index]);}
+  for (let index = 0; index < bytes.length; index++) {
+    maxima[index % 4] = Math.max(maxima[index % 4], bytes[index]);
+  }
   return { red: maxima[0], green: maxima[1], blue: maxima[2] };
 }

@@ -4,19 +4,22 @@ import { DEFAULT_LIMIT_MAGNITUDE } from '@/core/sky/appearance';
 import { createLevelOrientation, DEFAULT_FOV_DEG } from '@/core/sky/camera';
 import { createSceneBuilder } from '@/core/sky/scene/sceneBuilder';
 import type { SceneRequest, SkyScene } from '@/core/sky/scene/types';
-import { computeSkyState, getObjectDirectionEnu, type ObservingSite } from '@/core/sky/skyState';
+import { computeSkyState, getObjectDirectionEnu, type SkySite } from '@/core/sky/skyState';
 import { loadCatalog } from '@/data/catalog';
+import { MOAB } from '@dev/samplePlaces';
 import { ESTIMATED_LABEL_METRICS, PHONE_VIEWPORT } from '@scripts/bench/programs/skyFrames';
 import { readAssetFile } from '@scripts/support/assetFiles';
 
 import { loadFullEphemeris } from './ephemeris';
-import { MOAB } from './places';
 
 export const SIRIUS = { kind: 'star', id: 32349 } as const;
 export const BETELGEUSE = { kind: 'star', id: 27989 } as const;
 export const ALNILAM = { kind: 'star', id: 26311 } as const;
 export const MOON = { kind: 'body', id: 'moon' } as const;
 export const SUN = { kind: 'body', id: 'sun' } as const;
+
+/** In the path of the total solar eclipse of 2027-08-02. */
+export const LUXOR = { latitudeDeg: 25.69, longitudeDeg: 32.64, bortle: 6 };
 
 /** A moonless evening on which Orion is in the south from Moab. */
 export const WINTER_NIGHT_UTC = '2027-01-09T05:40:00Z';
@@ -25,7 +28,7 @@ export interface SkyView extends Partial<SceneRequest> {
   /** The centre of the view. The default is Orion's belt. */
   readonly center?: SkyObjectRef | HorizontalPosition;
   readonly fovDeg?: number;
-  readonly site?: ObservingSite;
+  readonly site?: SkySite;
   readonly timeUtc?: string;
 }
 

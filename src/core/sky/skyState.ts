@@ -10,13 +10,13 @@ import { type Matrix3, transformVector } from '@/core/math/matrix3';
 import type { Vector3 } from '@/core/math/vector3';
 
 /** An observer with a Bortle class from 1 to 9. Every `Place` is one. */
-export interface ObservingSite extends Observer {
+export interface SkySite extends Observer {
   readonly bortle: number;
 }
 
 /** Everything about the sky at one site and instant that does not depend on the camera. */
 export interface SkyState {
-  readonly site: ObservingSite;
+  readonly site: SkySite;
   readonly timeMs: number;
   readonly j2000ToEnu: Matrix3;
   readonly bodies: Readonly<Record<BodyId, BodyPosition>>;
@@ -25,7 +25,7 @@ export interface SkyState {
 const DEEP_SKY_MAX_SUN_ALTITUDE_DEG = -12;
 
 /** Fast enough to call on every frame. Throws a `RangeError` if `ephemeris` does not cover `timeMs`. */
-export function computeSkyState(ephemeris: Ephemeris, site: ObservingSite, timeMs: number): SkyState {
+export function computeSkyState(ephemeris: Ephemeris, site: SkySite, timeMs: number): SkyState {
   return {
     site,
     timeMs,

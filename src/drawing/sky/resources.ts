@@ -6,7 +6,7 @@ import type { SkyStyle } from '@/theme/skyStyleTypes';
 
 import { createOffscreenRenderer, type OffscreenRenderer } from '../offscreenRenderer';
 import { createPaints, type Paints } from '../paints';
-import { requireSkiaObject, type SkiaModule } from '../skiaModule';
+import { loadSkiaData, requireSkiaObject, type SkiaModule } from '../skiaModule';
 import type { SpriteTransform } from '../spriteTransforms';
 import { loadTextCache, type TextCache } from '../textCache';
 import { BACKGROUND_SKSL } from './shaders/background';
@@ -85,7 +85,7 @@ export async function loadSkyResources(
     assetPath: string,
     tileModeX: TileMode,
   ): Promise<{ shader: SkShader; size: number[] }> {
-    const data = Skia.Data.fromBytes(await readAssetBytes(assetPath));
+    const data = await loadSkiaData(skia, readAssetBytes, assetPath);
     const image = requireSkiaObject(Skia.Image.MakeImageFromEncoded(data), `an image from ${assetPath}`);
     return {
       shader: image.makeShaderOptions(tileModeX, skia.TileMode.Clamp, FilterMode.Linear, MipmapMode.None),

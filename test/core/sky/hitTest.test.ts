@@ -2,7 +2,7 @@ import { interpolatePoints } from '@/core/labels/geometry';
 import { findObjectAtPoint } from '@/core/sky/hitTest';
 import { findSymbol } from '@/core/sky/scene/symbols';
 import type { SkyScene } from '@/core/sky/scene/types';
-import { MOAB } from '@test/support/places';
+import { MOAB } from '@dev/samplePlaces';
 import { loadSkyFixture, MOON, SIRIUS, type SkyFixture } from '@test/support/skyScenes';
 
 const CENTER = { x: 195, y: 422 };

@@ -5,13 +5,14 @@ import { SKY_STYLE_IDS, type SkyAppearance, STAR_SHAPES } from '@/core/sky/appea
 import { createSceneBuilder } from '@/core/sky/scene/sceneBuilder';
 import { createLabelMetrics, drawSky } from '@/drawing/sky/drawSky';
 import { loadSkyResources, type SkyResources } from '@/drawing/sky/resources';
+import { MOAB } from '@dev/samplePlaces';
 import { readAssetFile } from '@scripts/support/assetFiles';
-import { MOAB } from '@test/support/places';
 import { computeChannelMaxima, decodeDataUri, type DecodedPixels, getPixel } from '@test/support/skiaPixels';
 import {
   ALNILAM,
   BETELGEUSE,
   loadSkyFixture,
+  LUXOR,
   MOON,
   SIRIUS,
   type SkyFixture,
@@ -184,8 +185,7 @@ describe('Sun and Moon', () => {
   });
 
   it('draws a dark disc inside a corona in a total solar eclipse', () => {
-    const site = { latitudeDeg: 25.69, longitudeDeg: 32.64, bortle: 6 };
-    const pixels = renderPixels({ ...CLOSE_UP, center: SUN, site, timeUtc: '2027-08-02T10:05:00Z' });
+    const pixels = renderPixels({ ...CLOSE_UP, center: SUN, site: LUXOR, timeUtc: '2027-08-02T10:05:00Z' });
 
     expect(getPixel(pixels, 30, 30).red).toBeLessThan(30);
     expect(getPixel(pixels, 49, 30).red).toBeGreaterThan(100);

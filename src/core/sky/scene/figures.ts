@@ -40,10 +40,13 @@ export interface FigureGeometry {
   readonly boundingCap: SphericalCap;
 }
 
-export interface ProjectedFigure extends SceneFigure {
-  readonly geometry: FigureGeometry;
-  /** Contains all of `linePoints`. */
+export interface LineGroup extends Pick<SceneFigure, 'linePoints'> {
+  /** Contains the part of the lines that is in view. */
   readonly bounds: Rectangle;
+}
+
+export interface ProjectedFigure extends SceneFigure, LineGroup {
+  readonly geometry: FigureGeometry;
 }
 
 const MIN_LINE_GAP = 4.5;
@@ -143,8 +146,8 @@ export function projectFigures(
   return figures;
 }
 
-/** Returns true if a line of the figure crosses `rectangle`. */
-export function intersectsFigure(rectangle: Rectangle, { bounds, linePoints }: ProjectedFigure): boolean {
+/** Returns true if one of the lines crosses `rectangle`. */
+export function intersectsLines(rectangle: Rectangle, { bounds, linePoints }: LineGroup): boolean {
   if (!intersectsRectangle(rectangle, bounds)) return false;
   for (let index = 0; index < linePoints.length; index += 2) {
     if (intersectsSegment(rectangle, linePoints[index], linePoints[index + 1])) return true;

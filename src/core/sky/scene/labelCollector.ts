@@ -4,7 +4,7 @@ import { createLabelLayout, type LabelLayout, type LabelRequest } from '@/core/l
 import { computeSmoothStep, interpolateLinear } from '@/core/math/scalars';
 
 import { computeAltitudeSine, isInsideViewport, type ScreenPoint } from '../projection';
-import { intersectsFigure, type ProjectedFigure } from './figures';
+import { intersectsLines, type LineGroup } from './figures';
 import type { FrameContext } from './frameContext';
 import type { LabelMetrics, LabelRole, SceneLabel } from './types';
 
@@ -24,8 +24,8 @@ export interface LabelCollector extends Pick<LabelLayout, 'reserveSymbol'> {
   admitsLabel(key: string, minDetailLevel: number): boolean;
   /** Returns false if the anchor is out of view, the label does not fit, or its key was already added. */
   addLabel(candidate: LabelCandidate): boolean;
-  /** Returns true if no constellation line, other than those of `ignoredFigure`, crosses `bounds`. */
-  avoidsLines(bounds: Rectangle, ignoredFigure?: ProjectedFigure): boolean;
+  /** Returns true if no line, other than those of `ignoredLines`, crosses `bounds`. */
+  avoidsLines(bounds: Rectangle, ignoredLines?: LineGroup): boolean;
   isAnimating(): boolean;
 }
 
@@ -42,12 +42,12 @@ const DIMMED_ALTITUDE_SINE = -0.03;
 export function createLabelCollectorFactory(): (
   context: FrameContext,
   metrics: LabelMetrics,
-  figures: readonly ProjectedFigure[],
+  lineGroups: readonly LineGroup[],
 ) => LabelCollector {
   const layout = createLabelLayout();
   let entryTimesMs = new Map<string, number>();
 
-  return ({ request, projection, zoom }, metrics, figures) => {
+  return ({ request, projection, zoom }, metrics, lineGroups) => {
     const { viewport, excludedAreas = [], animationTimeMs } = request;
     const detailLevel = Math.log2(zoom) + metrics.detailOffset;
     const previousEntryTimesMs = entryTimesMs;
@@ -105,8 +105,8 @@ export function createLabelCollectorFactory(): (
         detailLevel >= minDetailLevel - (layout.wasPlaced(key) ? DETAIL_HYSTERESIS : 0),
       addLabel,
       reserveSymbol: layout.reserveSymbol,
-      avoidsLines: (bounds, ignoredFigure) =>
-        !figures.some((figure) => figure !== ignoredFigure && intersectsFigure(bounds, figure)),
+      avoidsLines: (bounds, ignoredLines) =>
+        !lineGroups.some((lines) => lines !== ignoredLines && intersectsLines(bounds, lines)),
       isAnimating: () => isFading,
     };
   };

@@ -42,16 +42,17 @@ function addObjectLabel(
 }
 
 export function addPinnedLabels(
-  { pinnedObjects }: FrameContext,
+  { pinnedObjects, request }: FrameContext,
   collector: LabelCollector,
   symbols: SceneSymbols,
 ): void {
+  const selectedKey = request.selectedObject && getObjectKey(request.selectedObject);
   for (const object of pinnedObjects) {
     const symbol = findSymbol(symbols, object);
     if (!symbol) continue;
-    const ring = computeRing(symbol);
-    addObjectLabel(collector, object, getObjectName(symbols.catalog, object), ring);
-    if (object.kind !== 'deepSky') collector.reserveSymbol(ring.x, ring.y, ring.radius);
+    const circle = getObjectKey(object) === selectedKey ? computeRing(symbol) : symbol;
+    addObjectLabel(collector, object, getObjectName(symbols.catalog, object), circle);
+    if (object.kind !== 'deepSky') collector.reserveSymbol(circle.x, circle.y, circle.radius);
   }
 }
 
@@ -97,6 +98,7 @@ export function addStarLabels(collector: LabelCollector, { catalog, stars, bodie
 }
 
 export function addDeepSkyLabels(collector: LabelCollector, { deepSkySymbols }: SceneSymbols): void {
+  for (const { x, y, radius } of deepSkySymbols) collector.reserveSymbol(x, y, radius);
   for (const symbol of deepSkySymbols) {
     const { id, name, needsBinoculars } = symbol.object;
     const object = { kind: 'deepSky', id } as const;

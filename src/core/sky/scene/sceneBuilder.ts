@@ -31,15 +31,15 @@ export function createSceneBuilder(catalog: Catalog): SceneBuilder {
   const createLabelCollector = createLabelCollectorFactory();
   const addFigureLabels = createFigureLabeler();
 
-  function collectLabels(
+  function addLabels(
     context: FrameContext,
     symbols: SceneSymbols,
     figures: readonly ProjectedFigure[],
+    collector: LabelCollector,
     metrics: LabelMetrics,
-  ): LabelCollector {
-    const collector = createLabelCollector(context, metrics, figures);
+  ): void {
     const { showLabels, isDecorative } = context.request;
-    if (isDecorative) return collector;
+    if (isDecorative) return;
 
     reserveBodySymbols(collector, symbols);
     addPinnedLabels(context, collector, symbols);
@@ -60,7 +60,6 @@ export function createSceneBuilder(catalog: Catalog): SceneBuilder {
       addDeepSkyLabels(collector, symbols);
     }
     if (metrics.hasDegreeMarks) addDegreeLabels(context, collector);
-    return collector;
   }
 
   function buildScene(request: SceneRequest, labelMetrics: LabelMetrics): SkyScene {
@@ -72,7 +71,10 @@ export function createSceneBuilder(catalog: Catalog): SceneBuilder {
     const symbols = { catalog, stars, bodies, deepSkySymbols };
     const highlightedIds = listHighlightedIds(context);
     const figures = projectFigures(context, figureGeometries, highlightedIds);
-    const collector = collectLabels(context, symbols, figures, labelMetrics);
+    const starHop = projectStarHop(context, symbols);
+    const starHopLines = { linePoints: starHop.currentPoints, bounds: { x: 0, y: 0, ...request.viewport } };
+    const collector = createLabelCollector(context, labelMetrics, [...figures, starHopLines]);
+    addLabels(context, symbols, figures, collector, labelMetrics);
     const selectedSymbol = selectedObject && findSymbol(symbols, selectedObject);
     return {
       ...symbols,
@@ -80,7 +82,7 @@ export function createSceneBuilder(catalog: Catalog): SceneBuilder {
       projection: context.projection,
       figures,
       hasHighlightedFigure: highlightedIds.length > 0,
-      starHop: projectStarHop(context, symbols),
+      starHop,
       labels: collector.labels,
       selectedObject,
       selectionRing: selectedSymbol && computeRing(selectedSymbol),

@@ -46,7 +46,7 @@ float3 addMilkyWay(float3 color, float3 directionJ2000, float opacity) {
   float luminance = dot(photograph, float3(0.34, 0.44, 0.22));
   float signal = max(luminance - 0.006, 0.0);
   // The first term lifts the faint arms, and the second keeps the contrast of the core.
-  float density = 0.2 * signal / (signal + 0.1) + 0.86 * signal;
+  float density = 0.36 * signal / (signal + 0.2) + 0.76 * signal;
   float3 tint = mix(milkyWayOuterColor.rgb, milkyWayCoreColor.rgb, smoothstep(0.05, 0.8, density));
   float3 chroma = (photograph - luminance) * milkyWaySaturation;
   // Removing the green excess turns the photograph's olive dust lanes to rose.

@@ -6,10 +6,10 @@ ${VIEW_SKSL}
 uniform float4 gridColor;
 
 // The components of each float2 are altitude and azimuth.
-float computeGridCoverage(float2 anglesDeg, float2 pointsPerDegree, float stepDeg) {
+float computeGridCoverage(float2 anglesDeg, float2 pointsPerDegree, float stepDeg, float minSpacing) {
   float2 distances = (anglesDeg - stepDeg * floor(anglesDeg / stepDeg + 0.5)) * pointsPerDegree;
   // Lines fade where they converge, toward the zenith or in a wide view.
-  float2 visibility = smoothstep(4.0, 16.0, stepDeg * pointsPerDegree);
+  float2 visibility = smoothstep(0.25 * minSpacing, minSpacing, stepDeg * pointsPerDegree);
   return max(visibility.x * computeLineCoverage(distances.x), visibility.y * computeLineCoverage(distances.y));
 }
 
@@ -22,8 +22,8 @@ half4 main(float2 point) {
 
   float minorOpacity = 0.5 * smoothstep(1400.0, 2200.0, projectionScale);
   float coverage = max(
-    computeGridCoverage(anglesDeg, pointsPerDegree, 15.0),
-    minorOpacity * computeGridCoverage(anglesDeg, pointsPerDegree, 5.0));
+    computeGridCoverage(anglesDeg, pointsPerDegree, 15.0, 20.0),
+    minorOpacity * computeGridCoverage(anglesDeg, pointsPerDegree, 5.0, 70.0));
   return half4(float4(gridColor.rgb, 1.0) * gridColor.a * coverage);
 }
 `;

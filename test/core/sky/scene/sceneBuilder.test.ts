@@ -6,13 +6,14 @@ import { transformVector } from '@/core/math/matrix3';
 import { isInsideViewport, projectEnuToScreen } from '@/core/sky/projection';
 import { findSymbol } from '@/core/sky/scene/symbols';
 import type { SkyScene } from '@/core/sky/scene/types';
+import { MOAB } from '@dev/samplePlaces';
 import { generateUniform } from '@test/support/arbitraries';
-import { MOAB } from '@test/support/places';
 import {
   ALNILAM,
   BETELGEUSE,
   listLabelTexts,
   loadSkyFixture,
+  LUXOR,
   MOON,
   SIRIUS,
   type SkyFixture,
@@ -21,7 +22,6 @@ import {
 
 const ORION_NEBULA = { kind: 'deepSky', id: 'M42' } as const;
 const NEPTUNE = { kind: 'body', id: 'neptune' } as const;
-const LUXOR = { latitudeDeg: 25.69, longitudeDeg: 32.64, bortle: 6 };
 
 let sky: SkyFixture;
 

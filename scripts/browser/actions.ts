@@ -21,3 +21,12 @@ export function scrollToText(page: Page, text: string | RegExp): Promise<void> {
     .first()
     .evaluate((element) => element.scrollIntoView({ block: 'start' }));
 }
+
+/** Waits until `imageCount` rendered images are on screen. */
+export function waitForImages(page: Page, imageCount = 1): Promise<void> {
+  return page
+    .locator('img[src^="data:"]')
+    .filter({ visible: true })
+    .nth(imageCount - 1)
+    .waitFor();
+}

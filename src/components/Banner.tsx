@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { MIN_TOUCH_SIZE, SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
@@ -30,6 +31,7 @@ export function Banner({
   action,
   onDismiss,
 }: Props) {
+  useAnnouncement(title ? `${title}. ${message}` : message);
   return (
     <Glass style={styles.banner}>
       <View style={styles.icon}>
@@ -39,7 +41,7 @@ export function Banner({
         <View
           accessible
           role="alert"
-          aria-live="polite"
+
           style={[styles.text, action && styles.textAboveAction]}
         >
           {title !== undefined && <AppText variant="label">{title}</AppText>}

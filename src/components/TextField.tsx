@@ -1,6 +1,7 @@
 import { type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePalette } from '@/hooks/usePalette';
 import { PRIMARY_BUTTON_HEIGHT, RADII, SPACING } from '@/theme/tokens';
 import { MAX_FONT_SCALE, TEXT_STYLES } from '@/theme/typography';
@@ -26,6 +27,7 @@ export function TextField({ label, errorMessage, isSearch = false, ...inputProps
   const [isFocused, setIsFocused] = useState(false);
   const validBorderColor = isFocused ? palette.accent : palette.track;
   const borderColor = errorMessage ? palette.danger : validBorderColor;
+  useAnnouncement(errorMessage);
 
   return (
     <View style={styles.container}>
@@ -63,7 +65,7 @@ export function TextField({ label, errorMessage, isSearch = false, ...inputProps
         )}
       </View>
       {errorMessage !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="secondary" tone="danger">
+        <AppText role="alert" variant="secondary" tone="danger">
           {errorMessage}
         </AppText>
       )}

@@ -23,6 +23,7 @@ const ROUTE_USAGE_FEATURES: Partial<Record<string, UsageFeature>> = {
   Charts: 'charts.open',
   Settings: 'settings.open',
   DarkPlaces: 'darkPlaces.open',
+  EventDetail: 'calendar.openEvent',
   Paywall: 'paywall.open',
   Reminders: 'reminders.open',
 };

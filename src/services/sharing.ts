@@ -1,0 +1,4 @@
+export interface Sharing {
+  /** Opens the system share sheet with a JPEG. */
+  shareJpeg(jpegBase64: string): Promise<void>;
+}

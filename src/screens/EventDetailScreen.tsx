@@ -1,8 +1,17 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactNode } from 'react';
 
+import { EmptyState } from '@/components/EmptyState';
+import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
-import { TabHeader } from '@/components/TabHeader';
+import { StackHeader } from '@/components/StackHeader';
 import type { Place } from '@/core/places/place';
+import { EventDetail } from '@/features/calendar/EventDetail';
+import { SkyDataError } from '@/features/calendar/SkyDataError';
+import { useEventLookup } from '@/features/calendar/useEventLookup';
+import { useOpenCalendarAction } from '@/features/calendar/useOpenCalendarAction';
+import { NoPlaceState } from '@/features/places/NoPlaceState';
+import { useAppStore } from '@/hooks/useApp';
 
 type EventDetailScreenProps = StaticScreenProps<{
   eventId: string;
@@ -10,10 +19,49 @@ type EventDetailScreenProps = StaticScreenProps<{
   place?: Place;
 }>;
 
-export function EventDetailScreen({ route }: EventDetailScreenProps) {
+/** Reminders and widgets open this screen for free users too, so it checks no entitlement. */
+export function EventDetailScreen({ route: { params } }: EventDetailScreenProps) {
+  const place = useAppStore('location', (location) => params.place ?? location.ownPlace);
+  if (!place) {
+    return (
+      <StatusScreen>
+        <NoPlaceState message="Choose your place to see when and where to look for this event." />
+      </StatusScreen>
+    );
+  }
   return (
-    <Screen>
-      <TabHeader title={route.params.eventId} />
-    </Screen>
+    <PlaceEvent key={params.eventId} eventId={params.eventId} place={place} isOwnPlace={!params.place} />
   );
+}
+
+function PlaceEvent({ eventId, place, isOwnPlace }: { eventId: string; place: Place; isOwnPlace: boolean }) {
+  const lookup = useEventLookup(eventId, place);
+  const openCalendarAction = useOpenCalendarAction();
+  if (lookup.value?.outcome === 'found') return <EventDetail {...lookup.value} isOwnPlace={isOwnPlace} />;
+  return (
+    <StatusScreen>
+      {lookup.status === 'loading' && <LoadingState message="Finding the event…" />}
+      {lookup.status === 'failed' && <SkyDataError onRetry={lookup.retry} />}
+      {lookup.value?.outcome === 'unknownId' && (
+        <EmptyState
+          icon="help-outline"
+          title="Couldn’t find this event"
+          message="The link may be old or incomplete. The Calendar has everything that’s coming up."
+          action={openCalendarAction}
+        />
+      )}
+      {lookup.value?.outcome === 'notVisible' && (
+        <EmptyState
+          icon="eye-off-outline"
+          title="Not visible from here"
+          message={`This event can’t be seen from your location (${place.label}). The Calendar has the ones that can.`}
+          action={openCalendarAction}
+        />
+      )}
+    </StatusScreen>
+  );
+}
+
+function StatusScreen({ children }: { children: ReactNode }) {
+  return <Screen header={<StackHeader title="Sky event" />}>{children}</Screen>;
 }

@@ -71,3 +71,12 @@ export function getMoonLitSide(
   const isNorthernHemisphere = observer.latitudeDeg >= 0;
   return isWaxing === isNorthernHemisphere ? 'right' : 'left';
 }
+
+/** Returns what an upright picture of the Moon needs. Whole percentages keep a cached picture valid for hours. */
+export function createMoonGlyph(phase: MoonPhase, observer: Observer) {
+  return {
+    bodyId: 'moon' as const,
+    illuminatedFraction: Math.round(phase.illuminatedFraction * 100) / 100,
+    litSide: getMoonLitSide(phase, observer),
+  };
+}

@@ -53,3 +53,22 @@ export function describeMoonTimes(
     .map(({ verb, timeMs }) => `${verb} ${formatClockTime(timeMs, timeFormat)}`)
     .join(', ');
 }
+
+/** Returns, for example, "Waxing crescent, 19% · sets 22:13". */
+export function describeMoonTonight(summary: NightSummary, timeFormat: TimeFormat): string {
+  const { name, illuminatedFraction } = summary.moonPhase;
+  return `${name}, ${Math.round(illuminatedFraction * 100)}% · ${describeMoonTimes(summary, timeFormat)}`;
+}
+
+/** Returns the labels of the timeline's ends: "Sunset 16:09" and "Sunrise 08:04" or, without them, the clock times. */
+export function describeTimelineEnds(
+  { sunsetMs, sunriseMs, timelineInterval }: NightSummary,
+  timeFormat: TimeFormat,
+): { startLabel: string; endLabel: string } {
+  const startText = formatClockTime(sunsetMs ?? timelineInterval.startMs, timeFormat);
+  const endText = formatClockTime(sunriseMs ?? timelineInterval.endMs, timeFormat);
+  return {
+    startLabel: sunsetMs === null ? startText : `Sunset ${startText}`,
+    endLabel: sunriseMs === null ? endText : `Sunrise ${endText}`,
+  };
+}

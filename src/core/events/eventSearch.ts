@@ -12,7 +12,7 @@ import type { SkyEvent } from './skyEvent';
 
 export const CALENDAR_DAY_COUNT = 30;
 
-const CALENDAR_DURATION_MS = CALENDAR_DAY_COUNT * MS_PER_DAY;
+export const CALENDAR_DURATION_MS = CALENDAR_DAY_COUNT * MS_PER_DAY;
 
 /** Returns the events of one kind whose geocentric instant is in `window`. */
 type EventFinder = (ephemeris: Ephemeris, site: ObservingSite, window: TimeInterval) => SkyEvent[];

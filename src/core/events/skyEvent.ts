@@ -105,3 +105,8 @@ export type SkyEvent =
 export function isSolarEclipse(event: SkyEvent): event is SolarEclipseEvent {
   return event.kind === 'eclipse' && event.eclipsedBodyId === 'sun';
 }
+
+/** Returns true for a full Moon or a lunar eclipse. */
+export function offersMoonAim(event: SkyEvent): boolean {
+  return event.kind === 'fullMoon' || (event.kind === 'eclipse' && event.eclipsedBodyId === 'moon');
+}

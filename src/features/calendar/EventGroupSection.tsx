@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Row } from '@/components/Row';
+import { RowGroup } from '@/components/RowGroup';
+import { Section } from '@/components/Section';
+import type { EventGroup } from '@/core/events/eventGroups';
+import { getEventCardNote, summarizeEvent } from '@/core/events/eventText';
+import { isSolarEclipse, type SkyEvent } from '@/core/events/skyEvent';
+import type { Place } from '@/core/places/place';
+import { useTimeFormat } from '@/hooks/useTimeFormat';
+import { RADII, SPACING } from '@/theme/tokens';
+
+import { EventImage } from './EventImage';
+
+const THUMBNAIL_SIZE = 58;
+
+interface PlaceProps {
+  place: Place;
+  isOwnPlace: boolean;
+}
+
+/** The events of one night or day. */
+export function EventGroupSection({ group, ...placeProps }: PlaceProps & { group: EventGroup }) {
+  return (
+    <Section title={group.heading}>
+      <RowGroup>
+        {group.events.map((event) => (
+          <EventRow key={event.id} event={event} {...placeProps} />
+        ))}
+      </RowGroup>
+    </Section>
+  );
+}
+
+function EventRow({ event, place, isOwnPlace }: PlaceProps & { event: SkyEvent }) {
+  const navigation = useNavigation();
+  const timeFormat = useTimeFormat(place);
+  const note = getEventCardNote(event);
+  return (
+    <View style={styles.event}>
+      <View style={styles.summary}>
+        <Row
+          title={event.title}
+          subtitle={
+            <>
+              {summarizeEvent(event, timeFormat)}
+              {note !== null && (
+                <AppText
+                  variant="secondary"
+                  tone={isSolarEclipse(event) ? 'warning' : 'muted'}
+                >{`\n${note}`}</AppText>
+              )}
+            </>
+          }
+          leading={<EventImage event={event} place={place} framing="thumbnail" style={styles.thumbnail} />}
+          onPress={() =>
+            navigation.navigate('EventDetail', { eventId: event.id, place: isOwnPlace ? undefined : place })
+          }
+        />
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  event: { flexDirection: 'row', alignItems: 'center' },
+  summary: { flex: 1 },
+  thumbnail: {
+    width: THUMBNAIL_SIZE,
+    height: THUMBNAIL_SIZE,
+    marginVertical: SPACING.xs,
+    borderRadius: RADII.tile,
+  },
+});

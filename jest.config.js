@@ -12,7 +12,10 @@ function defineNodeProject(displayName, directories, options = {}) {
     displayName,
     testEnvironment: 'node',
     testMatch: directories.map((directory) => `<rootDir>/test/${directory}/**/*.test.ts`),
-    transform: { '\\.tsx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }] },
+    transform: {
+      '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', platform: 'web', isServer: true } }],
+    },
+    transformIgnorePatterns: ['/node_modules/(?!exifreader/)'],
     setupFilesAfterEnv: ['<rootDir>/test/support/setupPropertyTests.ts'],
     moduleNameMapper,
     sandboxInjectedGlobals,
@@ -28,7 +31,7 @@ function definePhoneProject(platform) {
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
     testPathIgnorePatterns: ['<rootDir>/test/(core|data|scripts|server|browser)/'],
     transformIgnorePatterns: [
-      '/node_modules/(?!react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom)',
+      '/node_modules/(?!react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|exifreader)',
       '/node_modules/@react-native/babel-preset/',
     ],
     resolver: 'react-native-worklets/jest/resolver.js',

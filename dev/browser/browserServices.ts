@@ -14,6 +14,7 @@ import type { BaseServices } from '@dev/simulation';
 import { createMemoryNotifier } from '@dev/standIns/memoryNotifier';
 import { createSimulatedNetwork } from '@dev/standIns/simulatedNetwork';
 
+import { browserPhotoServices } from './browserPhotoServices';
 import { createKeyboardSensor } from './keyboardSensor';
 
 const ignoreCall = () => {};
@@ -46,6 +47,7 @@ async function fetchAssetBytes(assetPath: string): Promise<Uint8Array> {
 /** Returns the device adapters that run in a browser, and stand-ins for the others. */
 export function createBrowserServices(backendUrl: string): BaseServices {
   return {
+    ...browserPhotoServices,
     attitude: createKeyboardSensor(),
     backend: createBackendClient(backendUrl, fetchBlob),
     clock: deviceClock,

@@ -8,14 +8,25 @@ export interface Faults {
   readonly pendingAssetPrefix?: string;
 }
 
-type FaultyServices = Pick<Services, 'readAssetBytes' | 'storage'>;
+type FaultyServices = Pick<Services, 'photoFiles' | 'readAssetBytes' | 'storage'>;
 
-/** Wraps storage and asset reading so that they fail as `getFaults` says. */
+/** Wraps storage, photo files and asset reading so that they fail as `getFaults` says. */
 export function injectFaults(
-  { readAssetBytes, storage }: FaultyServices,
+  { photoFiles, readAssetBytes, storage }: FaultyServices,
   getFaults: () => Faults,
 ): FaultyServices {
+  function failIfDiskFull(): void {
+    if (getFaults().isDiskFull) throw new Error('Simulated full disk');
+  }
+
   return {
+    photoFiles: {
+      ...photoFiles,
+      async writeFile(...writeArguments) {
+        failIfDiskFull();
+        return photoFiles.writeFile(...writeArguments);
+      },
+    },
     async readAssetBytes(assetPath) {
       const { failingAssetPrefix, pendingAssetPrefix } = getFaults();
       if (pendingAssetPrefix && assetPath.startsWith(pendingAssetPrefix)) return new Promise<never>(() => {});
@@ -27,7 +38,7 @@ export function injectFaults(
     storage: {
       ...storage,
       async setItem(key, value) {
-        if (getFaults().isDiskFull) throw new Error(`Simulated full disk for key "${key}"`);
+        failIfDiskFull();
         return storage.setItem(key, value);
       },
     },

@@ -16,13 +16,17 @@ interface Props {
 export function RenderedImage({ cacheKey, renderDataUri, style }: Props) {
   const { drawing, services } = useApp();
   const [loadedImage, setLoadedImage] = useState<{ cacheKey: string; uri: string } | null>(null);
-  const loadImage = useEffectEvent(() => drawing.loadImage(cacheKey, renderDataUri));
+  const loadImage = useEffectEvent((abortSignal: AbortSignal) =>
+    drawing.loadImage(cacheKey, renderDataUri, abortSignal),
+  );
 
   useEffect(() => {
-    loadImage().then(
-      (uri) => setLoadedImage({ cacheKey, uri }),
+    const controller = new AbortController();
+    loadImage(controller.signal).then(
+      (uri) => uri && setLoadedImage({ cacheKey, uri }),
       (error) => services.logError('Rendering an image', error),
     );
+    return () => controller.abort();
   }, [cacheKey, services]);
 
   const uri = loadedImage?.cacheKey === cacheKey ? loadedImage.uri : drawing.findCachedImage(cacheKey);

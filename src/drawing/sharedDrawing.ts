@@ -14,8 +14,11 @@ export type RenderDataUri = (resources: SkyResources) => string | Promise<string
 /** The Skia resources and rendered images that all screens share. */
 export interface SharedDrawing {
   loadResources(): Promise<SkyResources>;
-  /** Returns the image for `cacheKey`, rendering it if needed. Images render one per event-loop turn. */
-  loadImage(cacheKey: string, renderDataUri: RenderDataUri): Promise<string>;
+  /**
+   * Returns the image for `cacheKey`, rendering it if needed. Images render one per event-loop turn, and one whose
+   * `abortSignal` is aborted before its turn resolves to null.
+   */
+  loadImage(cacheKey: string, renderDataUri: RenderDataUri, abortSignal: AbortSignal): Promise<string | null>;
   findCachedImage(cacheKey: string): string | undefined;
 }
 
@@ -28,16 +31,21 @@ export function createSharedDrawing(skia: SkiaModule, readAssetBytes: ReadAssetB
   let renderQueue: Promise<unknown> = Promise.resolve();
 
   async function renderImage(cacheKey: string, renderDataUri: RenderDataUri): Promise<string> {
-    const dataUri = images.get(cacheKey) ?? (await renderDataUri(await loadResources()));
+    const cachedUri = images.get(cacheKey);
+    if (cachedUri) return cachedUri;
+    await yieldToEventLoop();
+    const dataUri = await renderDataUri(await loadResources());
     images.set(cacheKey, dataUri);
     return dataUri;
   }
 
   return {
     loadResources,
-    loadImage(cacheKey, renderDataUri) {
-      const pendingImage = renderQueue.then(() => renderImage(cacheKey, renderDataUri));
-      renderQueue = Promise.allSettled([pendingImage]).then(yieldToEventLoop);
+    loadImage(cacheKey, renderDataUri, abortSignal) {
+      const pendingImage = renderQueue.then(() =>
+        abortSignal.aborted ? null : renderImage(cacheKey, renderDataUri),
+      );
+      renderQueue = Promise.allSettled([pendingImage]);
       return pendingImage;
     },
     findCachedImage: (cacheKey) => images.get(cacheKey),

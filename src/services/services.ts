@@ -14,6 +14,8 @@ import type { Links } from './links';
 import type { LocationProvider } from './location';
 import type { NetworkMonitor } from './network';
 import type { Notifier } from './notifier';
+import type { PhotoDecoder, PhotoFiles, PhotoPicker } from './photos';
+import type { Sharing } from './sharing';
 import type { KeyValueStorage } from './storage';
 
 /** Everything outside the JavaScript runtime that the app uses. An entry point creates it and passes it to `App`. */
@@ -34,6 +36,10 @@ export interface Services {
   readonly logError: LogError;
   readonly network: NetworkMonitor;
   readonly notifier: Notifier;
+  readonly photoDecoder: PhotoDecoder;
+  readonly photoFiles: PhotoFiles;
+  readonly photoPicker: PhotoPicker;
   readonly readAssetBytes: ReadAssetBytes;
+  readonly sharing: Sharing;
   readonly storage: KeyValueStorage;
 }

@@ -14,6 +14,7 @@ import { readAssetFile } from '@scripts/support/assetFiles';
 import { createFakeAttitudeSensor } from './fakeAttitudeSensor';
 import { createFakeBackend } from './fakeBackend';
 import { createFakeNotifier } from './fakeNotifier';
+import { createFakePhotoServices } from './fakePhotoServices';
 import { createFakeStorage } from './fakeStorage';
 
 /** A dark January evening in London. */
@@ -38,6 +39,7 @@ function createFakeLinks() {
 /** Returns in-memory services with the controls and spies that tests need. Assets are the real files. */
 export function createFakeServices() {
   return {
+    ...createFakePhotoServices(),
     attitude: createFakeAttitudeSensor(),
     backend: createFakeBackend(),
     billing: createFakeBilling(),

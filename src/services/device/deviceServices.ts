@@ -17,7 +17,11 @@ import { deviceLinks } from './links';
 import { deviceLocation } from './location';
 import { deviceNetwork } from './network';
 import { createDeviceNotifier } from './notifier';
+import { devicePhotoDecoder } from './photoDecoder';
+import { devicePhotoFiles } from './photoFiles';
 import { createFilePhotoPart } from './photoPart';
+import { devicePhotoPicker } from './photoPicker';
+import { deviceSharing } from './sharing';
 
 /** Returns the services that need no custom native code, and therefore also run in Expo Go. */
 export function createDeviceServices(backendUrl: string): Omit<Services, 'billing'> {
@@ -36,7 +40,11 @@ export function createDeviceServices(backendUrl: string): Omit<Services, 'billin
     logError,
     network: deviceNetwork,
     notifier: createDeviceNotifier(),
+    photoDecoder: devicePhotoDecoder,
+    photoFiles: devicePhotoFiles,
+    photoPicker: devicePhotoPicker,
     readAssetBytes: async (assetPath) => readBundledAsset(getBundledAsset(assetPath)),
+    sharing: deviceSharing,
     storage: AsyncStorage,
   };
 }

@@ -18,7 +18,7 @@ export function createSimulatedNotifier(baseNotifier: Notifier): SimulatedNotifi
     requestPermission: async () => (currentFault === 'denied' ? 'denied' : baseNotifier.requestPermission()),
     async scheduleReminder(notification) {
       if (currentFault === 'failing')
-        throw new Error(`Simulated failure to schedule "${notification.eventId}"`);
+        {throw new Error(`Simulated failure to schedule "${notification.eventId}"`);}
       await baseNotifier.scheduleReminder(notification);
     },
     setFault(fault) {

@@ -15,12 +15,12 @@ import {
   type ReminderPreferences,
 } from '@/core/reminders/preferences';
 import { hasFired, type PlannedReminder } from '@/core/reminders/reminderPlan';
-import type { NotificationPermission, Notifier } from '@/services/notifier';
+import type { NotificationPermission } from '@/services/notifier';
 import type { Services } from '@/services/services';
 
 import { type Persistence, persistStore, type RecordDefinition } from './persistence';
 
-export type ReminderServices = Pick<Services, 'clock' | 'logError'> & { readonly notifier: Notifier };
+export type ReminderServices = Pick<Services, 'clock' | 'logError' | 'notifier'>;
 
 interface StoredReminders {
   readonly preferences: ReminderPreferences;
@@ -65,6 +65,11 @@ export interface ReminderState extends StoredReminders {
   checkPermission(): Promise<void>;
   requestPermission(): Promise<void>;
   retryUpdate(): void;
+}
+
+/** Returns true while `schedule` may not yet reflect the user's last choice. */
+export function selectIsBusy({ updateStatus, isRequestingPermission }: ReminderState): boolean {
+  return updateStatus === 'updating' || isRequestingPermission;
 }
 
 /** Holds the user's choices. `startReminderUpdates` turns them into notifications. */

@@ -99,3 +99,11 @@ export function planReminders({ events, preferences, fireTimesMs, nowMs }: PlanR
     dueEventIds,
   };
 }
+
+/** Returns the reminder that announces `eventId`, which for an eclipsed full Moon can be that of the eclipse. */
+export function findReminder(
+  reminders: readonly PlannedReminder[],
+  eventId: string,
+): PlannedReminder | undefined {
+  return reminders.find(({ event, mergedEventId }) => event.id === eventId || mergedEventId === eventId);
+}

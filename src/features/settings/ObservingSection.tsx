@@ -5,6 +5,7 @@ import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
 import type { Place } from '@/core/places/place';
+import { RemindersRow } from '@/features/reminders/RemindersRow';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { useNightMode } from '@/hooks/usePalette';
 
@@ -35,11 +36,7 @@ export function ObservingSection() {
           isOn={isNightMode}
           onChange={setNightMode}
         />
-        <Row
-          icon="notifications-outline"
-          title="Reminders"
-          onPress={() => navigation.navigate('Reminders')}
-        />
+        <RemindersRow />
         <Row
           icon="grid-outline"
           title="Widgets"

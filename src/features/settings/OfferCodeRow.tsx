@@ -21,12 +21,15 @@ export function OfferCodeRow() {
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const [typedCode, setTypedCode] = useState('');
   const [status, setStatus] = useState<RedeemResult['status'] | null>(null);
+  const [hadPremium, setHadPremium] = useState(isPremium);
   const failure = status === null || status === 'opened' ? null : FAILURE_TEXT[status];
-  const accessText = isPremium
-    ? 'All set. Premium is unlocked.'
-    : 'Premium unlocks as soon as the store accepts your code.';
+  const accessText =
+    isPremium && !hadPremium
+      ? 'All set. Premium is unlocked.'
+      : 'Your offer applies as soon as the store accepts your code.';
 
   async function redeemCode() {
+    setHadPremium(isPremium);
     const redeemStatus = await stores.entitlement.getState().redeemOfferCode(typedCode);
     setStatus(redeemStatus);
     if (redeemStatus === 'opened') setIsDialogOpen(false);

@@ -1,11 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { SwitchRow } from '@/components/SwitchRow';
-import { EstimatedTimeZoneBanner } from '@/features/places/EstimatedTimeZoneBanner';
 import { useAppStore } from '@/hooks/useApp';
+import { SPACING } from '@/theme/tokens';
 
 import { OnboardingStep } from './OnboardingStep';
 
@@ -31,19 +33,33 @@ export function FinalStep() {
         <Row
           icon={ownPlace?.source === 'gps' ? 'navigate-outline' : 'location-outline'}
           title={ownPlace?.label ?? 'Choose a place'}
-          subtitle={ownPlace?.region ?? 'The sky map needs one to show your stars.'}
+          subtitle={ownPlace?.region ?? 'The sky map needs one'}
           accessibilityHint="Changes your location"
           onPress={() => navigation.navigate('PlacePicker', { purpose: 'own' })}
         />
         <SwitchRow
           icon="stats-chart-outline"
           title="Send usage statistics"
-          subtitle="Help improve Starwend by sharing the features you use, device details and a scrambled ID. Never your location."
+          subtitle="Optional. Helps us improve."
           isOn={analyticsOn}
           onChange={(isOn) => updateSettings({ analyticsOn: isOn })}
         />
       </RowGroup>
-      {ownPlace && <EstimatedTimeZoneBanner place={ownPlace} />}
+      <AppText variant="secondary" tone="muted" isCentered>
+        Statistics list the features you use, device details and a scrambled ID, never your location.
+      </AppText>
+      <Button
+        label="Privacy policy"
+        variant="plain"
+        size="medium"
+        onPress={() => navigation.navigate('Privacy')}
+        style={styles.privacyLink}
+      />
     </OnboardingStep>
   );
 }
+
+const styles = StyleSheet.create({
+  /** The button's own padding replaces the gaps around it. */
+  privacyLink: { alignSelf: 'center', marginVertical: -SPACING.md },
+});

@@ -2,37 +2,51 @@ import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 
-import { SkyImage, type StillSky } from '@/components/SkyImage';
+import { SHOWCASE_SKY, SkyImage, type StillSky } from '@/components/SkyImage';
 import { usePalette } from '@/hooks/usePalette';
-import { FADE_DURATION_MS } from '@/theme/tokens';
+import { useScreenInsets } from '@/hooks/useScreenInsets';
+import { FADE_DURATION_MS, SPACING } from '@/theme/tokens';
 
-import { ONBOARDING_SKIES } from './onboardingSkies';
+import { DUSK_SKY, ORION_SKY } from './onboardingSkies';
+
+interface Backdrop {
+  readonly sky: StillSky;
+  /** The space below the sky, in points, which the step's content fills at the default text size. */
+  readonly contentHeight: number;
+}
+
+const STEP_BACKDROPS: readonly Backdrop[] = [
+  { sky: SHOWCASE_SKY, contentHeight: 210 },
+  { sky: ORION_SKY, contentHeight: 320 },
+  { sky: DUSK_SKY, contentHeight: 330 },
+];
 
 /** Cross-fades to the sky of `stepIndex`. The next step's sky is mounted too, so that it is rendered in advance. */
 export function OnboardingBackdrop({ stepIndex }: { stepIndex: number }) {
-  const palette = usePalette();
-  return (
-    <View style={styles.backdrop}>
-      {ONBOARDING_SKIES.filter((_, index) => index <= stepIndex + 1).map((sky, index) => (
-        <FadingSky key={sky.cacheKey} sky={sky} isVisible={index <= stepIndex} />
-      ))}
-      <LinearGradient colors={[palette.transparent, palette.background]} style={styles.bottomEdge} />
-    </View>
-  );
+  const nextStepIndex = stepIndex + 1;
+  return STEP_BACKDROPS.slice(0, nextStepIndex + 1).map((backdrop, index) => (
+    <BackdropLayer key={backdrop.sky.cacheKey} isVisible={index <= stepIndex} {...backdrop} />
+  ));
 }
 
-function FadingSky({ sky, isVisible }: { sky: StillSky; isVisible: boolean }) {
+function BackdropLayer({ sky, contentHeight, isVisible }: Backdrop & { isVisible: boolean }) {
+  const palette = usePalette();
+  const insets = useScreenInsets();
   const opacityStyle = useAnimatedStyle(() => ({
     opacity: withTiming(isVisible ? 1 : 0, { duration: FADE_DURATION_MS }),
   }));
   return (
-    <Animated.View style={[StyleSheet.absoluteFill, opacityStyle]}>
-      <SkyImage sky={sky} style={StyleSheet.absoluteFill} />
+    <Animated.View style={[styles.layer, { backgroundColor: palette.background }, opacityStyle]}>
+      <View style={[styles.sky, { marginBottom: contentHeight + insets.bottom }]}>
+        <SkyImage sky={sky} style={styles.sky} />
+        <LinearGradient colors={[palette.transparent, palette.background]} style={styles.bottomEdge} />
+      </View>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: { position: 'absolute', top: 0, left: 0, right: 0, height: '72%', pointerEvents: 'none' },
-  bottomEdge: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '10%' },
+  layer: { position: 'absolute', inset: 0, pointerEvents: 'none' },
+  sky: { flex: 1 },
+  bottomEdge: { position: 'absolute', left: 0, right: 0, bottom: 0, height: SPACING.xxl },
 });

@@ -1,19 +1,43 @@
+import { Image } from 'expo-image';
+import { StyleSheet } from 'react-native';
+
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
+import { useNightMode, usePalette } from '@/hooks/usePalette';
 
 import { OnboardingStep } from './OnboardingStep';
 
 export function WelcomeStep({ onContinue }: { onContinue(): void }) {
   return (
     <OnboardingStep
+      image={<StarwendMark />}
       overline="Starwend"
       title="Know the night sky"
       button={<Button label="Get started" onPress={onContinue} />}
     >
-      <AppText variant="largeBody" tone="secondary" isCentered>
-        Hold up your phone to name any star, planet or constellation. No account, no ads, and no signal
+      <AppText variant="largeBody" tone="secondary" isCentered style={styles.introduction}>
+        Hold up your phone to name the stars, planets and constellations. No account, no ads, and no signal
         needed.
       </AppText>
     </OnboardingStep>
   );
 }
+
+function StarwendMark() {
+  const palette = usePalette();
+  const isNightMode = useNightMode();
+  return (
+    <Image
+      source={require('../../../assets/images/mark.png')}
+      tintColor={isNightMode ? palette.accent : undefined}
+      style={styles.mark}
+      alt=""
+      aria-hidden
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  introduction: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  mark: { width: 96, height: 96 },
+});

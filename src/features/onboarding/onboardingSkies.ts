@@ -1,50 +1,52 @@
-import { SHOWCASE_SKY, type StillSky } from '@/components/SkyImage';
-import type { HorizontalPosition, Observer } from '@/core/astronomy/coordinates';
-import { MAX_LIMIT_MAGNITUDE } from '@/core/sky/appearance';
+import type { StillSky } from '@/components/SkyImage';
+import type { HorizontalPosition } from '@/core/astronomy/coordinates';
 import { createLevelOrientation } from '@/core/sky/camera';
 import type { SceneRequest } from '@/core/sky/scene/types';
 import { computeSkyState } from '@/core/sky/skyState';
 
-const DARKEST_BORTLE_CLASS = 1;
+const DESERT_SITE = { latitudeDeg: 32, longitudeDeg: -109.5, bortle: 1 };
+/** Labels avoid the status bar and progress dots at the top, and the step's text at the bottom. In points. */
+const LABEL_MARGINS = { top: 110, bottom: 80 };
 
-interface SkyView {
+interface SkyView extends Pick<SceneRequest, 'limitMagnitude' | 'showLines' | 'selectedObject'> {
   readonly timeUtc: string;
-  readonly observer: Observer;
-  readonly direction: HorizontalPosition;
+  readonly center: HorizontalPosition;
   readonly fovDeg: number;
-  readonly options: Pick<SceneRequest, 'showLines' | 'showLabels' | 'selectedObject' | 'isDecorative'>;
 }
 
-function createStillSky({ timeUtc, observer, direction, fovDeg, options }: SkyView): StillSky {
+function createStillSky({ timeUtc, center, fovDeg, ...requestOptions }: SkyView): StillSky {
   const timeMs = Date.parse(timeUtc);
   return {
     cacheKey: `onboarding:${timeUtc}`,
     timeMs,
-    createRequest: (ephemeris, viewport) => ({
-      state: computeSkyState(ephemeris, { ...observer, bortle: DARKEST_BORTLE_CLASS }, timeMs),
-      camera: { orientation: createLevelOrientation(direction), fovDeg },
-      viewport,
-      limitMagnitude: MAX_LIMIT_MAGNITUDE,
-      ...options,
+    createRequest: (ephemeris, { width, height }) => ({
+      ...requestOptions,
+      state: computeSkyState(ephemeris, DESERT_SITE, timeMs),
+      camera: { orientation: createLevelOrientation(center), fovDeg },
+      viewport: { width, height },
+      showLabels: true,
+      excludedAreas: [
+        { x: 0, y: 0, width, height: LABEL_MARGINS.top },
+        { x: 0, y: height - LABEL_MARGINS.bottom, width, height: LABEL_MARGINS.bottom },
+      ],
     }),
   };
 }
 
-const ORION_RISING = createStillSky({
-  timeUtc: '2027-01-06T02:30:00Z',
-  observer: { latitudeDeg: 38, longitudeDeg: -109.5 },
-  direction: { altitudeDeg: 28, azimuthDeg: 118 },
-  fovDeg: 60,
-  options: { showLines: true, showLabels: true },
+export const ORION_SKY = createStillSky({
+  timeUtc: '2027-01-06T04:30:00Z',
+  center: { altitudeDeg: 54, azimuthDeg: 142 },
+  fovDeg: 50,
+  limitMagnitude: 6.5,
+  showLines: true,
+  selectedObject: { kind: 'constellation', id: 'Ori' },
 });
 
-const CRESCENT_AT_DUSK = createStillSky({
-  timeUtc: '2028-02-28T02:00:00Z',
-  observer: { latitudeDeg: 38, longitudeDeg: -109.5 },
-  direction: { altitudeDeg: 18, azimuthDeg: 260 },
-  fovDeg: 70,
-  options: { showLines: false, showLabels: true },
+/** The crescent Moon with Venus, Jupiter and Mercury after sunset. */
+export const DUSK_SKY = createStillSky({
+  timeUtc: '2026-06-18T03:03:00Z',
+  center: { altitudeDeg: 19, azimuthDeg: 284 },
+  fovDeg: 52,
+  limitMagnitude: 5,
+  showLines: false,
 });
-
-/** The backdrop of each step, in order. */
-export const ONBOARDING_SKIES: readonly StillSky[] = [SHOWCASE_SKY, ORION_RISING, CRESCENT_AT_DUSK];

@@ -1,0 +1,80 @@
+import type { Page } from 'playwright-core';
+
+import type { LocationFailure } from '@/services/location';
+import { RECENT_PLACES_RECORD } from '@/state/locationStore';
+import { serializeRecord } from '@/state/persistence';
+import { CAPE_TOWN, MOAB, SYDNEY, TROMSO } from '@dev/samplePlaces';
+import { pressButton, waitForText } from '@scripts/browser/actions';
+import { FRESH_INSTALL, requestLocationInOnboarding } from '@scripts/browser/onboarding';
+import { applyScenario, type AppSetup } from '@scripts/browser/openApp';
+import { searchPlaces } from '@scripts/browser/placePicker';
+import type { ScreenState } from '@scripts/screenshots/screenState';
+
+const SETUP_WITH_RECENT_PLACES: AppSetup = {
+  ...FRESH_INSTALL,
+  storedValues: {
+    [RECENT_PLACES_RECORD.key]: serializeRecord(RECENT_PLACES_RECORD, {
+      recentPlaces: [TROMSO, SYDNEY, CAPE_TOWN],
+    }),
+  },
+};
+
+/** Returns the state that shows `expectedText` after `interact` runs in the open picker. */
+function definePickerState(
+  name: string,
+  expectedText: string,
+  interact?: (page: Page) => Promise<void>,
+): ScreenState {
+  return {
+    name: `places-${name}`,
+    setup: SETUP_WITH_RECENT_PLACES,
+    async navigate(page) {
+      await requestLocationInOnboarding(page, { status: 'located', observer: MOAB });
+      await pressButton(page, /^Moab/);
+      await interact?.(page);
+      await waitForText(page, expectedText);
+    },
+  };
+}
+
+function defineFailureState(name: string, expectedText: string, status: LocationFailure): ScreenState {
+  return {
+    name: `places-${name}`,
+    setup: FRESH_INSTALL,
+    async navigate(page) {
+      await requestLocationInOnboarding(page, { status });
+      await waitForText(page, expectedText);
+    },
+  };
+}
+
+async function submitCoordinates(page: Page, latitude: string, longitude: string): Promise<void> {
+  await pressButton(page, /^Enter coordinates/);
+  await page.getByLabel('Latitude').fill(latitude);
+  await page.getByLabel('Longitude').fill(longitude);
+  await pressButton(page, 'Use these coordinates');
+}
+
+export const SCREEN_STATES: ScreenState[] = [
+  definePickerState('recent', 'Cape Town'),
+  definePickerState('results', 'Dark place', (page) => searchPlaces(page, 'joshua')),
+  definePickerState('no-results', 'No places found', (page) => searchPlaces(page, 'Hobbiton')),
+  definePickerState('pasted-pair', '33.87° S', (page) => searchPlaces(page, '-33.87, 151.21')),
+  definePickerState('locating', 'Finding your location…', async (page) => {
+    await applyScenario(page, { location: { status: 'pending' } });
+    await pressButton(page, /^Use my location/);
+  }),
+  defineFailureState('denied', 'Location access is off', 'denied'),
+  defineFailureState('location-off', 'Location is switched off', 'disabled'),
+  defineFailureState('timed-out', 'Couldn’t find your location', 'noFix'),
+  definePickerState('coordinates-empty', 'Latitude', (page) => pressButton(page, /^Enter coordinates/)),
+  definePickerState('coordinates-invalid', 'Latitude must be', (page) => submitCoordinates(page, '91', '.')),
+  definePickerState('coordinates-lookup', 'Finding the time zone…', async (page) => {
+    // A route that is never answered keeps the request pending.
+    await page.route('**/v1/timezone*', () => {});
+    await submitCoordinates(page, '-33.87', '151.21');
+  }),
+  definePickerState('coordinates-offline', 'Time zone estimated', (page) =>
+    submitCoordinates(page, '-33.87', '151.21'),
+  ),
+];

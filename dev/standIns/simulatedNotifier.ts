@@ -17,8 +17,9 @@ export function createSimulatedNotifier(baseNotifier: Notifier): SimulatedNotifi
       currentFault === 'denied' ? 'denied' : baseNotifier.getPermissionStatus(),
     requestPermission: async () => (currentFault === 'denied' ? 'denied' : baseNotifier.requestPermission()),
     async scheduleReminder(notification) {
-      if (currentFault === 'failing')
-        {throw new Error(`Simulated failure to schedule "${notification.eventId}"`);}
+      if (currentFault === 'failing') {
+        throw new Error(`Simulated failure to schedule "${notification.eventId}"`);
+      }
       await baseNotifier.scheduleReminder(notification);
     },
     setFault(fault) {

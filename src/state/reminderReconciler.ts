@@ -33,7 +33,7 @@ interface EventSearch {
 
 /**
  * Returns the routine that makes the system's pending notifications match the plan. Calls must not overlap. A call
- * rejects if a request to the system failed, after registering every reminder that it can.
+ * rejects if a request to the system failed; one rejected reminder does not stop the others.
  */
 export function createReminderReconciler(context: ReminderContext, signal: AbortSignal): () => Promise<void> {
   const { clock, notifier } = context.services;

@@ -7,21 +7,31 @@ import { findFireTimeMs, findReminder, hasFired, planReminders, type PlanRequest
 export interface EventReminderStatus {
   /** `unavailable` means that turning the reminder on would schedule nothing. */
   readonly state: 'on' | 'off' | 'unavailable';
+  readonly title: string;
   /** When the reminder fires or would fire, or why it cannot. */
   readonly text: string;
 }
 
-export const NO_PLACE_STATUS: EventReminderStatus = {
-  state: 'unavailable',
-  text: 'Set your own location to get reminders.',
-};
+const TOGGLE_TITLE = 'Remind me';
+const SENT_TITLE = 'Reminder sent';
 
-function explainUnavailability(event: SkyEvent, { preferences, nowMs }: PlanRequest): string {
-  if (event.endMs <= nowMs) return 'This event is over.';
-  if (event.viewingWindow.startMs <= nowMs) return 'This event has already begun.';
-  return findFireTimeMs(event, preferences.leadMinutes, nowMs) === null
-    ? 'This event is too close for a reminder.'
-    : 'It was part of your reminder for the eclipse.';
+function createUnavailableStatus(text: string, title = 'No reminder'): EventReminderStatus {
+  return { state: 'unavailable', title, text };
+}
+
+export const NO_PLACE_STATUS = createUnavailableStatus('Set your own location to get reminders.');
+
+function explainUnavailability(
+  event: SkyEvent,
+  { preferences, fireTimesMs, nowMs }: PlanRequest,
+): EventReminderStatus {
+  if (findFireTimeMs(event, preferences.leadMinutes, nowMs) !== null) {
+    return createUnavailableStatus('It came with your reminder for the eclipse.', SENT_TITLE);
+  }
+  const title = hasFired(fireTimesMs[event.id], nowMs) ? SENT_TITLE : 'Too late for a reminder';
+  if (event.endMs <= nowMs) return createUnavailableStatus('This event is over.', title);
+  const hasBegun = event.viewingWindow.startMs <= nowMs;
+  return createUnavailableStatus(hasBegun ? 'This event has begun.' : 'This event is almost here.', title);
 }
 
 /** Returns the state of one event's toggle. `request.events` needs only the own place's events around `eventId`. */
@@ -33,17 +43,13 @@ export function getEventReminderStatus(
   const { events, preferences, fireTimesMs, nowMs } = request;
   const formatTime = (timeMs: number) => formatDayAndTime(timeMs, nowMs, timeFormat);
   const event = events.find(({ id }) => id === eventId);
-  if (!event) {
-    return {
-      state: 'unavailable',
-      text: 'Reminders follow your own location, and this isn’t visible from there.',
-    };
-  }
+  if (!event)
+    {return createUnavailableStatus('Reminders follow your own location, and this isn’t visible from there.');}
 
   const reminder = findReminder(planReminders(request).reminders, eventId);
   if (reminder) {
     const mergeText = reminder.event === event ? '' : ', with the eclipse';
-    return { state: 'on', text: `Set for ${formatTime(reminder.fireAtMs)}${mergeText}` };
+    return { state: 'on', title: TOGGLE_TITLE, text: `Set for ${formatTime(reminder.fireAtMs)}${mergeText}` };
   }
 
   const planIfEnabled = planReminders({
@@ -52,9 +58,9 @@ export function getEventReminderStatus(
     fireTimesMs: filterByEventId(fireTimesMs, (id) => id !== eventId),
   });
   const possibleReminder = findReminder(planIfEnabled.reminders, eventId);
-  if (!possibleReminder) return { state: 'unavailable', text: explainUnavailability(event, request) };
+  if (!possibleReminder) return explainUnavailability(event, request);
   const offerText = hasFired(fireTimesMs[eventId], nowMs)
     ? 'Already sent. Get another'
     : 'Get a notification';
-  return { state: 'off', text: `${offerText} ${formatTime(possibleReminder.fireAtMs)}` };
+  return { state: 'off', title: TOGGLE_TITLE, text: `${offerText} ${formatTime(possibleReminder.fireAtMs)}` };
 }

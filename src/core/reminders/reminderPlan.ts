@@ -85,7 +85,7 @@ export function planReminders({ events, preferences, fireTimesMs, nowMs }: PlanR
     if (fireAtMs !== null && !hasFired(registeredMs, nowMs)) {
       reminders.push({ event, fireAtMs, mergedEventId });
       mergedEventIds.add(mergedEventId);
-    } else if (event.endMs > nowMs && hasFired(registeredMs, nowMs + MAX_FIRE_TIME_DRIFT_MS)) {
+    } else if (hasFired(registeredMs, nowMs + MAX_FIRE_TIME_DRIFT_MS)) {
       dueEventIds.push(event.id);
       mergedEventIds.add(mergedEventId);
     }

@@ -5,6 +5,7 @@ import { Dialog } from '@/components/Dialog';
 import { Icon } from '@/components/Icon';
 import { Touchable } from '@/components/Touchable';
 import type { SkyEvent } from '@/core/events/skyEvent';
+import type { EventReminderStatus } from '@/core/reminders/eventReminder';
 import { isReminderEnabled } from '@/core/reminders/preferences';
 import { findReminder } from '@/core/reminders/reminderPlan';
 import { useApp, useAppStore } from '@/hooks/useApp';
@@ -28,15 +29,16 @@ function ReminderBell({ event }: { event: SkyEvent }) {
     Boolean(schedule && findReminder(schedule.reminders, event.id)),
   );
   const isBusy = useAppStore('reminders', selectIsBusy);
+  const isRequestingPermission = useAppStore('reminders', (reminders) => reminders.isRequestingPermission);
   const [isRequested, setIsRequested] = useState(false);
-  const [refusalText, setRefusalText] = useState<string | null>(null);
+  const [refusal, setRefusal] = useState<EventReminderStatus | null>(null);
   const isOn = isEnabled && (isScheduled || (isRequested && isBusy));
   if (isRequested && !isBusy && !problem) setIsRequested(false);
 
   async function toggleReminder() {
     if (isOn) return setEnabled(false);
     const status = getStatus(await loadOwnEvents());
-    if (status.state === 'unavailable') return setRefusalText(status.text);
+    if (status.state === 'unavailable') return setRefusal(status);
     setIsRequested(true);
     await setEnabled(true);
   }
@@ -52,15 +54,15 @@ function ReminderBell({ event }: { event: SkyEvent }) {
       >
         <Icon name={isOn ? 'notifications' : 'notifications-outline'} size={22} />
       </Touchable>
-      {refusalText !== null && (
+      {refusal && (
         <Dialog
-          title="No reminder"
-          message={refusalText}
+          title={refusal.title}
+          message={refusal.text}
           closeLabel="OK"
-          onClose={() => setRefusalText(null)}
+          onClose={() => setRefusal(null)}
         />
       )}
-      {isRequested && problem && (
+      {isRequested && !isRequestingPermission && problem && (
         <Dialog
           title={problem.title}
           message={problem.message}

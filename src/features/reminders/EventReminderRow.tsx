@@ -27,14 +27,14 @@ export function EventReminderRow({ event }: { event: SkyEvent }) {
         {status.state === 'unavailable' ? (
           <Row
             icon="notifications-off-outline"
-            title="No reminder"
+            title={status.title}
             subtitle={status.text}
             onPress={status === NO_PLACE_STATUS ? chooseOwnPlace : undefined}
           />
         ) : (
           <SwitchRow
             icon="notifications-outline"
-            title="Remind me"
+            title={status.title}
             subtitle={status.state === 'on' && problem ? 'On, but it may not arrive' : status.text}
             isOn={status.state === 'on'}
             onChange={(isOn) => void setEnabled(isOn)}

@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { useNightMode, usePalette } from '@/hooks/usePalette';
+import { SPACING } from '@/theme/tokens';
 
 import { OnboardingStep } from './OnboardingStep';
 

@@ -13,7 +13,7 @@ import { SPACING } from '@/theme/tokens';
 const SKY_ASPECT_RATIO = 0.8;
 const FADE_HEIGHT = 110;
 /** How far the text extends into the opaque end of the fade. */
-const FADE_OVERLAP = 44;
+const FADE_OVERLAP = 20;
 
 /** The sky and close button around every paywall state. Content grows upwards over the sky, then scrolls. */
 export function PaywallFrame({ children }: { children: ReactNode }) {

@@ -19,7 +19,7 @@ export const PURCHASE_OUTCOME_TEXT = {
   cancelled: { title: 'Purchase cancelled', message: 'You haven’t been charged.' },
   failed: {
     title: 'The purchase didn’t go through',
-    message: 'Please try again. If you were charged, tap Restore.',
+    message: 'Try again, or Restore if you were charged.',
   },
 } satisfies Record<string, OutcomeText>;
 

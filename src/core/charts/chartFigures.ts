@@ -4,8 +4,15 @@ import {
   type ConstellationPart,
   getStarVector,
 } from '@/core/catalog/catalog';
-import { interpolatePoints, intersectsSegment } from '@/core/labels/geometry';
+import {
+  computeBoundingBox,
+  containsPoint,
+  interpolatePoints,
+  intersectsSegment,
+  type Rectangle,
+} from '@/core/labels/geometry';
 import { DEGREES_PER_RADIAN } from '@/core/math/angles';
+import { clampValue } from '@/core/math/scalars';
 import {
   addVectors,
   computeSeparationDeg,
@@ -37,7 +44,7 @@ export interface LineSegment {
 export interface ChartFigure {
   readonly constellation: Constellation;
   readonly part: ConstellationPart;
-  /** The segments that touch the photo. Never empty. */
+  /** Clipped to the photo. Never empty. */
   readonly segments: readonly LineSegment[];
 }
 
@@ -45,6 +52,17 @@ const SEGMENTS_PER_LONG_EDGE = 20;
 
 function interpolateDirections(start: Vector3, end: Vector3, fraction: number): Vector3 {
   return normalizeVector(addVectors(scaleVector(start, 1 - fraction), scaleVector(end, fraction)));
+}
+
+/** Moves `point` toward `otherPoint` until it is inside `bounds`, which the segment between them must touch. */
+function clipEndpoint(
+  { width, height }: Rectangle,
+  point: ScreenPoint,
+  otherPoint: ScreenPoint,
+): ScreenPoint {
+  const fractionX = (clampValue(point.x, 0, width) - point.x) / (otherPoint.x - point.x) || 0;
+  const fractionY = (clampValue(point.y, 0, height) - point.y) / (otherPoint.y - point.y) || 0;
+  return interpolatePoints(point, otherPoint, Math.max(fractionX, fractionY));
 }
 
 function projectLine(fit: ChartFit, startJ2000: Vector3, endJ2000: Vector3): LineSegment[] {
@@ -61,15 +79,20 @@ function projectLine(fit: ChartFit, startJ2000: Vector3, endJ2000: Vector3): Lin
       interpolateDirections(startJ2000, endJ2000, index / segmentCount),
     );
     if (start && end && intersectsSegment(bounds, start, end)) {
-      const coverage = getCoverage(fit, interpolatePoints(start, end, 0.5));
-      segments.push({ start, end, startsAtStar: index === 1, endsAtStar: index === segmentCount, coverage });
+      segments.push({
+        start: clipEndpoint(bounds, start, end),
+        end: clipEndpoint(bounds, end, start),
+        startsAtStar: index === 1 && containsPoint(bounds, start),
+        endsAtStar: index === segmentCount && containsPoint(bounds, end),
+        coverage: getCoverage(fit, interpolatePoints(start, end, 0.5)),
+      });
     }
     start = end;
   }
   return segments;
 }
 
-/** Returns the constellations and Dippers whose lines touch the photo. */
+/** Returns the constellations and Dippers whose lines touch the photo, the highest rank first. */
 export function projectChartFigures({ constellations, stars }: Catalog, fit: ChartFit): ChartFigure[] {
   const { centerJ2000, radiusDeg } = computeFieldCircle(fit.camera);
 
@@ -87,5 +110,13 @@ export function projectChartFigures({ constellations, stars }: Catalog, fit: Cha
     .flatMap((constellation) =>
       constellation.parts.map((part) => ({ constellation, part, segments: projectPart(part) })),
     )
-    .filter(({ segments }) => segments.length > 0);
+    .filter(({ segments }) => segments.length > 0)
+    .sort((a, b) => a.constellation.rank - b.constellation.rank);
+}
+
+/** Returns the box around the lines of `figures`, which must not be empty. */
+export function computeFigureExtent(figures: readonly ChartFigure[]) {
+  const points = figures.flatMap(({ segments }) => segments.flatMap(({ start, end }) => [start, end]));
+  const { x, y, width, height } = computeBoundingBox(points);
+  return { center: { x: x + width / 2, y: y + height / 2 }, width, height };
 }

@@ -52,18 +52,25 @@ export function rankConstellations(
     .sort((a, b) => b.score - a.score);
 }
 
-/** Returns a title such as "Cygnus and Lyra". A photo between figures takes the constellation at its centre. */
-export function composeChartTitle(catalog: Catalog, fit: ChartFit): string {
-  const ranking = rankConstellations(catalog, fit, projectChartFigures(catalog, fit)).filter(
+/** Returns the one or two most prominent constellations, or none for a photo between figures. */
+export function listTitleConstellations(
+  catalog: Catalog,
+  fit: ChartFit,
+  figures: readonly ChartFigure[],
+): Constellation[] {
+  const ranking = rankConstellations(catalog, fit, figures).filter(
     ({ constellation }) => !constellation.isAsterism,
   );
-  if (ranking.length === 0) {
-    const { centerJ2000 } = computeFieldCircle(fit.camera);
-    return getConstellation(catalog, findConstellationAbbreviation(centerJ2000)).name;
-  }
   return ranking
     .slice(0, 2)
     .filter(({ score }) => score >= MIN_SECOND_SCORE_RATIO * ranking[0].score)
-    .map(({ constellation }) => constellation.name)
-    .join(' and ');
+    .map(({ constellation }) => constellation);
+}
+
+/** Returns a title such as "Cygnus and Lyra". A photo between figures takes the constellation at its centre. */
+export function composeChartTitle(catalog: Catalog, fit: ChartFit): string {
+  const constellations = listTitleConstellations(catalog, fit, projectChartFigures(catalog, fit));
+  if (constellations.length > 0) return constellations.map(({ name }) => name).join(' and ');
+  const { centerJ2000 } = computeFieldCircle(fit.camera);
+  return getConstellation(catalog, findConstellationAbbreviation(centerJ2000)).name;
 }

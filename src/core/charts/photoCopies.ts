@@ -1,4 +1,4 @@
-import type { PhotoSize } from '@/core/photos/photoSize';
+import { getLongEdgePx, type PhotoSize } from '@/core/photos/photoSize';
 
 /** One of the JPEG files that the app keeps for a chart. */
 export interface PhotoCopy {
@@ -10,7 +10,7 @@ export interface PhotoCopy {
 
 /** Keeps every pixel of a 12-megapixel photo, and fits the maximum texture size of every supported phone. */
 export const FULL_COPY: PhotoCopy = { fileSuffix: '.jpg', maxLongEdgePx: 4096, quality: 0.92 };
-export const THUMBNAIL_COPY: PhotoCopy = { fileSuffix: '.thumbnail.jpg', maxLongEdgePx: 480, quality: 0.88 };
+export const THUMBNAIL_COPY: PhotoCopy = { fileSuffix: '.thumbnail.jpg', maxLongEdgePx: 720, quality: 0.88 };
 export const PHOTO_COPIES = [FULL_COPY, THUMBNAIL_COPY];
 
 export function getCopyFileName(chartId: string, { fileSuffix }: PhotoCopy): string {
@@ -33,4 +33,10 @@ export function listResizeSteps(sourceSize: PhotoSize, targetSize: PhotoSize): P
     heightPx: Math.max(targetSize.heightPx, Math.ceil(sourceSize.heightPx / 2)),
   };
   return [step, ...listResizeSteps(step, targetSize)];
+}
+
+export function limitLongEdge(size: PhotoSize, maxLongEdgePx: number): PhotoSize {
+  const scaleEdge = (edgePx: number) =>
+    Math.max(1, Math.round(edgePx * Math.min(1, maxLongEdgePx / getLongEdgePx(size))));
+  return { widthPx: scaleEdge(size.widthPx), heightPx: scaleEdge(size.heightPx) };
 }

@@ -1,0 +1,73 @@
+import { z } from 'zod';
+
+import type { Chart } from '@/core/charts/chart';
+import { photoCameraSchema } from '@/core/solver/solutionSchema';
+import { SOLVE_FAILURE_CAUSES } from '@/core/solver/solveResult';
+import { yieldToEventLoop } from '@/services/scheduling';
+import type { KeyValueStorage } from '@/services/storage';
+
+import type { Persistence, RecordDefinition } from '../persistence';
+
+export interface StoredCharts {
+  /** Newest first. */
+  readonly charts: readonly Chart[];
+  /** The charts whose record is corrupt or has a newer format. */
+  readonly unreadableChartIds: readonly string[];
+}
+
+const KEY_PREFIX = 'chart/';
+const READ_BATCH_SIZE = 25;
+
+const coverageGridSchema = z
+  .object({ columnCount: z.int().positive(), rowCount: z.int().positive(), values: z.array(z.number()) })
+  .refine((grid) => grid.values.length === grid.columnCount * grid.rowCount);
+
+const chartSchema: z.ZodType<Chart> = z.object({
+  id: z.uuid(),
+  createdAtMs: z.number(),
+  photo: z.object({
+    size: z.object({ widthPx: z.int().positive(), heightPx: z.int().positive() }),
+    captureTime: z.object({ localTimeMs: z.number(), utcOffsetMs: z.number().nullable() }).nullable(),
+    focalLength35mm: z.number().nullable(),
+  }),
+  outcome: z.discriminatedUnion('status', [
+    z.object({ status: z.literal('pending') }),
+    z.object({ status: z.literal('failed'), cause: z.enum(SOLVE_FAILURE_CAUSES) }),
+    z.object({
+      status: z.literal('solved'),
+      title: z.string(),
+      matchedStarCount: z.int().positive(),
+      camera: photoCameraSchema,
+      coverage: coverageGridSchema,
+    }),
+  ]),
+});
+
+export function getChartRecord(chartId: string): RecordDefinition<Chart> {
+  return { key: KEY_PREFIX + chartId, formatVersion: 1, schema: chartSchema };
+}
+
+export function sortNewestFirst(charts: readonly Chart[]): Chart[] {
+  return [...charts].sort((a, b) => b.createdAtMs - a.createdAtMs);
+}
+
+export async function listStoredChartIds(storage: KeyValueStorage): Promise<string[]> {
+  const keys = await storage.getAllKeys();
+  return keys.filter((key) => key.startsWith(KEY_PREFIX)).map((key) => key.slice(KEY_PREFIX.length));
+}
+
+export async function readCharts(
+  persistence: Persistence,
+  chartIds: readonly string[],
+): Promise<StoredCharts> {
+  const records: (Chart | null)[] = [];
+  while (records.length < chartIds.length) {
+    if (records.length > 0) await yieldToEventLoop();
+    const batch = chartIds.slice(records.length, records.length + READ_BATCH_SIZE);
+    records.push(...(await Promise.all(batch.map((id) => persistence.readRecord(getChartRecord(id))))));
+  }
+  return {
+    charts: sortNewestFirst(records.filter((record) => record !== null)),
+    unreadableChartIds: chartIds.filter((_, index) => records[index] === null),
+  };
+}

@@ -1,6 +1,7 @@
 import { createBundledData } from '@/data/bundledData';
 import type { Services } from '@/services/services';
 
+import { createChartStores } from './charts/chartStores';
 import { createEntitlementStore } from './entitlementStore';
 import { createEnvironmentStore } from './environmentStore';
 import { createLocationStore } from './locationStore';
@@ -21,11 +22,14 @@ export async function createAppModel(services: Services) {
     createReminderStore(persistence, services),
   ]);
   const environment = createEnvironmentStore(services);
+  const recordUsage = createUsageRecorder(persistence, services, settings);
+  const chartStores = await createChartStores(persistence, services, { data, entitlement, recordUsage });
 
   return {
     services,
     data,
     stores: {
+      ...chartStores,
       entitlement,
       environment,
       location,
@@ -34,7 +38,7 @@ export async function createAppModel(services: Services) {
       settings,
       sky: createSkyStore(),
     },
-    recordUsage: createUsageRecorder(persistence, services, settings),
+    recordUsage,
   };
 }
 

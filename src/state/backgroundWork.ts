@@ -1,6 +1,7 @@
 import { combineSubscriptions, type Unsubscribe } from '@/services/subscriptions';
 
 import type { AppModel } from './appModel';
+import { startChartWork } from './charts/chartStores';
 import { startEntitlementChecks } from './entitlementStore';
 import { startEnvironmentUpdates } from './environmentStore';
 import { startLocationUpdates } from './locationStore';
@@ -15,5 +16,6 @@ export function startBackgroundWork(appModel: AppModel): Unsubscribe {
     startLocationUpdates(stores.location, stores.environment),
     startEntitlementChecks(stores.entitlement, services),
     startReminderUpdates(appModel),
+    startChartWork(stores, services),
   );
 }

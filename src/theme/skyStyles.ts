@@ -189,7 +189,7 @@ const CLEAN: SkyStyle = {
     degreeMark: '#B4BCCC',
   },
   labelOutline: { color: '#141B29', width: 2.6, opacity: 0.6 },
-  labelDetailOffset: -0.65,
+  labelDetailOffset: -0.7,
 };
 
 const SKY_STYLES: Readonly<Record<SkyStyleId, SkyStyle>> = {

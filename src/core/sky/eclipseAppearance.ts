@@ -1,4 +1,4 @@
-import { computeObserverOffsetEnu } from '@/core/astronomy/bodyPositions';
+import { type BodyPosition, computeObserverOffsetEnu } from '@/core/astronomy/bodyPositions';
 import { DEGREES_PER_RADIAN } from '@/core/math/angles';
 import { computeSmoothStep } from '@/core/math/scalars';
 import {
@@ -28,16 +28,15 @@ const NOTICEABLE_ECLIPSE_MAGNITUDE = 0.75;
 
 export function computeEarthShadow({ site, bodies: { sun, moon } }: SkyState): EarthShadow {
   const observerOffset = computeObserverOffsetEnu(site);
-  const distanceAu = computeLength(
-    addVectors(scaleVector(moon.directionEnu, moon.distanceAu), observerOffset),
-  );
+  const convertToGeocentric = ({ directionEnu, distanceAu }: BodyPosition) =>
+    addVectors(scaleVector(directionEnu, distanceAu), observerOffset);
+  const sunDirection = normalizeVector(convertToGeocentric(sun));
+  const distanceAu = computeLength(convertToGeocentric(moon));
   const earthRadiusAu = SHADOW_ENLARGEMENT * computeLength(observerOffset);
   const earthRadiusDeg = (earthRadiusAu / moon.distanceAu) * DEGREES_PER_RADIAN;
   const divergenceDeg = (sun.angularRadiusDeg * distanceAu) / moon.distanceAu;
   return {
-    directionEnu: normalizeVector(
-      subtractVectors(scaleVector(sun.directionEnu, -distanceAu), observerOffset),
-    ),
+    directionEnu: normalizeVector(subtractVectors(scaleVector(sunDirection, -distanceAu), observerOffset)),
     umbraRadiusDeg: earthRadiusDeg - divergenceDeg,
     penumbraRadiusDeg: earthRadiusDeg + divergenceDeg,
   };

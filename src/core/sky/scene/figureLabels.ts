@@ -137,10 +137,8 @@ export function createFigureLabeler(): AddFigureLabels {
       placementCount++;
     }
 
-    function isNamed({ geometry, constellation, isHighlighted }: ProjectedFigure): boolean {
-      const key = retainedAnchors.get(geometry)?.key ?? '';
-      return isHighlighted || collector.admitsLabel(key, RANK_DETAIL_LEVELS[constellation.rank - 1]);
-    }
+    const isNamed = ({ constellation, isHighlighted }: ProjectedFigure) =>
+      isHighlighted || collector.detailLevel >= RANK_DETAIL_LEVELS[constellation.rank - 1];
 
     // Names that keep their position go first, so that a new name never displaces one.
     const unplacedFigures = figures.filter((figure) => isNamed(figure) && !addRetainedName(figure));

@@ -1,7 +1,7 @@
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import type { Rectangle } from '@/core/labels/geometry';
 import { createLabelLayout, type LabelLayout, type LabelRequest } from '@/core/labels/labelLayout';
-import { computeSmoothStep, interpolateLinear } from '@/core/math/scalars';
+import { clampValue, computeSmoothStep, interpolateLinear } from '@/core/math/scalars';
 
 import { computeAltitudeSine, isInsideViewport, type ScreenPoint } from '../projection';
 import { intersectsLines, type LineGroup } from './figures';
@@ -20,8 +20,6 @@ export interface LabelCollector extends Pick<LabelLayout, 'reserveSymbol'> {
   readonly labels: readonly SceneLabel[];
   /** 0 at the default zoom, and 1 more for each doubling of the magnification. */
   readonly detailLevel: number;
-  /** Returns true if `detailLevel` admits the label. A label of the previous frame needs slightly less. */
-  admitsLabel(key: string, minDetailLevel: number): boolean;
   /** Returns false if the anchor is out of view, the label does not fit, or its key was already added. */
   addLabel(candidate: LabelCandidate): boolean;
   /** Returns true if no line, other than those of `ignoredLines`, crosses `bounds`. */
@@ -29,7 +27,8 @@ export interface LabelCollector extends Pick<LabelLayout, 'reserveSymbol'> {
   isAnimating(): boolean;
 }
 
-export const DETAIL_HYSTERESIS = 0.1;
+/** The level of detail lags the zoom by up to this much, so that an unsteady pinch changes no label. */
+const DETAIL_HYSTERESIS = 0.05;
 
 /** A label appears only once its anchor is this far inside the viewport, and stays until the anchor leaves. */
 const ANCHOR_ENTRY_INSET = 8;
@@ -45,11 +44,17 @@ export function createLabelCollectorFactory(): (
   lineGroups: readonly LineGroup[],
 ) => LabelCollector {
   const layout = createLabelLayout();
+  let detailLevel: number | undefined;
   let entryTimesMs = new Map<string, number>();
 
   return ({ request, projection, zoom }, metrics, lineGroups) => {
     const { viewport, excludedAreas = [], animationTimeMs } = request;
-    const detailLevel = Math.log2(zoom) + metrics.detailOffset;
+    const exactLevel = Math.log2(zoom) + metrics.detailOffset;
+    detailLevel = clampValue(
+      detailLevel ?? exactLevel,
+      exactLevel - DETAIL_HYSTERESIS,
+      exactLevel + DETAIL_HYSTERESIS,
+    );
     const previousEntryTimesMs = entryTimesMs;
     const labels: SceneLabel[] = [];
     let isFading = false;
@@ -101,8 +106,6 @@ export function createLabelCollectorFactory(): (
     return {
       labels,
       detailLevel,
-      admitsLabel: (key, minDetailLevel) =>
-        detailLevel >= minDetailLevel - (layout.wasPlaced(key) ? DETAIL_HYSTERESIS : 0),
       addLabel,
       reserveSymbol: layout.reserveSymbol,
       avoidsLines: (bounds, ignoredLines) =>

@@ -1,11 +1,11 @@
 import { BODY_NAMES } from '@/core/astronomy/bodies';
 import { getObjectName } from '@/core/catalog/description';
 import { getObjectKey, type SkyObjectRef } from '@/core/catalog/skyObject';
-import { computeDistance } from '@/core/labels/geometry';
+import { computeDistance, containsPoint, type Rectangle } from '@/core/labels/geometry';
 import { POINT_LABEL_SIDES } from '@/core/labels/labelLayout';
 
 import type { FrameContext } from './frameContext';
-import { DETAIL_HYSTERESIS, type LabelCandidate, type LabelCollector } from './labelCollector';
+import type { LabelCollector } from './labelCollector';
 import { getStarCircle } from './stars';
 import { computeRing, findSymbol, getBodyCircle, type SceneSymbols } from './symbols';
 import type { ScreenCircle } from './types';
@@ -21,13 +21,17 @@ const COMPANION_DISTANCE = 2;
 
 const DEEP_SKY_DETAIL_LEVELS = { nakedEye: -0.55, binoculars: 0.6 };
 
+type BoundsTest = (bounds: Rectangle) => boolean;
+
+/** Places the label on a side that passes the first possible of `preferences`, or else on any free side. */
 function addObjectLabel(
   collector: LabelCollector,
   object: SkyObjectRef,
   text: string,
   symbol: ScreenCircle,
+  preferences: readonly BoundsTest[] = [collector.avoidsLines],
 ): void {
-  const addLabel = (acceptsBounds?: LabelCandidate['acceptsBounds']) =>
+  const addLabel = (acceptsBounds?: BoundsTest) =>
     collector.addLabel({
       key: getObjectKey(object),
       text,
@@ -38,7 +42,25 @@ function addObjectLabel(
       sides: POINT_LABEL_SIDES,
       acceptsBounds,
     });
-  if (!addLabel(collector.avoidsLines)) addLabel();
+  if (!preferences.some(addLabel)) addLabel();
+}
+
+/** The labels of bodies and pinned objects cover a bright star only if no other side is free. */
+function createPriorityPreferences(
+  { avoidsLines }: LabelCollector,
+  { catalog, stars }: SceneSymbols,
+): BoundsTest[] {
+  const maxMagnitude = STAR_LABEL_MAGNITUDE.atDefaultZoom + RESERVED_MAGNITUDE_RANGE;
+
+  function avoidsBrightStars(bounds: Rectangle): boolean {
+    for (let index = 0; index < stars.count; index++) {
+      if (catalog.stars.magnitudes[stars.starIndices[index]] > maxMagnitude) break;
+      if (containsPoint(bounds, getStarCircle(stars, index))) return false;
+    }
+    return true;
+  }
+
+  return [(bounds) => avoidsLines(bounds) && avoidsBrightStars(bounds), avoidsBrightStars];
 }
 
 export function addPinnedLabels(
@@ -51,7 +73,13 @@ export function addPinnedLabels(
     const symbol = findSymbol(symbols, object);
     if (!symbol) continue;
     const circle = getObjectKey(object) === selectedKey ? computeRing(symbol) : symbol;
-    addObjectLabel(collector, object, getObjectName(symbols.catalog, object), circle);
+    addObjectLabel(
+      collector,
+      object,
+      getObjectName(symbols.catalog, object),
+      circle,
+      createPriorityPreferences(collector, symbols),
+    );
     if (object.kind !== 'deepSky') collector.reserveSymbol(circle.x, circle.y, circle.radius);
   }
 }
@@ -60,13 +88,14 @@ export function reserveBodySymbols(collector: LabelCollector, { bodies }: SceneS
   for (const { x, y, radius } of bodies.map(getBodyCircle)) collector.reserveSymbol(x, y, radius);
 }
 
-export function addBodyLabels(collector: LabelCollector, { bodies }: SceneSymbols): void {
-  for (const disc of [...bodies].reverse()) {
+export function addBodyLabels(collector: LabelCollector, symbols: SceneSymbols): void {
+  for (const disc of [...symbols.bodies].reverse()) {
     addObjectLabel(
       collector,
       { kind: 'body', id: disc.bodyId },
       BODY_NAMES[disc.bodyId],
       getBodyCircle(disc),
+      createPriorityPreferences(collector, symbols),
     );
   }
 }
@@ -74,7 +103,7 @@ export function addBodyLabels(collector: LabelCollector, { bodies }: SceneSymbol
 export function addStarLabels(collector: LabelCollector, { catalog, stars, bodies }: SceneSymbols): void {
   const { magnitudes, hipIds } = catalog.stars;
   const { atDefaultZoom, perDetailLevel } = STAR_LABEL_MAGNITUDE;
-  const maxNamedMagnitude = atDefaultZoom + perDetailLevel * (collector.detailLevel + DETAIL_HYSTERESIS);
+  const maxNamedMagnitude = atDefaultZoom + perDetailLevel * collector.detailLevel;
 
   const circles: ScreenCircle[] = [];
   for (let index = 0; index < stars.count; index++) {
@@ -89,8 +118,7 @@ export function addStarLabels(collector: LabelCollector, { catalog, stars, bodie
     const starIndex = stars.starIndices[index];
     const object = { kind: 'star', id: hipIds[starIndex] } as const;
     const name = catalog.starNames[object.id];
-    const minDetailLevel = (magnitudes[starIndex] - atDefaultZoom) / perDetailLevel;
-    if (!name || !collector.admitsLabel(getObjectKey(object), minDetailLevel)) return;
+    if (!name || magnitudes[starIndex] > maxNamedMagnitude) return;
     if (coveringCircles.some((other) => computeDistance(circle, other) < other.radius)) return;
     addObjectLabel(collector, object, name, circle);
     coveringCircles.push({ x: circle.x, y: circle.y, radius: COMPANION_DISTANCE });
@@ -105,7 +133,7 @@ export function addDeepSkyLabels(collector: LabelCollector, { deepSkySymbols }: 
     const minDetailLevel = needsBinoculars
       ? DEEP_SKY_DETAIL_LEVELS.binoculars
       : DEEP_SKY_DETAIL_LEVELS.nakedEye;
-    if (collector.admitsLabel(getObjectKey(object), minDetailLevel)) {
+    if (collector.detailLevel >= minDetailLevel) {
       addObjectLabel(collector, object, name, symbol);
     }
   }

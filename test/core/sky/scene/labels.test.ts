@@ -111,7 +111,8 @@ it('shows the same labels in every frame while the view oscillates by a few poin
 
       expect(frames[7]).toEqual(frames[6]);
     }),
-    { numRuns: 150 },
+    // In the example, the zoom oscillates across the level at which labels start to avoid a star next to Wezen.
+    { numRuns: 150, examples: [[{ altitudeDeg: -10, azimuthDeg: 142.7650794, fovDeg: 64.1783661 }]] },
   );
 });
 

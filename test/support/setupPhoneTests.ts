@@ -1,4 +1,4 @@
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native/pure';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -19,3 +19,6 @@ jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNode
 
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
+
+// The library's own cleanup first yields to timers, which would update the still mounted app outside `act`.
+afterEach(cleanup);

@@ -6,6 +6,7 @@ import { createPlace, LONDON, MOAB, SYDNEY, TROMSO } from '@dev/samplePlaces';
 import type { Scenario } from '@dev/scenario';
 import { openTab, pressButton, scrollToText, waitForText } from '@scripts/browser/actions';
 import { applyScenario, type AppSetup } from '@scripts/browser/openApp';
+import { searchAndPickPlace } from '@scripts/browser/placePicker';
 
 import type { ScreenState } from '../screenState';
 
@@ -23,9 +24,9 @@ const NORTH_POLE = createPlace({
 async function waitForContent(page: Page, text: string | RegExp): Promise<void> {
   await waitForText(page, text);
   await page.waitForFunction(() =>
-    [...document.querySelectorAll('[data-expoimage]')].every((view) =>
-      view.querySelector('img[src^="data:"]'),
-    ),
+    [...document.querySelectorAll('[data-expoimage]')]
+      .filter((view) => view.checkVisibility())
+      .every((view) => view.querySelector('img[src^="data:"]')),
   );
 }
 
@@ -105,6 +106,15 @@ export const SCREEN_STATES: ScreenState[] = [
       await pressButton(page, /^Canyonlands/);
       await pressButton(page, 'Show Calendar here');
       await waitForContent(page, 'Back to my location');
+    },
+  },
+  {
+    name: 'calendar-browsed-time-zone',
+    async navigate(page) {
+      await openTab(page, 'Calendar');
+      await pressButton(page, /Change place/);
+      await searchAndPickPlace(page, 'sydney', /Sydney/);
+      await waitForContent(page, 'Shown in Sydney time');
     },
   },
   defineTabState('status-no-place', { ownPlace: null }, 'when it gets dark'),

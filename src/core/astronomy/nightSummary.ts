@@ -36,7 +36,7 @@ export interface NightSummary extends Night {
   readonly darknessReturnDate: LocalDate | null;
   /** The phase at midnight on the local clock. */
   readonly moonPhase: MoonPhase;
-  /** From an hour before sunset to an hour after sunrise, within `window`; all of it if the Sun stays up. */
+  /** By default from an hour before sunset to an hour after sunrise, within `window`; all of it if the Sun stays up. */
   readonly timelineInterval: TimeInterval;
   /** Evenly spaced over `timelineInterval`, both ends included. */
   readonly sunSamples: readonly SkyMoment[];
@@ -67,10 +67,14 @@ function findDarknessReturnDate(ephemeris: Ephemeris, site: ObservingSite, night
 }
 
 /** Adds darkness, moonlight and a timeline to a night from `findTonight` or `findNight`. */
-export function summarizeNight(ephemeris: Ephemeris, site: ObservingSite, night: Night): NightSummary {
+export function summarizeNight(
+  ephemeris: Ephemeris,
+  site: ObservingSite,
+  night: Night,
+  timelineInterval = getTimelineInterval(night),
+): NightSummary {
   const sunTrack = createSkyTrack(ephemeris, 'sun', site);
   const moonTrack = createSkyTrack(ephemeris, 'moon', site);
-  const timelineInterval = getTimelineInterval(night);
   const midnightMs = convertLocalTimeToMs(addDays(night.localDate, 1), 0, site.getUtcOffsetMs);
   return {
     ...night,

@@ -1,4 +1,5 @@
 import { getDurationMs } from '@/core/time/intervals';
+import { getLocalDate } from '@/core/time/localDates';
 import {
   formatClockTime,
   formatDate,
@@ -60,15 +61,19 @@ export function describeMoonTonight(summary: NightSummary, timeFormat: TimeForma
   return `${name}, ${Math.round(illuminatedFraction * 100)}% · ${describeMoonTimes(summary, timeFormat)}`;
 }
 
-/** Returns the labels of the timeline's ends: "Sunset 16:09" and "Sunrise 08:04" or, without them, the clock times. */
+/** Returns the labels of the timeline's ends, such as "Sunset 16:09" or, without a sunset, "Tue 12:44". */
 export function describeTimelineEnds(
   { sunsetMs, sunriseMs, timelineInterval }: NightSummary,
   timeFormat: TimeFormat,
 ): { startLabel: string; endLabel: string } {
-  const startText = formatClockTime(sunsetMs ?? timelineInterval.startMs, timeFormat);
-  const endText = formatClockTime(sunriseMs ?? timelineInterval.endMs, timeFormat);
+  function describeEnd(crossingName: string, crossingMs: number | null, endMs: number): string {
+    if (crossingMs !== null) return `${crossingName} ${formatClockTime(crossingMs, timeFormat)}`;
+    const weekday = formatDate(getLocalDate(endMs, timeFormat.getUtcOffsetMs), 'weekday');
+    return `${weekday} ${formatClockTime(endMs, timeFormat)}`;
+  }
+
   return {
-    startLabel: sunsetMs === null ? startText : `Sunset ${startText}`,
-    endLabel: sunriseMs === null ? endText : `Sunrise ${endText}`,
+    startLabel: describeEnd('Sunset', sunsetMs, timelineInterval.startMs),
+    endLabel: describeEnd('Sunrise', sunriseMs, timelineInterval.endMs),
   };
 }

@@ -159,8 +159,10 @@ function getViewingRank({ bodyId, isVisibleNow, tonight, opticalAid }: BodyVisib
 
 /**
  * Returns the Moon, the naked-eye planets that are visible now, those visible later tonight, the planets that need an
- * optical aid, and last those that are not visible. The order within each group is unchanged.
+ * optical aid, and last those that are not visible. Each group has its brightest first.
  */
 export function sortByViewingRank(visibilities: readonly BodyVisibility[]): BodyVisibility[] {
-  return [...visibilities].sort((a, b) => getViewingRank(a) - getViewingRank(b));
+  return [...visibilities].sort(
+    (a, b) => getViewingRank(a) - getViewingRank(b) || a.position.magnitude - b.position.magnitude,
+  );
 }

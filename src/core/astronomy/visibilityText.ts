@@ -1,4 +1,4 @@
-import { MS_PER_MINUTE } from '@/core/time/intervals';
+import { lastsAllDay, MS_PER_MINUTE } from '@/core/time/intervals';
 import { formatClockTime, formatDayAndTime, formatTimeRange, type TimeFormat } from '@/core/time/timeText';
 
 import { describeDirection, describePosition } from './positionText';
@@ -46,9 +46,11 @@ function describeBestTime(
 ): string | null {
   if (!tonight.isVisible) return null;
   const { bestMoment, viewingWindow } = tonight;
-  return isVisibleNow && bestMoment.timeMs - nowMs < BEST_NOW_TOLERANCE_MS
-    ? `Best now · until ${formatClockTime(viewingWindow.endMs, timeFormat)}`
-    : `Best at ${formatClockTime(bestMoment.timeMs, timeFormat)} · ${describeDirection(bestMoment)}`;
+  if (!isVisibleNow || bestMoment.timeMs - nowMs > BEST_NOW_TOLERANCE_MS) {
+    return `Best at ${formatClockTime(bestMoment.timeMs, timeFormat)} · ${describeDirection(bestMoment)}`;
+  }
+  if (lastsAllDay(viewingWindow)) return 'Best now · up all day';
+  return `Best now · until ${formatClockTime(viewingWindow.endMs, timeFormat)}`;
 }
 
 /** Returns the text of one row of the Moon and Planets list. `nowMs` is the time of `visibility`. */

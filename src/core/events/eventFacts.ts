@@ -42,7 +42,7 @@ function describeNewMoonFacts(
   if (!isFullyDark) return { headlineLabel: 'No moonlight', headline: 'Not fully dark', facts: [instant] };
   return {
     headlineLabel: 'Fully dark',
-    headline: formatTimeRange(viewingWindow, timeFormat),
+    headline: capitalizeText(formatTimeRange(viewingWindow, timeFormat)),
     facts: [
       { label: 'Darkness', value: formatIntervalDuration(viewingWindow), note: 'No moonlight' },
       instant,
@@ -54,12 +54,10 @@ function describeNewMoonFacts(
 export function describeEventFacts(event: SkyEvent, timeFormat: TimeFormat): EventFacts {
   if (event.kind === 'newMoon') return describeNewMoonFacts(event, timeFormat);
   const { timeMs, altitudeDeg, azimuthDeg } = event.bestMoment;
+  const hours = event.kind === 'meteorShower' ? event.bestHours : event.viewingWindow;
   return {
     headlineLabel: 'When to look',
-    headline: formatTimeRange(
-      event.kind === 'meteorShower' ? event.bestHours : event.viewingWindow,
-      timeFormat,
-    ),
+    headline: capitalizeText(formatTimeRange(hours, timeFormat)),
     facts: [
       describeInstant('Best time', timeMs, timeFormat),
       // Refraction shows a rising body whose geometric altitude is still negative.

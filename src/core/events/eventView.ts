@@ -17,11 +17,12 @@ import { type EventKind, isSolarEclipse, type SkyEvent } from './skyEvent';
 /** A `thumbnail` is an unlabelled close-up; an `overview` shows the surroundings with their names. */
 export type EventFraming = 'thumbnail' | 'overview';
 
-const FOV_DEG: Record<EventKind, Record<EventFraming, number>> = {
+const FOV_DEG: Record<EventKind | 'solarEclipse', Record<EventFraming, number>> = {
   meteorShower: { thumbnail: 30, overview: 80 },
   eclipse: { thumbnail: 3.5, overview: 22 },
+  solarEclipse: { thumbnail: 8, overview: 6 },
   opposition: { thumbnail: 1.4, overview: 44 },
-  conjunction: { thumbnail: 7, overview: 22 },
+  conjunction: { thumbnail: 18, overview: 22 },
   fullMoon: { thumbnail: 3.5, overview: 44 },
   newMoon: { thumbnail: 30, overview: 90 },
 };
@@ -77,12 +78,12 @@ export function createEventSceneRequest(
     state: computeSkyState(ephemeris, place, getEventViewTimeMs(event)),
     camera: {
       orientation: createLevelOrientation(computeEventViewDirection(ephemeris, place, event)),
-      fovDeg: FOV_DEG[event.kind][framing],
+      fovDeg: FOV_DEG[isDaytime ? 'solarEclipse' : event.kind][framing],
     },
     viewport,
     limitMagnitude: isDaytime ? MIN_LIMIT_MAGNITUDE : NIGHT_LIMIT_MAGNITUDE,
     showLines: isOverview && !isDaytime,
-    showLabels: isOverview && !isDaytime,
+    showLabels: isOverview,
     isDecorative: !isOverview,
     targetObject: getEventSubject(event),
   };

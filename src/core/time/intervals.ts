@@ -3,6 +3,9 @@ export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
 export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 export const MS_PER_DAY = 24 * MS_PER_HOUR;
 
+/** Allows for the shortest solar day and for a start that is rounded up to a minute. */
+const ALL_DAY_TOLERANCE_MS = 2 * MS_PER_MINUTE;
+
 /** Two instants in milliseconds since the Unix epoch, with `startMs` ≤ `endMs`. */
 export interface TimeInterval {
   readonly startMs: number;
@@ -11,6 +14,10 @@ export interface TimeInterval {
 
 export function getDurationMs({ startMs, endMs }: TimeInterval): number {
   return endMs - startMs;
+}
+
+export function lastsAllDay(interval: TimeInterval): boolean {
+  return getDurationMs(interval) >= MS_PER_DAY - ALL_DAY_TOLERANCE_MS;
 }
 
 /** Returns the interval from `radiusMs` before `centerMs` to `radiusMs` after it. */

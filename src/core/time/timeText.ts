@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
-import { MS_PER_HOUR, MS_PER_MINUTE, type TimeInterval } from './intervals';
+import { lastsAllDay, MS_PER_HOUR, MS_PER_MINUTE, type TimeInterval } from './intervals';
 import { countDaysBetween, getLocalDate, type LocalDate } from './localDates';
 import { findUtcOffsetLookup, getUtcOffsetLookup, type GetUtcOffsetMs } from './timeZones';
 
@@ -37,9 +37,10 @@ export function formatClockTime(timeMs: number, { getUtcOffsetMs, uses24HourCloc
   return dayjs.utc(timeMs + getUtcOffsetMs(timeMs)).format(uses24HourClock ? 'HH:mm' : 'h:mm A');
 }
 
-/** Returns, for example, "18:12 – 06:01". */
-export function formatTimeRange({ startMs, endMs }: TimeInterval, timeFormat: TimeFormat): string {
-  return `${formatClockTime(startMs, timeFormat)} – ${formatClockTime(endMs, timeFormat)}`;
+/** Returns, for example, "18:12 – 06:01", or "all day" for a polar interval from noon to noon. */
+export function formatTimeRange(interval: TimeInterval, timeFormat: TimeFormat): string {
+  if (lastsAllDay(interval)) return 'all day';
+  return `${formatClockTime(interval.startMs, timeFormat)} – ${formatClockTime(interval.endMs, timeFormat)}`;
 }
 
 /** Returns "Jan 9", "Sat", "Sat, Jan 9" (the default), "Saturday, January 9" or "Jan 9, 2027". */

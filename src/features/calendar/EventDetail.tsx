@@ -14,6 +14,7 @@ import { computeEventViewDirection, getEventSubject, getEventViewTimeMs } from '
 import { offersMoonAim, type SkyEvent } from '@/core/events/skyEvent';
 import type { Place } from '@/core/places/place';
 import { EstimatedTimeZoneBanner } from '@/features/places/EstimatedTimeZoneBanner';
+import { EventReminderRow } from '@/features/reminders/EventReminderRow';
 import { useShowInSky } from '@/features/sky/useShowInSky';
 import { useStartAim } from '@/features/sky/useStartAim';
 import { useAppStore } from '@/hooks/useApp';
@@ -58,7 +59,7 @@ export function EventDetail({ ephemeris, event, place, isOwnPlace }: Props) {
           <Banner
             icon="time-outline"
             title="This event has passed"
-            message="Here is how it looked. The Calendar has what’s next."
+            message="See what’s coming up next."
             action={openCalendarAction}
           />
         )}
@@ -99,7 +100,7 @@ export function EventDetail({ ephemeris, event, place, isOwnPlace }: Props) {
 }
 
 function EventReminder({ event, isOwnPlace }: Pick<Props, 'event' | 'isOwnPlace'>) {
-  if (isOwnPlace) return null;
+  if (isOwnPlace) return <EventReminderRow event={event} />;
   return (
     <AppText variant="secondary" tone="muted" isCentered>
       Reminders are only for events at your own location.

@@ -9,6 +9,7 @@ import type { EventGroup } from '@/core/events/eventGroups';
 import { getEventCardNote, summarizeEvent } from '@/core/events/eventText';
 import { isSolarEclipse, type SkyEvent } from '@/core/events/skyEvent';
 import type { Place } from '@/core/places/place';
+import { EventReminderButton } from '@/features/reminders/EventReminderButton';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { RADII, SPACING } from '@/theme/tokens';
 
@@ -39,7 +40,7 @@ function EventRow({ event, place, isOwnPlace }: PlaceProps & { event: SkyEvent }
   const timeFormat = useTimeFormat(place);
   const note = getEventCardNote(event);
   return (
-    <View style={styles.event}>
+    <View style={[styles.event, isOwnPlace && styles.eventWithBell]}>
       <View style={styles.summary}>
         <Row
           title={event.title}
@@ -55,17 +56,20 @@ function EventRow({ event, place, isOwnPlace }: PlaceProps & { event: SkyEvent }
             </>
           }
           leading={<EventImage event={event} place={place} framing="thumbnail" style={styles.thumbnail} />}
+          trailing={isOwnPlace ? null : undefined}
           onPress={() =>
             navigation.navigate('EventDetail', { eventId: event.id, place: isOwnPlace ? undefined : place })
           }
         />
       </View>
+      {isOwnPlace && <EventReminderButton event={event} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   event: { flexDirection: 'row', alignItems: 'center' },
+  eventWithBell: { marginRight: -10 },
   summary: { flex: 1 },
   thumbnail: {
     width: THUMBNAIL_SIZE,

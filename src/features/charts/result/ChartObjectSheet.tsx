@@ -1,0 +1,38 @@
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { Sheet } from '@/components/Sheet';
+import { describeMagnitude } from '@/core/catalog/brightness';
+import { describeSkyObject } from '@/core/catalog/description';
+import type { SkyObjectRef } from '@/core/catalog/skyObject';
+import { type ChartOverlay, findChartObject } from '@/core/charts/chartOverlay';
+import { useStartAim } from '@/features/sky/useStartAim';
+
+interface Props {
+  overlay: ChartOverlay;
+  object: SkyObjectRef;
+  onClose(): void;
+}
+
+export function ChartObjectSheet({ overlay, object, onClose }: Props) {
+  const startAim = useStartAim();
+  const { title, kindLine, subtitle, brightness, facts } = describeSkyObject(overlay.catalog, object);
+  const magnitude = findChartObject(overlay, object)?.magnitude;
+  return (
+    <Sheet isModal={false} overline={kindLine} title={title} onClose={onClose}>
+      <AppText tone="secondary">{facts ?? subtitle}</AppText>
+      {magnitude !== undefined && (
+        <AppText variant="secondary" tone="muted">
+          <AppText variant="label">{brightness ?? describeMagnitude(magnitude)}</AppText>
+          {` · magnitude ${magnitude.toFixed(1)}`}
+        </AppText>
+      )}
+      <Button
+        label="Find it in the sky"
+        icon="navigate-outline"
+        variant="secondary"
+        size="medium"
+        onPress={() => startAim(object)}
+      />
+    </Sheet>
+  );
+}

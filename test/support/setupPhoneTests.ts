@@ -1,4 +1,4 @@
-import { cleanup, configure } from '@testing-library/react-native/pure';
+import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { setUpTests } from 'react-native-reanimated';
 
 jest.mock(
@@ -21,4 +21,4 @@ setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 
 // The library's own cleanup first yields to timers, which would update the still mounted app outside `act`.
-afterEach(cleanup);
+afterEach(cleanupAsync);

@@ -27,6 +27,7 @@ const DEFAULT_STYLE: ChartStyle = {
   lineOutline: { color: '#030816', width: 2.2, opacity: 0.22 },
   selectedLine: { color: '#F5CD7E', width: 1.6, opacity: 1 },
   rings: {
+    star: { color: '#FFF6D6', width: 0.8, opacity: 0.7 },
     body: { color: '#FFF6D6', width: 1, opacity: 0.85 },
     deepSky: { color: '#B9C8F5', width: 0.9, opacity: 0.7 },
     selection: { color: '#FFF6D6', width: 1.5, opacity: 1 },
@@ -50,6 +51,7 @@ const NIGHT_STYLE: ChartStyle = {
   lineOutline: { ...DEFAULT_STYLE.lineOutline, color: '#000000' },
   selectedLine: { ...DEFAULT_STYLE.selectedLine, color: NIGHT_RED },
   rings: {
+    star: { ...DEFAULT_STYLE.rings.star, color: NIGHT_RED },
     body: { ...DEFAULT_STYLE.rings.body, color: NIGHT_RED },
     deepSky: { ...DEFAULT_STYLE.rings.deepSky, color: NIGHT_RED },
     selection: { ...DEFAULT_STYLE.rings.selection, color: NIGHT_RED },

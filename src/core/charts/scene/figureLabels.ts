@@ -14,7 +14,9 @@ import type { LabelFrame } from './labelFrame';
 import type { ChartSceneFigure } from './types';
 
 /** The level of detail from which constellations of rank 1, 2 and 3 are named. */
-const RANK_DETAIL_LEVELS = [-Infinity, -0.7, 0.3];
+const RANK_DETAIL_LEVELS = [-Infinity, -0.3, 0.4];
+/** Its figure is exactly the Little Dipper's, which carries the better-known name. */
+const URSA_MINOR_ID = 'UMi';
 const SIDES = [LABEL_SIDES.above, LABEL_SIDES.below, LABEL_SIDES.right, LABEL_SIDES.left];
 const LINE_CLEARANCE = 8;
 /** Limits the search for a position, which is repeated on every frame for a name that fits nowhere. */
@@ -34,6 +36,17 @@ function listAnchors({ segments, isSelected }: ChartSceneFigure): LineSegment[] 
     .sort((a, b) => a.distance - b.distance)
     .slice(0, MAX_ANCHOR_COUNT)
     .map(({ source }) => source);
+}
+
+/** A Dipper shares its lines with a Bear, so neither counts as another figure. */
+function listOtherFigures(sceneFigure: ChartSceneFigure, allFigures: readonly ChartSceneFigure[]) {
+  if (sceneFigure.isSelected || sceneFigure.figure.constellation.isAsterism) return [];
+  return allFigures.filter((other) => other !== sceneFigure && !other.figure.constellation.isAsterism);
+}
+
+function isNamed({ figure: { constellation }, isSelected }: ChartSceneFigure, detailLevel: number): boolean {
+  if (isSelected) return true;
+  return constellation.id !== URSA_MINOR_ID && detailLevel >= RANK_DETAIL_LEVELS[constellation.rank - 1];
 }
 
 function addName(
@@ -65,17 +78,24 @@ export function createFigureLabeler() {
     sceneFigure: ChartSceneFigure,
     allFigures: readonly ChartSceneFigure[],
   ): void => {
-    const { figure, isSelected } = sceneFigure;
-    if (!isSelected && frame.detailLevel < RANK_DETAIL_LEVELS[figure.constellation.rank - 1]) return;
+    const { figure } = sceneFigure;
+    if (!isNamed(sceneFigure, frame.detailLevel)) return;
     const retainedAnchor = retainedAnchors.get(figure);
     if (retainedAnchor && addName(frame, sceneFigure, retainedAnchor, [])) return;
 
     const anchors = listAnchors(sceneFigure);
-    const avoidsLines = (bounds: Rectangle) =>
-      !allFigures.some((other) => intersectsFigureLines(bounds, other));
-    const anchor =
-      anchors.find((candidate) => addName(frame, sceneFigure, candidate, SIDES, avoidsLines)) ??
-      anchors.find((candidate) => addName(frame, sceneFigure, candidate, SIDES));
+    const findAnchor = (avoidedFigures: readonly ChartSceneFigure[]) =>
+      anchors.find((candidate) =>
+        addName(
+          frame,
+          sceneFigure,
+          candidate,
+          SIDES,
+          (bounds) => !avoidedFigures.some((other) => intersectsFigureLines(bounds, other)),
+        ),
+      );
+    // A name may cross its own lines, but across another figure's it would seem to belong to that figure.
+    const anchor = findAnchor(allFigures) ?? findAnchor(listOtherFigures(sceneFigure, allFigures));
     retainedAnchors.set(figure, anchor);
   };
 }

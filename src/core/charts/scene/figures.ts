@@ -13,7 +13,7 @@ import { type ChartView, convertChartToScreen, getVisibleChartBounds } from '../
 import type { ChartSceneFigure, ChartSceneRequest, SceneSegment } from './types';
 
 /** Lines stop short of a star by this much, so that they never hide it. The star's image grows with the zoom. */
-const STAR_GAP = { points: 2.5, chartPx: 5 };
+const STAR_GAP = { chartPx: 7, maxPoints: 12 };
 
 function convertSegment(view: ChartView, source: LineSegment, starGap: number): SceneSegment | null {
   const start = convertChartToScreen(view, source.start);
@@ -34,7 +34,7 @@ function convertSegment(view: ChartView, source: LineSegment, starGap: number): 
 export function listVisibleFigures(
   figures: readonly ChartFigure[],
   { view, selectedObject }: Pick<ChartSceneRequest, 'view' | 'selectedObject'>,
-  starGap = STAR_GAP.points + STAR_GAP.chartPx * view.scale,
+  starGap = Math.min(STAR_GAP.chartPx * view.scale, STAR_GAP.maxPoints),
 ): ChartSceneFigure[] {
   const visibleBounds = getVisibleChartBounds(view);
   const visibleFigures: ChartSceneFigure[] = [];

@@ -21,10 +21,10 @@ const NAME_LIMITS = { star: 2.3, bayerLetter: 1.2, deepSky: 4.5, body: 4.5, magn
 /** A star with only a Bayer letter is never labelled below this level, however bright it is. */
 const MIN_BAYER_DETAIL_LEVEL = 1;
 const MAX_PROMINENT_STAR_MAGNITUDE = 2.3;
-const MIN_RING_RADII: Record<ChartRing['kind'], number> = { body: 7, deepSky: 6, selection: 13 };
+const MIN_RING_RADII: Record<ChartRing['kind'], number> = { star: 3.5, body: 7, deepSky: 6, selection: 13 };
 const RING_PADDING = 2;
-/** The radius of a bright star's image at the working size. */
-const STAR_IMAGE_RADIUS_PX = 5;
+/** The radius of a bright star's image, which grows with the zoom. */
+const STAR_IMAGE_RADIUS = { chartPx: 5, maxPoints: 10 };
 const LABEL_GAP = 3;
 
 function createAnnotation(
@@ -45,7 +45,7 @@ export function listAnnotations({ catalog, bodies, deepSkyObjects, stars }: Char
 
   function annotateStar(star: ChartObject): Annotation[] {
     const role = star.magnitude <= MAX_PROMINENT_STAR_MAGNITUDE ? 'object' : 'faintStar';
-    const appearance = { role, ringKind: null } as const;
+    const appearance = { role, ringKind: star.name ? 'star' : null } as const;
     if (star.name) return createAnnotation(star, star.name, NAME_LIMITS.star, appearance);
     const bayerLetter = catalog.bayerLetters[Number(star.object.id)];
     return createAnnotation(star, bayerLetter, NAME_LIMITS.bayerLetter, appearance, MIN_BAYER_DETAIL_LEVEL);
@@ -80,8 +80,9 @@ export function listVisibleAnnotations(
 
 /** Returns the radius, in points, of the annotation's ring or of the star's image. */
 export function computeSymbolRadius({ chartObject, ringKind }: Annotation, { scale }: ChartView): number {
-  const imageRadius = scale * Math.max(chartObject.radiusPx, STAR_IMAGE_RADIUS_PX) + RING_PADDING;
-  return ringKind ? Math.max(MIN_RING_RADII[ringKind], imageRadius + RING_PADDING) : imageRadius;
+  const starRadius = Math.min(STAR_IMAGE_RADIUS.chartPx * scale, STAR_IMAGE_RADIUS.maxPoints);
+  const radius = Math.max(scale * chartObject.radiusPx, starRadius) + RING_PADDING;
+  return Math.max(radius, ringKind ? MIN_RING_RADII[ringKind] : 0);
 }
 
 export function addObjectLabel(frame: LabelFrame, annotation: Annotation): void {

@@ -37,7 +37,7 @@ export interface ChartSceneFigure {
 
 export interface ChartRing extends ScreenPoint {
   readonly radius: number;
-  readonly kind: 'body' | 'deepSky' | 'selection';
+  readonly kind: 'star' | 'body' | 'deepSky' | 'selection';
   readonly coverage: number;
 }
 

@@ -16,6 +16,7 @@ const EXAMPLE_SKY: StillSky = {
   createRequest: (ephemeris, viewport) => ({
     ...SHOWCASE_SKY.createRequest(ephemeris, viewport),
     showLabels: true,
+    isDecorative: false,
   }),
 };
 

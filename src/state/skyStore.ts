@@ -4,6 +4,7 @@ import type { HorizontalPosition } from '@/core/astronomy/coordinates';
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import type { Tour } from '@/core/learning/tour';
 import type { Place } from '@/core/places/place';
+import { clampToSupportedTime } from '@/core/time/datePicking';
 
 /** A time, and possibly a place, that only the Sky tab shows. It never feeds reminders, widgets or entitlements. */
 export interface SkyPreview {
@@ -27,11 +28,14 @@ export interface HeadingCorrection {
   readonly expiresAtMs: number;
 }
 
+type SkyPanel = 'layers' | 'inView' | 'alignment' | 'time';
+
 interface SkyViewData {
   /** What froze the view. A selection or a missing sensor also holds it: see `selectIsFrozen`. */
   readonly freezeCause: 'user' | 'preview' | null;
   readonly isSensorAvailable: boolean;
   readonly selectedObject: SkyObjectRef | null;
+  readonly panel: SkyPanel | null;
   readonly guide: SkyGuide | null;
   readonly preview: SkyPreview | null;
   /** A direction that the camera has yet to turn to. */
@@ -43,6 +47,9 @@ export interface SkyViewState extends SkyViewData {
   setFrozen(isFrozen: boolean): void;
   setSensorAvailable(isSensorAvailable: boolean): void;
   selectObject(object: SkyObjectRef | null): void;
+  /** The alignment panel ends a preview, because it refers to the real sky. */
+  openPanel(panel: SkyPanel): void;
+  closePanel(): void;
   /** Returns the view to the sensors. It does not end a preview. */
   startGuide(guide: SkyGuide): void;
   advanceTour(): void;
@@ -53,6 +60,8 @@ export interface SkyViewState extends SkyViewData {
   previewDate(timeMs: number): void;
   previewEvent(preview: SkyPreview, direction: HorizontalPosition): void;
   endPreview(): void;
+  /** Ends the preview of another place and, unless `keepsPreviewTime`, that of another time. */
+  returnToOwnSky(options: { keepsPreviewTime: boolean }): void;
   clearRequestedDirection(): void;
   setHeadingCorrection(headingCorrection: HeadingCorrection | null): void;
 }
@@ -61,6 +70,7 @@ const INITIAL_DATA: SkyViewData = {
   freezeCause: null,
   isSensorAvailable: true,
   selectedObject: null,
+  panel: null,
   guide: null,
   preview: null,
   requestedDirection: null,
@@ -79,28 +89,46 @@ export function createSkyStore(): StoreApi<SkyViewState> {
     setFrozen: (isFrozen) => set({ freezeCause: isFrozen ? 'user' : null }),
     setSensorAvailable: (isSensorAvailable) => set({ isSensorAvailable }),
     selectObject: (selectedObject) => set({ selectedObject }),
-    startGuide: (guide) => set({ guide, selectedObject: null, freezeCause: null }),
+    openPanel(panel) {
+      if (panel === 'alignment') get().endPreview();
+      set({ panel, selectedObject: null });
+    },
+    closePanel: () => set({ panel: null }),
+    startGuide: (guide) => set({ guide, panel: null, selectedObject: null, freezeCause: null }),
     advanceTour() {
       const { guide } = get();
       if (guide?.kind !== 'tour') return;
       set({ guide: { ...guide, stepIndex: Math.min(guide.stepIndex + 1, guide.tour.steps.length) } });
     },
     endGuide: () => set({ guide: null }),
-    previewTime: (timeMs) =>
-      set(({ preview }) => ({ preview: { place: null, title: null, object: null, ...preview, timeMs } })),
-    previewDate: (timeMs) =>
-      set(({ preview }) => ({
-        preview: { place: preview?.place ?? null, title: null, object: null, timeMs },
-      })),
+    previewTime(timeMs) {
+      const preview = get().preview ?? { place: null, title: null, object: null };
+      set({ preview: { ...preview, timeMs: clampToSupportedTime(timeMs) } });
+    },
+    previewDate(timeMs) {
+      const place = get().preview?.place ?? null;
+      set({ preview: { place, title: null, object: null, timeMs: clampToSupportedTime(timeMs) } });
+    },
     previewEvent: (preview, requestedDirection) =>
-      set({ preview, requestedDirection, freezeCause: 'preview', selectedObject: null, guide: null }),
+      set({
+        preview,
+        requestedDirection,
+        freezeCause: 'preview',
+        selectedObject: null,
+        panel: null,
+        guide: null,
+      }),
     endPreview: () =>
       set(({ freezeCause }) => ({
         preview: null,
         requestedDirection: null,
         selectedObject: null,
+        panel: null,
         freezeCause: freezeCause === 'preview' ? null : freezeCause,
       })),
+    returnToOwnSky({ keepsPreviewTime }) {
+      if (!keepsPreviewTime || get().preview?.place) get().endPreview();
+    },
     clearRequestedDirection: () => set({ requestedDirection: null }),
     setHeadingCorrection: (headingCorrection) => set({ headingCorrection }),
   }));

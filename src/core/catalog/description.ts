@@ -65,6 +65,8 @@ const DEEP_SKY_TYPE_NAMES: Record<DeepSkyType, string> = {
   globularCluster: 'Globular star cluster',
 };
 
+const NAMES_WITHOUT_ARTICLE = /^(?:47 Tucanae|Omega Centauri|Orion.s Belt)$/;
+
 function describeStarColor(colorIndex: number | null): string {
   if (colorIndex === null) return 'Star';
   const range = STAR_COLOR_RANGES.find(({ upperColorIndex }) => colorIndex < upperColorIndex);
@@ -151,6 +153,14 @@ export function getObjectName(catalog: Catalog, object: SkyObjectRef): string {
     case 'constellation':
       return getConstellation(catalog, object.id).name;
   }
+}
+
+/** Returns the name as it reads inside a sentence: "Vega", "Orion", "the Moon" or "the Big Dipper". */
+export function getObjectPhrase(catalog: Catalog, object: SkyObjectRef): string {
+  const name = getObjectName(catalog, object);
+  const isAsterism = object.kind === 'constellation' && getConstellation(catalog, object.id).isAsterism;
+  const takesArticle = isAsterism || object.kind === 'deepSky' || object.id === 'sun' || object.id === 'moon';
+  return takesArticle && !NAMES_WITHOUT_ARTICLE.test(name) ? `the ${name}` : name;
 }
 
 /** Throws a `RangeError` if `object` is not in the catalog. */

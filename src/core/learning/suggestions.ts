@@ -2,6 +2,7 @@ import { convertEnuToHorizontal } from '@/core/astronomy/coordinates';
 import { computeMoonPhase } from '@/core/astronomy/moonPhase';
 import { findTonight, type Night } from '@/core/astronomy/nights';
 import type { SkyMoment } from '@/core/astronomy/skyTrack';
+import { describeMoonPhase } from '@/core/catalog/brightness';
 import type { Catalog } from '@/core/catalog/catalog';
 import { getObjectName } from '@/core/catalog/description';
 import { getFixedDirectionJ2000 } from '@/core/catalog/direction';
@@ -70,8 +71,7 @@ function formatReason(
   timeMs: number,
 ): string {
   if (object.id !== 'moon') return reason;
-  const { name, illuminatedFraction } = computeMoonPhase(ephemeris, timeMs);
-  return `${name}, ${Math.round(illuminatedFraction * 100)}% lit. ${reason}`;
+  return `${describeMoonPhase(computeMoonPhase(ephemeris, timeMs))}. ${reason}`;
 }
 
 /** Returns null if the candidate is visible in none of `snapshots`. */

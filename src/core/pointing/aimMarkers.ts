@@ -5,7 +5,7 @@ import {
 } from '@/core/astronomy/coordinates';
 import { DEGREES_PER_RADIAN, normalizeDegrees } from '@/core/math/angles';
 import { transformVector } from '@/core/math/matrix3';
-import { clampValue, computeSmoothStep } from '@/core/math/scalars';
+import { clampValue, computeSmoothStep, interpolateLinear } from '@/core/math/scalars';
 import { addVectors, computeSeparationDeg, scaleVector, type Vector3 } from '@/core/math/vector3';
 import { computeEnuToCamera, getViewDirectionEnu, type SkyCamera } from '@/core/sky/camera';
 import {
@@ -20,6 +20,9 @@ import { computeViewOffset } from './levelView';
 
 /** The distance by which the arrow stops short of a target that is on the screen. */
 const ARROW_GAP_POINTS = 48;
+
+/** The height over which the arrow moves aside as it approaches `excludedCorner` from below. */
+const CORNER_EASING_POINTS = 60;
 
 /** The ranges over which the arrow changes from the great circle to a horizontal turn. */
 const TURN_AZIMUTH_RANGE_DEG = [80, 130] as const;
@@ -41,6 +44,8 @@ export interface AimScene {
   readonly viewport: Viewport;
   /** The rectangle that contains the arrow's centre. */
   readonly arrowBounds: ArrowBounds;
+  /** The arrow's centre stays out of the region above and to the right of this point. */
+  readonly excludedCorner?: ScreenPoint;
 }
 
 export interface AimMarkers {
@@ -76,8 +81,15 @@ function computeExitDistance(origin: number, step: number, minimum: number, maxi
   return ((step > 0 ? maximum : minimum) - origin) / step;
 }
 
+function avoidCorner(point: ScreenPoint, corner: ScreenPoint | undefined): ScreenPoint {
+  if (!corner || point.x <= corner.x) return point;
+  const clearance = computeSmoothStep(corner.y, corner.y + CORNER_EASING_POINTS, point.y);
+  return { x: interpolateLinear(corner.x, point.x, clearance), y: point.y };
+}
+
 /** Returns the screen geometry of the Aim arrow and ring. */
-export function computeAimMarkers({ camera, target, viewport, arrowBounds }: AimScene): AimMarkers {
+export function computeAimMarkers(scene: AimScene): AimMarkers {
+  const { camera, target, viewport, arrowBounds, excludedCorner } = scene;
   const enuToCamera = computeEnuToCamera(camera.orientation);
   const projection = createProjection(enuToCamera, camera.fovDeg, viewport);
   const targetPoint = projectEnuToScreen(projection, convertHorizontalToEnu(target));
@@ -100,7 +112,7 @@ export function computeAimMarkers({ camera, target, viewport, arrowBounds }: Aim
   );
   return {
     arrowAngleDeg: normalizeDegrees(angleRad * DEGREES_PER_RADIAN),
-    arrowPoint: { x: originX + stepX * distance, y: originY + stepY * distance },
+    arrowPoint: avoidCorner({ x: originX + stepX * distance, y: originY + stepY * distance }, excludedCorner),
     targetPoint: isInsideViewport(targetPoint, viewport) ? targetPoint : null,
   };
 }

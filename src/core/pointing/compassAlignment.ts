@@ -1,17 +1,16 @@
-import { convertHorizontalToEnu, type HorizontalPosition } from '@/core/astronomy/coordinates';
+import type { HorizontalPosition } from '@/core/astronomy/coordinates';
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import type { Quaternion } from '@/core/math/quaternion';
-import { computeSeparationDeg } from '@/core/math/vector3';
 import { getViewPosition } from '@/core/sky/camera';
 
 import { computeViewOffset } from './levelView';
+import { isNearSun } from './sunProximity';
 
 /** Altitude comes from gravity, which interference does not affect, so a larger error means another object. */
 const MAX_ALTITUDE_ERROR_DEG = 10;
 const MIN_REFERENCE_ALTITUDE_DEG = 8;
 /** A pointing error becomes a heading error 1 / cos(altitude) times as large: 2.4 times at this altitude. */
 const MAX_REFERENCE_ALTITUDE_DEG = 65;
-const MIN_SUN_SEPARATION_DEG = 30;
 
 /** The faintest planet or star that a beginner can identify without the map, darkest sky first. */
 const MAGNITUDE_LIMITS = [
@@ -58,14 +57,10 @@ function isIdentifiable({ object, magnitude }: AlignmentCandidate, sunAltitudeDe
 }
 
 function isUsablePosition(position: HorizontalPosition, sunPosition: HorizontalPosition): boolean {
-  const sunSeparationDeg = computeSeparationDeg(
-    convertHorizontalToEnu(position),
-    convertHorizontalToEnu(sunPosition),
-  );
   return (
     position.altitudeDeg >= MIN_REFERENCE_ALTITUDE_DEG &&
     position.altitudeDeg <= MAX_REFERENCE_ALTITUDE_DEG &&
-    sunSeparationDeg >= MIN_SUN_SEPARATION_DEG
+    !isNearSun(position, sunPosition)
   );
 }
 

@@ -66,6 +66,17 @@ export function getStartingPosition(latitudeDeg: number): HorizontalPosition {
   return { altitudeDeg: STARTING_ALTITUDE_DEG, azimuthDeg: latitudeDeg >= 0 ? 180 : 0 };
 }
 
+/** Returns the level view that draws `target` on the vertical centre line, `screenY` points from the top. */
+export function computeFramingPosition(
+  target: HorizontalPosition,
+  screenY: number,
+  viewport: Viewport,
+  fovDeg: number,
+): HorizontalPosition {
+  const offsetRad = 2 * Math.atan((screenY - viewport.height / 2) / computeProjectionScale(fovDeg, viewport));
+  return applyViewOffset(target, { altitudeOffsetDeg: offsetRad * DEGREES_PER_RADIAN, azimuthOffsetDeg: 0 });
+}
+
 /**
  * Returns the position of the level view that replaces a camera with roll. It is the view direction, except
  * near the zenith and nadir, where that could rotate the picture by 180° and a small shift levels it instead.

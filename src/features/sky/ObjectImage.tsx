@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { BodyImage } from '@/components/BodyImage';
 import type { IconName } from '@/components/Icon';
 import { IconBadge } from '@/components/IconBadge';
-import { computeMoonPhase, getMoonLitSide } from '@/core/astronomy/moonPhase';
+import { computeMoonPhase, createMoonGlyph } from '@/core/astronomy/moonPhase';
 import type { FixedObjectRef, SkyObjectRef } from '@/core/catalog/skyObject';
 import { useAppStore } from '@/hooks/useApp';
 import { useSkyTables } from '@/hooks/useSkyTables';
@@ -37,8 +37,5 @@ function MoonImage({ size, timeMs }: { size: number; timeMs?: number }) {
   if (!tables) return <View style={{ width: size, height: size }} />;
 
   const phase = computeMoonPhase(tables.ephemeris, tables.timeMs);
-  // Whole percentages keep the image's cache key constant for hours.
-  const illuminatedFraction = Math.round(phase.illuminatedFraction * 100) / 100;
-  const litSide = getMoonLitSide(phase, ownPlace ?? NORTHERN_OBSERVER);
-  return <BodyImage glyph={{ bodyId: 'moon', illuminatedFraction, litSide }} size={size} />;
+  return <BodyImage glyph={createMoonGlyph(phase, ownPlace ?? NORTHERN_OBSERVER)} size={size} />;
 }

@@ -21,8 +21,8 @@ export function useStartAim({ keepsPreviewTime = false }: Options = {}): (object
   const openSky = useOpenSky();
 
   function startAim(object: SkyObjectRef) {
-    const { preview, endPreview, startGuide } = stores.sky.getState();
-    if (!keepsPreviewTime || preview?.place) endPreview();
+    const { returnToOwnSky, startGuide } = stores.sky.getState();
+    returnToOwnSky({ keepsPreviewTime });
     startGuide({ kind: 'aim', object });
     recordUsage('sky.aim');
     openSky();

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Button } from '@/components/Button';
+import { findTonight } from '@/core/astronomy/nights';
+import { createObservingSite } from '@/core/astronomy/observingSite';
+import { getObjectPhrase } from '@/core/catalog/description';
+import { getObjectPosition } from '@/core/catalog/observation';
+import type { SkyObjectRef } from '@/core/catalog/skyObject';
+import { computeHeadingCorrection } from '@/core/pointing/compassAlignment';
+import { useApp } from '@/hooks/useApp';
+
+import { useSkyView } from '../map/skyViewContext';
+import { ObjectImage } from '../ObjectImage';
+import { GuideCard } from './GuideCard';
+
+const FAILURE_MESSAGES = {
+  noAttitude: 'The motion sensors haven’t started yet. Try again in a moment.',
+  pointingTooHigh: 'You’re pointing too high. It’s lower in the sky than that.',
+  pointingTooLow: 'You’re pointing too low. It’s higher in the sky than that.',
+};
+
+export function AlignmentCard({ reference }: { reference: SkyObjectRef }) {
+  const { services, stores } = useApp();
+  const { loop, sky } = useSkyView();
+  const [failureMessage, setFailureMessage] = useState<string | null>(null);
+
+  function applyCorrection(correctionDeg: number) {
+    const { setHeadingCorrection, endGuide } = stores.sky.getState();
+    const night = findTonight(sky.ephemeris, createObservingSite(sky.place), sky.state.timeMs);
+    setHeadingCorrection({ correctionDeg, expiresAtMs: night.endMs });
+    endGuide();
+    services.haptics.playHaptic('success');
+    AccessibilityInfo.announceForAccessibility('Compass aligned');
+  }
+
+  function alignCompass() {
+    const attitude = loop.controlCamera((controller) => controller.getUncorrectedAttitude());
+    const result = attitude && computeHeadingCorrection(attitude, getObjectPosition(sky, reference));
+    if (result?.status === 'aligned') {
+      applyCorrection(result.headingCorrectionDeg);
+      return;
+    }
+    const message = FAILURE_MESSAGES[result?.status ?? 'noAttitude'];
+    setFailureMessage(message);
+    AccessibilityInfo.announceForAccessibility(message);
+  }
+
+  return (
+    <GuideCard
+      closeLabel="Cancel alignment"
+      leading={<ObjectImage object={reference} />}
+      header={
+        <AppText role="heading" variant="heading">
+          Point at {getObjectPhrase(sky.catalog, reference)}
+        </AppText>
+      }
+    >
+      <AppText tone="secondary">
+        Ignore the map. Hold the phone at arm’s length so that the cross covers it in the real sky.
+      </AppText>
+      {failureMessage !== null && <AppText tone="warning">{failureMessage}</AppText>}
+      <Button label="Align" onPress={alignCompass} />
+    </GuideCard>
+  );
+}

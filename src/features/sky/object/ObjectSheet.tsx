@@ -1,0 +1,83 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import { Divider } from '@/components/Divider';
+import { Sheet } from '@/components/Sheet';
+import { describeSkyObject } from '@/core/catalog/description';
+import { describeObservation, type ObjectFigure } from '@/core/catalog/observationText';
+import type { SkyObjectRef } from '@/core/catalog/skyObject';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppStore } from '@/hooks/useApp';
+import { SPACING } from '@/theme/tokens';
+
+import { GuideButton } from '../guide/GuideButton';
+import { useSkyView } from '../map/skyViewContext';
+import { useStartAim } from '../useStartAim';
+import { useRevealObject } from './useRevealObject';
+import { useSelectObject } from './useSelectObject';
+
+export function ObjectSheet({ object }: { object: SkyObjectRef }) {
+  const { sky, viewport } = useSkyView();
+  const selectObject = useSelectObject();
+  const startAim = useStartAim({ keepsPreviewTime: true });
+  const isOtherPlace = useAppStore('sky', (state) => Boolean(state.preview?.place));
+  const [sheetTop, setSheetTop] = useState(viewport.height / 2);
+  const { title, kindLine, subtitle, facts } = describeSkyObject(sky.catalog, object);
+  const { summary, figures } = useMemo(() => describeObservation(sky, object), [object, sky]);
+  const overline = object.kind === 'constellation' ? `${kindLine} · ${subtitle}` : kindLine;
+
+  useRevealObject(object, sheetTop);
+  useAnnouncement(`${title}. ${overline}`);
+
+  return (
+    <Sheet
+      title={title}
+      overline={overline}
+      isModal={false}
+      onClose={() => selectObject(null)}
+      onTopChange={setSheetTop}
+    >
+      <View style={styles.text}>
+        <AppText variant="label" tone="highlight">
+          {summary}
+        </AppText>
+        <AppText tone="secondary">{facts ?? subtitle}</AppText>
+      </View>
+      <Divider />
+      <View style={styles.figures}>
+        {figures.map((figure) => (
+          <Figure key={figure.label} {...figure} />
+        ))}
+      </View>
+      <GuideButton
+        object={object}
+        label={isOtherPlace ? 'Find it in my sky' : 'Guide me there'}
+        size="medium"
+        onPress={() => startAim(object)}
+      />
+    </Sheet>
+  );
+}
+
+function Figure({ label, value, caption }: ObjectFigure) {
+  return (
+    <View accessible style={styles.figure}>
+      <AppText variant="caption" tone="muted">
+        {label}
+      </AppText>
+      <AppText variant="value">{value}</AppText>
+      {caption !== null && (
+        <AppText variant="caption" tone="muted">
+          {caption}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { gap: SPACING.xs },
+  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.sm },
+  figure: { flexGrow: 1 },
+});

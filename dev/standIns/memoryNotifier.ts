@@ -14,11 +14,11 @@ export interface MemoryNotifier extends Notifier {
   tapNotification(eventId: string): void;
 }
 
-export function createMemoryNotifier(): MemoryNotifier {
+export function createMemoryNotifier(initialPermission: NotificationPermission = 'granted'): MemoryNotifier {
   const pendingNotifications = new Map<string, ReminderNotification>();
   const taps = createEmitter<string>();
   const undeliveredTaps: string[] = [];
-  let currentPermission: NotificationPermission = 'undetermined';
+  let currentPermission = initialPermission;
   let promptResult: NotificationPermission = 'granted';
 
   return {

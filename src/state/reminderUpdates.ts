@@ -11,7 +11,7 @@ import { yieldInForeground } from './slicedEventSearch';
 function hasRequestChanged(state: ReminderState, previous: ReminderState): boolean {
   return (
     state.preferences !== previous.preferences ||
-    state.permission !== previous.permission ||
+    (state.permission !== previous.permission && previous.permission !== 'unknown') ||
     state.retryCount !== previous.retryCount
   );
 }

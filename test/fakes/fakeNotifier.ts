@@ -2,7 +2,7 @@ import { createMemoryNotifier } from '@dev/standIns/memoryNotifier';
 
 /** Returns an in-memory notifier that records its calls. Its permission starts `undetermined`. */
 export function createFakeNotifier() {
-  const notifier = createMemoryNotifier();
+  const notifier = createMemoryNotifier('undetermined');
   const listPendingNotifications = () =>
     [...notifier.pendingNotifications.values()].sort((a, b) => a.fireAtMs - b.fireAtMs);
 

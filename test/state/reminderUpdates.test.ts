@@ -34,7 +34,10 @@ async function startApp(): Promise<void> {
   const appModel = await createAppModel(services);
   stores = appModel.stores;
   stores.location.setState({ ownPlace: createFixNorthOfLondon(0) });
-  stopApp = combineSubscriptions(startEnvironmentUpdates(stores.environment, services), startReminderUpdates(appModel));
+  stopApp = combineSubscriptions(
+    startEnvironmentUpdates(stores.environment, services),
+    startReminderUpdates(appModel),
+  );
 }
 
 async function launchWithPreferences(preferences: Partial<ReminderPreferences>): Promise<void> {
@@ -131,7 +134,9 @@ describe('preference changes', () => {
     await getReminders().setEventEnabled({ id: 'newMoon-2027-02-06', kind: 'newMoon' }, true);
     await waitForUpdate();
 
-    expect(services.notifier.scheduleReminder.mock.calls).toMatchObject([[{ eventId: 'newMoon-2027-02-06' }]]);
+    expect(services.notifier.scheduleReminder.mock.calls).toMatchObject([
+      [{ eventId: 'newMoon-2027-02-06' }],
+    ]);
   });
 
   it('ends with the notifications of a fresh launch after any toggles on a slow system', async () => {

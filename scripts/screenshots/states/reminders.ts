@@ -57,10 +57,19 @@ function defineBellState(name: string, setup: AppSetup, text: string): ScreenSta
 export const SCREEN_STATES: ScreenState[] = [
   defineScreenState('off', {}, 'No reminders yet'),
   defineScreenState('on', TWO_KINDS, 'Perseids peak'),
-  defineScreenState('list', createSetup({ enabledKinds: EVENT_KINDS, leadMinutes: 1440 }), 'Show all', /^Scheduled/),
+  defineScreenState(
+    'list',
+    createSetup({ enabledKinds: EVENT_KINDS, leadMinutes: 1440 }),
+    'Show all',
+    /^Scheduled/,
+  ),
   defineScreenState('denied', { ...TWO_KINDS, ...DENIED }, 'Open settings'),
   defineScreenState('failed', { ...TWO_KINDS, scenario: { notifierFault: 'failing' } }, 'Try again'),
-  defineScreenState('loading', { ...TWO_KINDS, scenario: { faults: { pendingAssetPrefix: 'data/ephemeris' } } }, 'year ahead'),
+  defineScreenState(
+    'loading',
+    { ...TWO_KINDS, scenario: { faults: { pendingAssetPrefix: 'data/ephemeris' } } },
+    'year ahead',
+  ),
   defineScreenState('nothing-ahead', { ...PERSEIDS_ONLY, ownPlace: SYDNEY }, 'Nothing in the next'),
   defineScreenState('no-place', { ownPlace: null }, 'Reminders need your location'),
   defineEventState('on', PERSEIDS_ONLY, 'Set for'),

@@ -43,8 +43,9 @@ export function getEventReminderStatus(
   const { events, preferences, fireTimesMs, nowMs } = request;
   const formatTime = (timeMs: number) => formatDayAndTime(timeMs, nowMs, timeFormat);
   const event = events.find(({ id }) => id === eventId);
-  if (!event)
-    {return createUnavailableStatus('Reminders follow your own location, and this isn’t visible from there.');}
+  if (!event) {
+    return createUnavailableStatus('Reminders follow your own location, and this isn’t visible from there.');
+  }
 
   const reminder = findReminder(planReminders(request).reminders, eventId);
   if (reminder) {

@@ -45,7 +45,10 @@ export function ReminderChoices() {
           ))}
         </RowGroup>
       </Section>
-      <Section title="When">
+      <Section
+        title="When"
+        footnote="Counted from when an event comes into view, or from its exact moment if that is earlier."
+      >
         <SegmentedControl
           label="When to remind me"
           segments={LEAD_TIME_SEGMENTS}

@@ -24,14 +24,19 @@ it.each([
   const request = await createPlanRequest(timeUtc, { enabledKinds: ['fullMoon'], leadMinutes: 1440 });
   const fireTimesMs = { [FULL_MOON_ID]: Date.parse('2027-01-21T12:17Z') };
 
-  expect(getEventReminderStatus(FULL_MOON_ID, { ...request, fireTimesMs }, UTC_FORMAT)).toMatchObject(expectedStatus);
+  expect(getEventReminderStatus(FULL_MOON_ID, { ...request, fireTimesMs }, UTC_FORMAT)).toMatchObject(
+    expectedStatus,
+  );
 });
 
 it.each([
   ['2027-02-01T00:00Z', 'Set for Feb 19 at 21:12, with the eclipse'],
   ['2027-02-20T00:00Z', 'It came with your reminder for the eclipse.'],
 ])('refers an eclipsed full Moon to its eclipse at %s', async (timeUtc, expectedText) => {
-  const request = await createPlanRequest(timeUtc, { enabledKinds: ['eclipse', 'fullMoon'], leadMinutes: 1440 });
+  const request = await createPlanRequest(timeUtc, {
+    enabledKinds: ['eclipse', 'fullMoon'],
+    leadMinutes: 1440,
+  });
   const fireTimesMs = { 'eclipse-moon-2027-02-20': Date.parse('2027-02-19T21:12Z') };
 
   const status = getEventReminderStatus('fullMoon-2027-02-20', { ...request, fireTimesMs }, UTC_FORMAT);

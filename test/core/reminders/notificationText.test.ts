@@ -31,9 +31,18 @@ it.each([
   ['fullMoon-2027-01-22', 'Visible from 17:19. Best at 00:39, high in the south.'],
   ['newMoon-2027-02-06', 'No moonlight, and fully dark 18:52 – 05:35.'],
   ['newMoon-2027-06-04', 'No moonlight, but not fully dark. Darkest around 00:58.'],
-  ['meteorShower-PER-2027-08-13', 'Best 00:31 – 04:33, with up to 15 meteors an hour. Look high in the northeast.'],
-  ['opposition-uranus-2027-11-30', 'Visible from 16:34. Best at 23:46, high in the south. You need binoculars.'],
-  ['eclipse-moon-2027-02-20', 'Visible from 21:12. Subtle dimming at 23:12, halfway up in the south. It’s a full Moon too.'],
+  [
+    'meteorShower-PER-2027-08-13',
+    'Best 00:31 – 04:33, with up to 15 meteors an hour. Look high in the northeast.',
+  ],
+  [
+    'opposition-uranus-2027-11-30',
+    'Visible from 16:34. Best at 23:46, high in the south. You need binoculars.',
+  ],
+  [
+    'eclipse-moon-2027-02-20',
+    'Visible from 21:12. Subtle dimming at 23:12, halfway up in the south. It’s a full Moon too.',
+  ],
   [
     'eclipse-sun-2027-08-02',
     'Visible from 09:03. Sun 42% covered at 10:00, halfway up in the southeast. Never look at the Sun without eclipse glasses.',

@@ -13,7 +13,11 @@ const FULL_MOON = { id: 'fullMoon-2027-01-22', kind: 'fullMoon' } as const;
 const ONE_EVENT_ENABLED = applyEventToggle(DEFAULT_REMINDER_PREFERENCES, FULL_MOON, true);
 
 it('keeps an event enabled when its kind is toggled on and off', () => {
-  const preferences = applyKindToggle(applyKindToggle(ONE_EVENT_ENABLED, 'fullMoon', true), 'fullMoon', false);
+  const preferences = applyKindToggle(
+    applyKindToggle(ONE_EVENT_ENABLED, 'fullMoon', true),
+    'fullMoon',
+    false,
+  );
 
   expect(isReminderEnabled(preferences, FULL_MOON)).toBe(true);
 });
@@ -33,7 +37,10 @@ it('prunes the overrides of past and malformed event IDs', () => {
 it.each<[string, Partial<ReminderPreferences>]>([
   ['Off', { eventOverrides: { [FULL_MOON.id]: false } }],
   ['1 chosen event', ONE_EVENT_ENABLED],
-  ['Meteor showers, eclipses, Moon–planet pairings', { enabledKinds: ['meteorShower', 'eclipse', 'conjunction'] }],
+  [
+    'Meteor showers, eclipses, Moon–planet pairings',
+    { enabledKinds: ['meteorShower', 'eclipse', 'conjunction'] },
+  ],
   ['Eclipses, 2 chosen events', { enabledKinds: ['eclipse'], eventOverrides: { first: true, second: true } }],
   ['All sky events', { enabledKinds: EVENT_KINDS }],
 ])('summarizes preferences as "%s"', (expectedText, preferences) => {

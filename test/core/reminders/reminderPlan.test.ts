@@ -27,11 +27,14 @@ describe('fire time', () => {
   it.each([
     [60, '2027-01-22T11:17'],
     [1440, '2027-01-21T12:17'],
-  ] as const)('is %i minutes before an instant that precedes the viewing window', async (leadMinutes, expectedUtc) => {
-    const request = await createPlanRequest(JANUARY_8, { enabledKinds: ['fullMoon'], leadMinutes });
+  ] as const)(
+    'is %i minutes before an instant that precedes the viewing window',
+    async (leadMinutes, expectedUtc) => {
+      const request = await createPlanRequest(JANUARY_8, { enabledKinds: ['fullMoon'], leadMinutes });
 
-    expect(getFireTimeUtc(request, JANUARY_FULL_MOON)).toBe(expectedUtc);
-  });
+      expect(getFireTimeUtc(request, JANUARY_FULL_MOON)).toBe(expectedUtc);
+    },
+  );
 
   it('is on the evening before a full Moon at 03:25', async () => {
     const request = await createPlanRequest(JANUARY_8, { enabledKinds: ['fullMoon'] });
@@ -52,11 +55,14 @@ describe('fire time', () => {
     expect(getFireTimeUtc(request, JANUARY_FULL_MOON)).toBe('2027-01-22T11:17');
   });
 
-  it.each(['2027-01-22T11:16:58Z', '2027-01-22T11:30Z'])('does not exist at %s, too late to schedule', async (timeUtc) => {
-    const request = await createPlanRequest(timeUtc, { enabledKinds: ['fullMoon'] });
+  it.each(['2027-01-22T11:16:58Z', '2027-01-22T11:30Z'])(
+    'does not exist at %s, too late to schedule',
+    async (timeUtc) => {
+      const request = await createPlanRequest(timeUtc, { enabledKinds: ['fullMoon'] });
 
-    expect(listPlannedIds(request)[0]).toBe(FEBRUARY_FULL_MOON);
-  });
+      expect(listPlannedIds(request)[0]).toBe(FEBRUARY_FULL_MOON);
+    },
+  );
 });
 
 describe('selection', () => {
@@ -143,22 +149,26 @@ describe('replanning', () => {
     const endMs = events[events.length - 1].endMs + MS_PER_DAY;
 
     fc.assert(
-      fc.property(fc.constantFrom(...LEAD_MINUTES_OPTIONS), fc.integer({ min: 20, max: 1440 }), (leadMinutes, stepMinutes) => {
-        const preferences = { ...request.preferences, leadMinutes };
-        const stepMs = stepMinutes * MS_PER_MINUTE;
-        const announcedIds: (string | null)[] = [];
-        let fireTimesMs: ByEventId<number> = {};
+      fc.property(
+        fc.constantFrom(...LEAD_MINUTES_OPTIONS),
+        fc.integer({ min: 20, max: 1440 }),
+        (leadMinutes, stepMinutes) => {
+          const preferences = { ...request.preferences, leadMinutes };
+          const stepMs = stepMinutes * MS_PER_MINUTE;
+          const announcedIds: (string | null)[] = [];
+          let fireTimesMs: ByEventId<number> = {};
 
-        for (let nowMs = request.nowMs; nowMs < endMs; nowMs += stepMs) {
-          const { reminders } = planReminders({ events, preferences, fireTimesMs, nowMs });
-          for (const { event, fireAtMs, mergedEventId } of reminders) {
-            fireTimesMs = { ...fireTimesMs, [event.id]: fireAtMs };
-            if (fireAtMs <= nowMs + stepMs) announcedIds.push(event.id, mergedEventId);
+          for (let nowMs = request.nowMs; nowMs < endMs; nowMs += stepMs) {
+            const { reminders } = planReminders({ events, preferences, fireTimesMs, nowMs });
+            for (const { event, fireAtMs, mergedEventId } of reminders) {
+              fireTimesMs = { ...fireTimesMs, [event.id]: fireAtMs };
+              if (fireAtMs <= nowMs + stepMs) announcedIds.push(event.id, mergedEventId);
+            }
           }
-        }
 
-        expect(announcedIds.filter(Boolean).sort()).toEqual(events.map(({ id }) => id).sort());
-      }),
+          expect(announcedIds.filter(Boolean).sort()).toEqual(events.map(({ id }) => id).sort());
+        },
+      ),
     );
   });
 });

@@ -28,7 +28,12 @@ beforeEach(() => jest.resetAllMocks());
 
 describe('scheduling', () => {
   it('requests a date trigger under the ID of the event', async () => {
-    await createDeviceNotifier().scheduleReminder({ eventId: EVENT_ID, fireAtMs: 1_800_616_620_000, title: 'Title', body: 'Body' });
+    await createDeviceNotifier().scheduleReminder({
+      eventId: EVENT_ID,
+      fireAtMs: 1_800_616_620_000,
+      title: 'Title',
+      body: 'Body',
+    });
 
     expect(library.scheduleNotificationAsync).toHaveBeenCalledWith({
       identifier: EVENT_ID,
@@ -72,14 +77,18 @@ describe('permission', () => {
 
   it('treats a disabled channel as denied, on Android only', async () => {
     library.getPermissionsAsync.mockResolvedValue(GRANTED_RESPONSE);
-    library.setNotificationChannelAsync.mockResolvedValue({ importance: Notifications.AndroidImportance.NONE });
+    library.setNotificationChannelAsync.mockResolvedValue({
+      importance: Notifications.AndroidImportance.NONE,
+    });
 
     expect(await createDeviceNotifier().getPermissionStatus()).toBe(isAndroid ? 'denied' : 'granted');
   });
 
   it('asks for alerts and sounds, after creating the channel on Android', async () => {
     const calls: unknown[][] = [];
-    library.setNotificationChannelAsync.mockImplementation(async (...parameters) => void calls.push(parameters));
+    library.setNotificationChannelAsync.mockImplementation(
+      async (...parameters) => void calls.push(parameters),
+    );
     library.requestPermissionsAsync.mockImplementation(async (...parameters) => {
       calls.push(parameters);
       return GRANTED_RESPONSE;
@@ -87,7 +96,10 @@ describe('permission', () => {
 
     await createDeviceNotifier().requestPermission();
 
-    const channelCall = ['reminders', { name: 'Sky event reminders', importance: Notifications.AndroidImportance.HIGH }];
+    const channelCall = [
+      'reminders',
+      { name: 'Sky event reminders', importance: Notifications.AndroidImportance.HIGH },
+    ];
     const promptCall = [{ ios: { allowAlert: true, allowSound: true } }];
     expect(calls).toEqual(isAndroid ? [channelCall, promptCall] : [promptCall]);
   });
@@ -102,7 +114,9 @@ describe('taps', () => {
 
   beforeEach(() => {
     library.addNotificationResponseReceivedListener.mockReturnValue({ remove: removeSubscription });
-    library.clearLastNotificationResponse.mockImplementation(() => library.getLastNotificationResponse.mockReturnValue(null));
+    library.clearLastNotificationResponse.mockImplementation(() =>
+      library.getLastNotificationResponse.mockReturnValue(null),
+    );
   });
 
   it('delivers the tap of each notification of an event', () => {

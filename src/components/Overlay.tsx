@@ -56,7 +56,8 @@ function OverlayLayer({ isModal, onClose, children }: Props) {
       onAccessibilityEscape={onClose}
       entering={FadeIn.duration(FADE_DURATION_MS)}
       exiting={FadeOut.duration(FADE_DURATION_MS)}
-      style={styles.layer}
+      pointerEvents="box-none"
+      style={StyleSheet.absoluteFill}
     >
       {isModal && <Backdrop onPress={onClose} />}
       {children}
@@ -85,5 +86,4 @@ function Backdrop({ onPress }: { onPress(): void }) {
 
 const styles = StyleSheet.create({
   host: { flex: 1 },
-  layer: { position: 'absolute', inset: 0, pointerEvents: 'box-none' },
 });

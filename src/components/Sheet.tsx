@@ -1,10 +1,10 @@
 import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import type { ReactNode } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { type ReactNode, use } from 'react';
 import { type StyleProp, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { usePalette } from '@/hooks/usePalette';
-import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { RADII, SPACING } from '@/theme/tokens';
 
 import { AppText } from './AppText';
@@ -17,7 +17,7 @@ const NON_MODAL_MAX_HEIGHT_FRACTION = 0.5;
 interface Props {
   title: string;
   overline?: string;
-  /** A non-modal sheet floats above the tab bar and leaves the screen behind it usable. */
+  /** A non-modal sheet leaves the screen behind it usable, and floats above the tab bar if there is one. */
   isModal?: boolean;
   onClose(): void;
   /** Receives the window y coordinate of the sheet's top edge whenever the sheet comes to rest. */
@@ -29,26 +29,27 @@ interface Props {
 export function Sheet({ title, overline, isModal = true, onClose, onTopChange, children }: Props) {
   const windowHeight = useWindowDimensions().height;
   const safeArea = useSafeAreaInsets();
-  const screenInsets = useScreenInsets();
+  const tabBarHeight = use(BottomTabBarHeightContext);
+  const isFloating = !isModal && tabBarHeight !== undefined;
   const topInset = safeArea.top + SPACING.xl;
-  const paddingBottom = SPACING.screen + (isModal ? safeArea.bottom : 0);
+  const paddingBottom = SPACING.screen + (isFloating ? 0 : safeArea.bottom);
   return (
     <Overlay isModal={isModal} onClose={onClose}>
       <BottomSheet
         accessible={false}
         accessibilityRole="none"
         accessibilityLabel={title}
-        detached={!isModal}
+        detached={isFloating}
         enablePanDownToClose
         topInset={topInset}
-        bottomInset={isModal ? 0 : screenInsets.bottom + SPACING.sm}
+        bottomInset={isFloating ? tabBarHeight + SPACING.sm : 0}
         maxDynamicContentSize={isModal ? undefined : windowHeight * NON_MODAL_MAX_HEIGHT_FRACTION}
         backgroundComponent={SheetBackground}
         handleComponent={SheetHandle}
         onChange={(_, position) => onTopChange?.(topInset + position)}
         onClose={onClose}
-        style={!isModal && styles.floatingSheet}
-        backgroundStyle={isModal && styles.attachedBackground}
+        style={isFloating && styles.floatingSheet}
+        backgroundStyle={!isFloating && styles.attachedBackground}
       >
         <BottomSheetScrollView
           contentContainerStyle={[styles.content, { paddingBottom }]}

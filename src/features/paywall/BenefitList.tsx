@@ -6,7 +6,7 @@ import { IconBadge } from '@/components/IconBadge';
 import { SPACING } from '@/theme/tokens';
 
 const BENEFITS: readonly { icon: IconName; label: string }[] = [
-  { icon: 'images-outline', label: 'Name the stars in unlimited photos' },
+  { icon: 'images-outline', label: 'Label unlimited sky photos' },
   { icon: 'calendar-outline', label: 'See 30 days of sky events' },
   { icon: 'planet-outline', label: 'Be guided to every planet' },
 ];

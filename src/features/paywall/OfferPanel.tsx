@@ -67,7 +67,7 @@ function PendingPanel() {
   return (
     <PaywallPanel
       title="Waiting for approval"
-      message="The store is waiting for an approval or a payment. Premium unlocks by itself as soon as it comes through."
+      message="Premium unlocks by itself as soon as the store has the approval or payment."
     >
       <BenefitList />
       <Button label="Keep stargazing" variant="secondary" onPress={navigation.goBack} />

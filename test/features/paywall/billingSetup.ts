@@ -1,9 +1,12 @@
-import { act } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 
 import { MS_PER_DAY } from '@/core/time/intervals';
 import type { FakeBillingConfiguration } from '@dev/billing/fakeBilling';
 import type { FakeServices } from '@test/fakes/fakeServices';
 import { createUserServices, launchApp, openTab, type UserSetup } from '@test/support/renderApp';
+
+export const PURCHASE_BUTTON = 'Start my free week';
 
 export type BillingChanges = Partial<FakeBillingConfiguration>;
 
@@ -12,6 +15,9 @@ export async function openSettings(billing: BillingChanges = {}, setup?: UserSet
   services.billing.updateConfiguration(billing);
   await launchApp(services);
   await openTab('Settings');
+  await waitFor(() =>
+    expect(screen.UNSAFE_getAllByType(Image).every(({ props }) => props.source)).toBe(true),
+  );
   return services;
 }
 

@@ -7,11 +7,10 @@ import {
   advanceOfflineDays,
   type BillingChanges,
   openSettings,
+  PURCHASE_BUTTON,
   restoreConnection,
   updateStore,
 } from './billingSetup';
-
-const PURCHASE_BUTTON = 'Start my free week';
 
 async function openPaywall(billing?: BillingChanges) {
   const services = await openSettings(billing);

@@ -9,7 +9,7 @@ import { SuccessPanel } from '@/features/paywall/SuccessPanel';
 import { useBlockedAction } from '@/features/paywall/useBlockedAction';
 import { useFeatureAccess } from '@/features/paywall/useFeatureAccess';
 
-/** `useAccessGate` passes `feature`. Without it, the screen stays open after a purchase to show the result. */
+/** The screen closes once `feature` is granted. Without one, it stays open to show the result. */
 type Props = StaticScreenProps<{ feature: PaidFeature } | undefined>;
 
 export function PaywallScreen({ route }: Props) {

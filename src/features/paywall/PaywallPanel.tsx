@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { SPACING } from '@/theme/tokens';
 
 interface Props {
@@ -12,9 +13,10 @@ interface Props {
 
 /** The headline and content of one paywall state. */
 export function PaywallPanel({ title, message, children }: Props) {
+  useAnnouncement(title);
   return (
     <View style={styles.panel}>
-      <View aria-live="polite" style={styles.text}>
+      <View style={styles.text}>
         <AppText role="heading" variant="largeTitle">
           {title}
         </AppText>

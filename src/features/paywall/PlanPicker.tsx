@@ -8,6 +8,7 @@ import { Icon } from '@/components/Icon';
 import { LoadingState } from '@/components/LoadingState';
 import { describeOffering } from '@/core/entitlements/paywallText';
 import type { Offering } from '@/core/entitlements/products';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { useAsyncValue } from '@/hooks/useAsyncValue';
 import type { BillingFailure } from '@/services/billing';
@@ -76,6 +77,7 @@ function PlanForm({ offerings, onPurchase }: Pick<Props, 'onPurchase'> & { offer
 function LoadFailure({ status, onReload }: Pick<Props, 'onReload'> & BillingFailure) {
   const { network } = useApp().services;
   const { title, message } = STORE_FAILURE_TEXT[status];
+  useAnnouncement(title);
 
   useEffect(
     () =>
@@ -87,7 +89,7 @@ function LoadFailure({ status, onReload }: Pick<Props, 'onReload'> & BillingFail
 
   return (
     <>
-      <View accessible role="alert" aria-live="polite" style={styles.failure}>
+      <View accessible role="alert" style={styles.failure}>
         <Icon name={status === 'offline' ? 'cloud-offline-outline' : 'storefront-outline'} size={28} />
         <AppText variant="heading" isCentered>
           {title}

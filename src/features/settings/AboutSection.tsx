@@ -18,7 +18,7 @@ export function AboutSection() {
           title="Send usage statistics"
           subtitle="Which features you use. Never your location, photos or searches."
           isOn={isAnalyticsOn}
-          onChange={(analyticsOn) => updateSettings({ analyticsOn, hasAnsweredAnalyticsPrompt: true })}
+          onChange={(analyticsOn) => updateSettings({ analyticsOn })}
         />
         <Row icon="shield-checkmark-outline" title="Privacy" onPress={() => navigation.navigate('Privacy')} />
         <Row icon="document-text-outline" title="Terms" onPress={() => navigation.navigate('Terms')} />

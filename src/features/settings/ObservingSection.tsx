@@ -6,8 +6,10 @@ import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
 import type { Place } from '@/core/places/place';
 import { RemindersRow } from '@/features/reminders/RemindersRow';
-import { useApp, useAppStore } from '@/hooks/useApp';
+import { useAppStore } from '@/hooks/useApp';
 import { useNightMode } from '@/hooks/usePalette';
+
+import { useSetNightMode } from './useSetNightMode';
 
 function describeOwnPlace(place: Place | null): string {
   if (!place) return 'Not set yet';
@@ -17,14 +19,9 @@ function describeOwnPlace(place: Place | null): string {
 
 export function ObservingSection() {
   const navigation = useNavigation();
-  const { stores, recordUsage } = useApp();
   const isNightMode = useNightMode();
+  const setNightMode = useSetNightMode();
   const ownPlace = useAppStore('location', (location) => location.ownPlace);
-
-  function setNightMode(nightMode: boolean) {
-    stores.settings.getState().updateSettings({ nightMode });
-    if (nightMode) recordUsage('settings.enableNightMode');
-  }
 
   return (
     <Section title="Observing">

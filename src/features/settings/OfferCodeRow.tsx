@@ -4,6 +4,7 @@ import { Row } from '@/components/Row';
 import { OutcomeDialog } from '@/features/paywall/OutcomeDialog';
 import { type OutcomeText, STORE_FAILURE_TEXT } from '@/features/paywall/outcomeText';
 import { useFeatureAccess } from '@/features/paywall/useFeatureAccess';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useApp } from '@/hooks/useApp';
 import type { RedeemResult } from '@/services/billing';
 
@@ -27,6 +28,8 @@ export function OfferCodeRow() {
     isPremium && !hadPremium
       ? 'All set. Premium is unlocked.'
       : 'Your offer applies as soon as the store accepts your code.';
+  const subtitle = status === 'opened' ? accessText : undefined;
+  useAnnouncement(subtitle);
 
   async function redeemCode() {
     setHadPremium(isPremium);
@@ -52,13 +55,7 @@ export function OfferCodeRow() {
 
   return (
     <>
-      <Row
-        icon="ticket-outline"
-        title="Redeem offer code"
-        subtitle={status === 'opened' && accessText}
-        aria-live="polite"
-        onPress={startRedemption}
-      />
+      <Row icon="ticket-outline" title="Redeem offer code" subtitle={subtitle} onPress={startRedemption} />
       {isDialogOpen ? (
         <OfferCodeDialog
           initialCode={typedCode}

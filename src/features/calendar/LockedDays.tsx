@@ -15,6 +15,7 @@ import { useNightMode, usePalette } from '@/hooks/usePalette';
 import { getCalendarColors } from '@/theme/calendarColors';
 import { RADII, SPACING } from '@/theme/tokens';
 
+const BADGE_SIZE = 52;
 const BLUR_INTENSITY = 28;
 
 const PROMPTS = {
@@ -44,8 +45,10 @@ export function LockedDays({ access, eventCount }: Props) {
       <Card isAccented style={styles.card}>
         <View>
           <BlurredPlaceholders eventCount={eventCount} />
-          <View style={styles.badge}>
-            <IconBadge name={icon} size={52} />
+          <View style={styles.badgeLayer}>
+            <View style={[styles.badge, { backgroundColor: palette.surface }]}>
+              <IconBadge name={icon} size={BADGE_SIZE} />
+            </View>
           </View>
         </View>
         <View style={styles.prompt}>
@@ -102,7 +105,8 @@ function BlurredPlaceholders({ eventCount }: { eventCount: number }) {
 
 const styles = StyleSheet.create({
   card: { padding: 0, overflow: 'hidden' },
-  badge: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
+  badge: { borderRadius: RADII.pill },
+  badgeLayer: { position: 'absolute', inset: 0, alignItems: 'center', justifyContent: 'center' },
   prompt: { gap: SPACING.xs, padding: SPACING.card },
   action: { marginTop: SPACING.sm },
   placeholders: { gap: SPACING.md, padding: SPACING.card },

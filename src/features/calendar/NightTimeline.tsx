@@ -70,7 +70,7 @@ export function NightTimeline({ tonight, nowMs, timeFormat }: Props) {
         )}
       </View>
       <View style={styles.labels}>
-        <AppText variant="caption" tone="muted">
+        <AppText variant="caption" tone="muted" style={styles.startLabel}>
           {startLabel}
         </AppText>
         {moonUpIntervals.length > 0 && (
@@ -81,7 +81,7 @@ export function NightTimeline({ tonight, nowMs, timeFormat }: Props) {
             </AppText>
           </View>
         )}
-        <AppText variant="caption" tone="muted">
+        <AppText variant="caption" tone="muted" style={styles.endLabel}>
           {endLabel}
         </AppText>
       </View>
@@ -102,7 +102,9 @@ const styles = StyleSheet.create({
     marginLeft: -MARKER_WIDTH / 2,
     borderRadius: RADII.pill,
   },
-  labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: SPACING.xs },
+  labels: { flexDirection: 'row', alignItems: 'flex-start', gap: 2 },
+  startLabel: { flex: 1 },
+  endLabel: { flex: 1, textAlign: 'right' },
   legend: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   legendLine: { width: 10, height: 3, borderRadius: RADII.pill },
 });

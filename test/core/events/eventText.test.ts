@@ -1,7 +1,13 @@
 import type { Ephemeris } from '@/core/astronomy/ephemeris';
 import { formatCoveredFraction } from '@/core/events/eclipseText';
+import { describeEventFacts } from '@/core/events/eventFacts';
 import { findEventById } from '@/core/events/eventSearch';
-import { getSafetyWarning, listViewingAdvice, summarizeEvent } from '@/core/events/eventText';
+import {
+  getEventCardNote,
+  getSafetyWarning,
+  listViewingAdvice,
+  summarizeEvent,
+} from '@/core/events/eventText';
 import { describeMeteorRate } from '@/core/events/meteorShowerText';
 import type { SkyEvent } from '@/core/events/skyEvent';
 import { create24HourFormat, createSite } from '@test/support/almanac';
@@ -70,5 +76,43 @@ describe('figures', () => {
     [88.8, 'up to 90 meteors an hour'],
   ])('describes a rate of %d as "%s"', (rate, expectedText) => {
     expect(describeMeteorRate(rate)).toBe(expectedText);
+  });
+});
+
+describe('getEventCardNote', () => {
+  it.each([
+    ['eclipse-sun-2027-08-02', 'Never look without eclipse glasses'],
+    ['meteorShower-PER-2027-08-13', 'Expect up to 15 meteors an hour'],
+    ['opposition-neptune-2027-09-28', 'Needs a telescope'],
+    ['eclipse-moon-2028-12-31', null],
+  ])('returns the note of %s', (eventId, expectedNote) => {
+    expect(getEventCardNote(getEvent(eventId))).toBe(expectedNote);
+  });
+});
+
+describe('describeEventFacts', () => {
+  it('gives the visible hours, best time, altitude and direction', () => {
+    expect(describeEventFacts(getEvent('eclipse-moon-2028-12-31'), TIME_FORMAT)).toEqual({
+      headlineLabel: 'When to look',
+      headline: '15:51 – 18:36',
+      facts: [
+        { label: 'Best time', value: '16:51', note: 'Sun, Dec 31' },
+        { label: 'Altitude', value: '7°', note: 'Very low' },
+        { label: 'Direction', value: 'NE · 62°', note: 'Northeast' },
+      ],
+    });
+  });
+
+  it('gives a new Moon no altitude or direction', () => {
+    const { facts } = describeEventFacts(getEvent('newMoon-2027-01-07'), TIME_FORMAT);
+
+    expect(facts.map(({ label }) => label)).toEqual(['Darkness', 'Exact new Moon']);
+  });
+
+  it('says "All day" of a viewing window from noon to noon', () => {
+    const northPole = createSite({ latitudeDeg: 90, longitudeDeg: 0 });
+    const fullMoon = findEventById(ephemeris, northPole, 'fullMoon-2027-12-13')!;
+
+    expect(describeEventFacts(fullMoon, TIME_FORMAT).headline).toBe('All day');
   });
 });

@@ -32,9 +32,9 @@ function splitDuration(durationMs: number): { hours: number; minutes: number } {
   return { hours: Math.floor(roundedMs / MS_PER_HOUR), minutes: (roundedMs % MS_PER_HOUR) / MS_PER_MINUTE };
 }
 
-/** Returns "18:12" or "6:12 PM" with the seconds dropped, as on a clock. */
+/** Returns "18:12" or "6:12 PM" with the seconds dropped, as on a clock. The space is non-breaking. */
 export function formatClockTime(timeMs: number, { getUtcOffsetMs, uses24HourClock }: TimeFormat): string {
-  return dayjs.utc(timeMs + getUtcOffsetMs(timeMs)).format(uses24HourClock ? 'HH:mm' : 'h:mm A');
+  return dayjs.utc(timeMs + getUtcOffsetMs(timeMs)).format(uses24HourClock ? 'HH:mm' : 'h:mm\u00A0A');
 }
 
 /** Returns, for example, "18:12 – 06:01", or "all day" for a polar interval from noon to noon. */

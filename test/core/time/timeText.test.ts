@@ -17,7 +17,7 @@ const NOON_MS = Date.parse('2027-01-28T12:00Z');
 describe('clock times', () => {
   it.each([
     [true, '00:05'],
-    [false, '12:05 AM'],
+    [false, '12:05\u00A0AM'],
   ])('formats the first hour with uses24HourClock %s', (uses24HourClock, expectedText) => {
     const timeFormat = { ...create24HourFormat(SYDNEY), uses24HourClock };
 

@@ -17,6 +17,11 @@ const CHROMIUM_FLAGS = [
   // Skia needs WebGL, which SwiftShader provides without a GPU.
   '--use-angle=swiftshader',
   '--enable-unsafe-swiftshader',
+  // Everything else is drawn faster on the CPU than through SwiftShader.
+  '--disable-gpu-compositing',
+  '--disable-gpu-rasterization',
+  // Each new window would otherwise load a page for its address bar.
+  '--disable-features=InitialWebUI,WebUIOmniboxPopup,WebUIOmniboxAimPopup,WebUIReloadButton,MediaRouter,OptimizationHints,Translate',
   // Phones antialias text in greyscale and do not hint it.
   '--disable-lcd-text',
   '--font-render-hinting=none',
@@ -32,8 +37,9 @@ export interface Preview {
 export function findChromiumPath(): string {
   const command = process.env.CHROMIUM_PATH || 'chromium';
   const executablePath = which.sync(command, { nothrow: true });
-  if (!executablePath)
-    {throw new Error(`Chromium was not found as "${command}". Install it or set CHROMIUM_PATH.`);}
+  if (!executablePath) {
+    throw new Error(`Chromium was not found as "${command}". Install it or set CHROMIUM_PATH.`);
+  }
   return executablePath;
 }
 

@@ -7,9 +7,9 @@ import type { ChartLayers, ChartScene } from '@/core/charts/scene/types';
 import { getLongEdgePx } from '@/core/photos/photoSize';
 import { getChartStyle } from '@/theme/chartStyle';
 
-import type { SkyResources } from '../sky/resources';
 import { type ChartAppearance, createLabelMeasurer, drawOverlay } from './drawOverlay';
 import { drawPhoto } from './drawPhoto';
+import type { SkyResources } from '../sky/resources';
 
 /** At this size in points, the labels are legible when a phone shows the whole image. */
 const SHARED_LONG_EDGE = { points: 680, pixelRatio: 3 };

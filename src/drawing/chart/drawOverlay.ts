@@ -16,7 +16,7 @@ type OverlayResources = Pick<SkyResources, 'paints' | 'textCache'>;
 /** Segments are grouped into this many steps of coverage, so the lines take a few draw calls in all. */
 const FADE_STEP_COUNT = 6;
 /** The opacity where no stars were found. */
-const FADED_OPACITY = { line: 0.1, label: 0.45 };
+const FADED_OPACITY = { line: 0.1, label: 0.3 };
 const UNSELECTED_OPACITY = 0.5;
 
 /** Returns alternating starts and ends, indexed by step of coverage. */
@@ -24,7 +24,7 @@ function groupByCoverage(figures: readonly ChartSceneFigure[]): SkPoint[][] {
   const groups = Array.from({ length: FADE_STEP_COUNT + 1 }, (): SkPoint[] => []);
   for (const { segments } of figures) {
     for (const { start, end, source } of segments)
-      groups[Math.round(source.coverage * FADE_STEP_COUNT)].push(start, end);
+      {groups[Math.round(source.coverage * FADE_STEP_COUNT)].push(start, end);}
   }
   return groups;
 }

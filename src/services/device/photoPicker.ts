@@ -33,7 +33,7 @@ export const devicePhotoPicker: PhotoPicker = {
   async getPendingPhoto() {
     const result = await getPendingResultAsync();
     if (result && 'code' in result)
-      throw new Error(`Picker failed with code ${result.code}: ${result.message}`);
+      {throw new Error(`Picker failed with code ${result.code}: ${result.message}`);}
     return result && createPickedPhoto(result);
   },
 };

@@ -1,5 +1,6 @@
 import type { Chart, ChartOutcome } from '@/core/charts/chart';
 import { composeChartTitle } from '@/core/charts/chartTitle';
+import { excludeForeground } from '@/core/charts/foreground';
 import { FULL_COPY, getCopyFileName } from '@/core/charts/photoCopies';
 import { computeWorkingSize, type PhotoPixels } from '@/core/photos/photoSize';
 import { solvePhoto } from '@/core/solver/solvePhoto';
@@ -66,7 +67,8 @@ export function createChartSolver(services: Services, { loadCatalog }: BundledDa
     if (result.status === 'failed') return { status: 'failed', cause: result.cause };
 
     const { camera, coverage, matchedStars } = result.solution;
-    const title = composeChartTitle(catalog, result.solution);
-    return { status: 'solved', title, matchedStarCount: matchedStars.length, camera, coverage };
+    const fit = { camera, coverage: excludeForeground(coverage, pixels, matchedStars) };
+    const title = composeChartTitle(catalog, fit);
+    return { status: 'solved', title, matchedStarCount: matchedStars.length, ...fit };
   };
 }

@@ -21,7 +21,7 @@ export interface LabelFrame {
 }
 
 /** Nothing but a body or the selection is named where the coverage is lower. */
-export const MIN_LABEL_COVERAGE = 0.15;
+export const MIN_LABEL_COVERAGE = 0.25;
 
 const BASE_POINTS_PER_DEGREE = 6.5;
 

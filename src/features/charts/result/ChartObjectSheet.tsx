@@ -5,6 +5,7 @@ import { describeMagnitude } from '@/core/catalog/brightness';
 import { describeSkyObject } from '@/core/catalog/description';
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import { type ChartOverlay, findChartObject } from '@/core/charts/chartOverlay';
+import { formatSignedNumber } from '@/core/text/numberText';
 import { useStartAim } from '@/features/sky/useStartAim';
 
 interface Props {
@@ -23,7 +24,7 @@ export function ChartObjectSheet({ overlay, object, onClose }: Props) {
       {magnitude !== undefined && (
         <AppText variant="secondary" tone="muted">
           <AppText variant="label">{brightness ?? describeMagnitude(magnitude)}</AppText>
-          {` · magnitude ${magnitude.toFixed(1)}`}
+          {` · magnitude ${formatSignedNumber(magnitude, 1)}`}
         </AppText>
       )}
       <Button

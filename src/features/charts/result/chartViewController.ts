@@ -67,7 +67,7 @@ export function createChartViewController(
     onPicture(
       recordFrame(viewport, (canvas) => {
         if (frameOptions.image)
-          drawPhoto(canvas, frameOptions.image, view, frameOptions.style, resources.skia);
+          {drawPhoto(canvas, frameOptions.image, view, frameOptions.style, resources.skia);}
         drawOverlay(canvas, scene, frameOptions, resources);
       }),
     );

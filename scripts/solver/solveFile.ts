@@ -1,6 +1,6 @@
 import { convertVectorToEquatorial, type EquatorialPosition } from '@/core/astronomy/coordinates';
 import { PhotoReadError, type UnreadableCause } from '@/core/photos/photoReadError';
-import { type PhotoPoint, type PhotoSize, rescalePoint } from '@/core/photos/photoSize';
+import { type PhotoPixels, type PhotoPoint, type PhotoSize, rescalePoint } from '@/core/photos/photoSize';
 import { listFrameStars } from '@/core/solver/frameStars';
 import { solvePhoto } from '@/core/solver/solvePhoto';
 import type { SolveFailureCause, SolveResult } from '@/core/solver/solveResult';
@@ -37,7 +37,7 @@ export type SolveReport = { readonly filePath: string; readonly durationMs: numb
 
 /** Solves working-size pixels without metadata, and measures the time to the result. */
 export function solveTimed(
-  { pixels }: DecodedPhoto,
+  pixels: PhotoPixels,
   index: SolverIndex,
 ): { result: SolveResult; durationMs: number } {
   const startMs = performance.now();
@@ -46,7 +46,7 @@ export function solveTimed(
 }
 
 function reportSolve(filePath: string, photo: DecodedPhoto, index: SolverIndex): SolveReport {
-  const { result, durationMs } = solveTimed(photo, index);
+  const { result, durationMs } = solveTimed(photo.pixels, index);
   if (result.status === 'failed') return { filePath, ...result, durationMs };
 
   const { camera, center, fovDeg, rotationDeg, matchedStars, residualRmsPx, log10Chance } = result.solution;

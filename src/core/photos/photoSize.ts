@@ -48,13 +48,17 @@ export function rescalePoint(point: PhotoPoint, sourceSize: PhotoSize, targetSiz
   };
 }
 
-/** Returns `fullSize` reduced to `WORKING_LONG_EDGE_PX` on its long edge. A smaller photo keeps its size. */
-export function computeWorkingSize(fullSize: PhotoSize): PhotoSize {
-  const scale = Math.min(1, WORKING_LONG_EDGE_PX / getLongEdgePx(fullSize));
+/** Returns `size` reduced to `maxLongEdgePx` on its long edge. A smaller photo keeps its size. */
+export function limitLongEdge(size: PhotoSize, maxLongEdgePx: number): PhotoSize {
+  const scale = Math.min(1, maxLongEdgePx / getLongEdgePx(size));
   return {
-    widthPx: Math.max(1, Math.round(fullSize.widthPx * scale)),
-    heightPx: Math.max(1, Math.round(fullSize.heightPx * scale)),
+    widthPx: Math.max(1, Math.round(size.widthPx * scale)),
+    heightPx: Math.max(1, Math.round(size.heightPx * scale)),
   };
+}
+
+export function computeWorkingSize(fullSize: PhotoSize): PhotoSize {
+  return limitLongEdge(fullSize, WORKING_LONG_EDGE_PX);
 }
 
 /** Throws a `PhotoReadError` if `fullSize` exceeds `MAX_PHOTO_MEGAPIXELS`. Call it before decoding. */

@@ -1,13 +1,5 @@
 import { clampValue, computePercentile, computeSmoothStep, interpolateLinear } from '@/core/math/scalars';
-import {
-  computeDistancePx,
-  getLongEdgePx,
-  type PhotoPoint,
-  type PhotoSize,
-  rescalePoint,
-} from '@/core/photos/photoSize';
-
-import { findNearestPoint } from './fitting/starMatches';
+import { getLongEdgePx, type PhotoPoint, type PhotoSize, rescalePoint } from '@/core/photos/photoSize';
 
 /** Where in the photo stars were matched, as equal cells in row-major order. */
 export interface CoverageGrid {
@@ -18,37 +10,61 @@ export interface CoverageGrid {
 }
 
 const CELLS_PER_LONG_EDGE = 20;
-/**
- * Distances from the nearest matched star, in median distances between neighbouring matched stars.
- * In a uniform field, 6% of the sky is farther than 2 such spacings from a star, and 0.002% farther than 4.
- */
-const FADE_START_SPACINGS = 2.2;
-const FADE_END_SPACINGS = 4.5;
+/** A star brighter than this percentile of the matched ones would have been found in open sky. */
+const EXPECTED_RANK_PERCENTILE = 75;
+/** The radius over which stars are counted, in mean distances between them. */
+const SMOOTHING_SPACINGS = 1.3;
+/** The found shares of the nearby stars at which the coverage is 0 and 1. */
+const HIDDEN_SHARE = 0.15;
+const OPEN_SHARE = 0.45;
 
-function computeMedianSpacingPx(points: readonly PhotoPoint[]): number {
-  const spacingsPx = points.map((point) =>
-    computeDistancePx(
-      point,
-      findNearestPoint(
-        points.filter((other) => other !== point),
-        point,
-      ),
-    ),
-  );
-  return computePercentile(spacingsPx, 50);
+/** A star that was found, or one that should have been. */
+interface Sample extends PhotoPoint {
+  readonly isFound: boolean;
 }
 
-/** Returns the coverage by at least two `matchedPoints`. Its reach follows their spacing, so a sparse sky is covered. */
-export function computeCoverageGrid(size: PhotoSize, matchedPoints: readonly PhotoPoint[]): CoverageGrid {
+function computeFoundShare(samples: readonly Sample[], center: PhotoPoint, squaredRadius: number): number {
+  let foundWeight = 0;
+  let totalWeight = 0;
+  for (const { xPx, yPx, isFound } of samples) {
+    const deltaX = xPx - center.xPx;
+    const deltaY = yPx - center.yPx;
+    const falloff = squaredRadius / (squaredRadius + deltaX * deltaX + deltaY * deltaY);
+    const weight = falloff * falloff * falloff;
+    totalWeight += weight;
+    if (isFound) foundWeight += weight;
+  }
+  return foundWeight / totalWeight;
+}
+
+/**
+ * Returns a coverage that is low where bright stars are missing. Sky that merely has no bright star stays covered.
+ * `matchedRanks` are indices into `frameStars`, which are sorted brightest first.
+ */
+export function computeCoverageGrid(
+  size: PhotoSize,
+  frameStars: readonly PhotoPoint[],
+  matchedRanks: readonly number[],
+): CoverageGrid {
+  const foundRanks = new Set(matchedRanks);
+  const maxExpectedRank = computePercentile(matchedRanks, EXPECTED_RANK_PERCENTILE);
+  const samples = frameStars
+    .map(({ xPx, yPx }, rank) => ({ xPx, yPx, isFound: foundRanks.has(rank) }))
+    .filter(({ isFound }, rank) => isFound || rank < maxExpectedRank);
+  const squaredRadius = (SMOOTHING_SPACINGS ** 2 * size.widthPx * size.heightPx) / samples.length;
+
   const cellSizePx = getLongEdgePx(size) / CELLS_PER_LONG_EDGE;
   const columnCount = Math.max(1, Math.round(size.widthPx / cellSizePx));
   const rowCount = Math.max(1, Math.round(size.heightPx / cellSizePx));
-  const spacingPx = computeMedianSpacingPx(matchedPoints);
   const values = Array.from({ length: columnCount * rowCount }, (_, cellIndex) => {
     const cell = { xPx: cellIndex % columnCount, yPx: Math.floor(cellIndex / columnCount) };
     const center = rescalePoint(cell, { widthPx: columnCount, heightPx: rowCount }, size);
-    const spacings = computeDistancePx(center, findNearestPoint(matchedPoints, center)) / spacingPx;
-    return Math.round(100 * computeSmoothStep(FADE_END_SPACINGS, FADE_START_SPACINGS, spacings)) / 100;
+    const coverage = computeSmoothStep(
+      HIDDEN_SHARE,
+      OPEN_SHARE,
+      computeFoundShare(samples, center, squaredRadius),
+    );
+    return Math.round(100 * coverage) / 100;
   });
   return { columnCount, rowCount, values };
 }

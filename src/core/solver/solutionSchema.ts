@@ -2,7 +2,6 @@ import { z } from 'zod';
 
 import type { CoverageGrid } from './coverage';
 import type { PhotoCamera } from './photoCamera';
-import type { PhotoSolution } from './solveResult';
 
 const vectorSchema = z.object({ x: z.number(), y: z.number(), z: z.number() });
 const pointSchema = z.object({ xPx: z.number(), yPx: z.number() });
@@ -20,7 +19,7 @@ export const photoCameraSchema: z.ZodType<PhotoCamera> = z.object({
   j2000ToCamera: z.tuple([vectorSchema, vectorSchema, vectorSchema]),
 });
 
-const coverageGridSchema: z.ZodType<CoverageGrid> = z
+export const coverageGridSchema: z.ZodType<CoverageGrid> = z
   .object({
     columnCount: z.int().positive(),
     rowCount: z.int().positive(),
@@ -30,15 +29,3 @@ const coverageGridSchema: z.ZodType<CoverageGrid> = z
     ({ columnCount, rowCount, values }) => values.length === columnCount * rowCount,
     'values must have columnCount × rowCount entries',
   );
-
-/** Validates a stored solution. */
-export const photoSolutionSchema: z.ZodType<PhotoSolution> = z.object({
-  camera: photoCameraSchema,
-  center: z.object({ raDeg: z.number(), decDeg: z.number() }),
-  fovDeg: z.number().positive(),
-  rotationDeg: z.number(),
-  matchedStars: z.array(pointSchema.extend({ hipId: z.int() })),
-  residualRmsPx: z.number().nonnegative(),
-  log10Chance: z.number(),
-  coverage: coverageGridSchema,
-});

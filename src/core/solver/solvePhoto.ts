@@ -46,7 +46,7 @@ function isTooBright({ rgba, widthPx, heightPx }: PhotoPixels): boolean {
 }
 
 function createSolution(
-  { camera, matches, residualRmsPx, log10Chance }: FrameFit,
+  { camera, frameStars, matches, residualRmsPx, log10Chance }: FrameFit,
   stars: StarTable,
 ): PhotoSolution {
   const matchedStars = matches.map(({ starIndex, point }) => ({
@@ -60,7 +60,11 @@ function createSolution(
     matchedStars,
     residualRmsPx,
     log10Chance,
-    coverage: computeCoverageGrid(camera, matchedStars),
+    coverage: computeCoverageGrid(
+      camera,
+      frameStars,
+      matches.map(({ starRank }) => starRank),
+    ),
   };
 }
 

@@ -1,4 +1,4 @@
-import type { PhotoPixels, PhotoPoint } from '@/core/photos/photoSize';
+import { getLongEdgePx, type PhotoPixels, type PhotoPoint } from '@/core/photos/photoSize';
 
 import { allocateCellScan, type BoxFilter, type CellScan, measureClutter, scanCell } from './cellScan';
 import { computeCentroid, findCellPeak, type Peak } from './peaks';
@@ -20,7 +20,9 @@ const FILTERS: readonly BoxFilter[] = [
 ];
 
 const CLUTTER_FILTER_INDEX = 1;
-const MAX_DETECTION_COUNT = 400;
+/** Each tile keeps its strongest peaks, so neither city lights nor a darker zenith crowd out the other stars. */
+const TILES_PER_LONG_EDGE = 14;
+const MAX_DETECTIONS_PER_TILE = 4;
 const ROWS_PER_SLICE = 64;
 const PEAKS_PER_SLICE = 32;
 /** Building the table, applying each filter and merging the peaks. */
@@ -59,12 +61,16 @@ function* mergePeaks(
   peaks: Peak[],
 ): Generator<number, Detection[]> {
   peaks.sort((a, b) => b.strength - a.strength || a.yPx - b.yPx || a.xPx - b.xPx);
+  const tileSizePx = getLongEdgePx(table) / TILES_PER_LONG_EDGE;
+  const tileCounts = new Uint8Array(TILES_PER_LONG_EDGE * TILES_PER_LONG_EDGE);
   const keptPeaks: Peak[] = [];
   const detections: Detection[] = [];
-  for (let index = 0; index < peaks.length && keptPeaks.length < MAX_DETECTION_COUNT; index++) {
+  for (let index = 0; index < peaks.length; index++) {
     if (index % PEAKS_PER_SLICE === 0) yield (PASS_COUNT - 1) / PASS_COUNT;
     const peak = peaks[index];
-    if (overlapsAny(peak, keptPeaks)) continue;
+    const tile = Math.floor(peak.yPx / tileSizePx) * TILES_PER_LONG_EDGE + Math.floor(peak.xPx / tileSizePx);
+    if (tileCounts[tile] === MAX_DETECTIONS_PER_TILE || overlapsAny(peak, keptPeaks)) continue;
+    tileCounts[tile]++;
     keptPeaks.push(peak);
     const { xPx, yPx } = computeCentroid(table, peak);
     detections.push({ xPx, yPx, strength: peak.strength, clutter: measureClutter(clutterScan, peak) });

@@ -14,22 +14,24 @@ export interface Peak extends PhotoPoint {
   readonly filter: BoxFilter;
   /** The luminance around the peak. */
   readonly background: number;
-  /** Contrast times filter width: it grows with a star's flux, and with its diameter once it saturates. */
+  /** Grows with a star's flux, and with its diameter once it saturates. */
   readonly strength: number;
 }
 
 const MIN_SIGNAL_TO_NOISE = 5;
 /** The scan may miss a peak's centre by half a step, which costs up to this share of the response. */
 const MIN_SAMPLED_SHARE = 0.6;
-const WIDTH_EXPONENT = 1;
-const RING_GAP_PX = 2;
 /** A ridge keeps this share of a peak's contrast at each of these multiples of the ring's radius. */
-const MIN_RIDGE_SHARE = 0.35;
+const MIN_RIDGE_SHARE = 0.3;
 const RIDGE_RADIUS_FACTORS = [0.5, 1.4];
+/** The distance between the filter's outer box and the boxes of the ring. */
+const RING_GAP_PX = 2;
 const RING_SAMPLE_COUNT = 16;
 /** The number of brightest and of darkest ring samples to ignore, which allows a neighbouring star. */
 const RING_OUTLIER_COUNT = 1;
 const MIN_CONTRAST_TO_RING_SPREAD = 2;
+/** Below 1, so that a wide faint patch, such as a nebula, ranks below a sharp star. */
+const WIDTH_EXPONENT = 0.75;
 /** The share of a peak's contrast below which a pixel has no weight in the centroid. */
 const CENTROID_THRESHOLD_SHARE = 0.25;
 
@@ -124,7 +126,7 @@ export function findCellPeak(
     yPx,
     filter,
     background,
-    strength: contrast * (2 * filter.innerRadiusPx + 1) ** WIDTH_EXPONENT,
+    strength: (contrast - spread) * (2 * filter.innerRadiusPx + 1) ** WIDTH_EXPONENT,
   };
 }
 

@@ -1,6 +1,6 @@
 import { computeDistancePx, type PhotoPoint, type PhotoSize } from '@/core/photos/photoSize';
 
-import { findNearestPoint } from './starMatches';
+import { findNearestIndex } from './starMatches';
 
 /** The test is repeated for these numbers of brightest catalog stars and these match radii. */
 const STAR_COUNTS = [8, 12, 20, 40, 100];
@@ -48,7 +48,7 @@ function testDepth(
     ),
   );
   const meanDensity = densities.reduce((sum, density) => sum + density, 0) / stars.length;
-  const nearestDetections = stars.map((star) => findNearestPoint(detections, star));
+  const nearestDetections = stars.map((star) => detections[findNearestIndex(detections, star)]);
 
   return MATCH_RADII_PX.map((radiusPx) => {
     const matched = new Set(

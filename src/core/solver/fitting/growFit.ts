@@ -7,9 +7,8 @@ import {
   WORKING_LONG_EDGE_PX,
 } from '@/core/photos/photoSize';
 
-import { listFrameStars } from '../frameStars';
+import { type FrameStar, listFrameStars } from '../frameStars';
 import { type Lens, type PhotoCamera, projectJ2000ToPhoto } from '../photoCamera';
-import { selectSmallest } from '../ranking';
 import type { LensPrior } from './cameraParameters';
 import { computeLog10Chance } from './chance';
 import { estimateCamera, improveCamera, type Observation } from './fitCamera';
@@ -23,6 +22,8 @@ export interface SeedFit {
 
 export interface FrameFit {
   readonly camera: PhotoCamera;
+  /** The catalog stars that were sought. */
+  readonly frameStars: readonly FrameStar[];
   readonly matches: readonly StarMatch[];
   readonly residualRmsPx: number;
   /** See `computeExplainedShare`. */
@@ -35,12 +36,15 @@ export const MIN_MATCH_COUNT = 6;
 const MATCH_RADIUS_PX = 3.5;
 /** Each fit takes one step per scale, so that it first follows distant matches and then rejects the false ones. */
 const OUTLIER_SCALES_PX = [16, 5, 1.5];
-/** The error of a fit, and so the search radius, grows with the distance from the stars that it was fitted to. */
-const RADIUS_GROWTH_PER_PX = 0.06;
+/** The error of a fit grows with the distance from the stars that it was fitted to. */
+const ERROR_GROWTH_PER_PX = 0.06;
 /** That distance is taken to the nth nearest of them, because a lone match may be false. */
 const SUPPORT_COUNT = 3;
 /** Limits the search radius, so that brighter stars, which are rarer, are sought farther. */
 const MAX_FALSE_MATCH_CHANCE = 0.03;
+/** The fit pairs the star of rank n only with the brightest `BASE + FACTOR * n` detections. */
+const BASE_DETECTION_DEPTH = 40;
+const DETECTION_DEPTH_FACTOR = 4;
 const MAX_ROUND_COUNT = 12;
 const MIN_FRAME_STAR_COUNT = 40;
 const MAX_FRAME_STAR_COUNT = 300;
@@ -52,13 +56,20 @@ export function getMatchRadiusPx(size: PhotoSize): number {
   return MATCH_RADIUS_PX * Math.sqrt(getLongEdgePx(size) / WORKING_LONG_EDGE_PX);
 }
 
-function computeSearchRadiusPx({ camera, inliers }: SeedFit, star: PhotoPoint, rank: number): number {
-  const distancesPx = inliers.map(({ point }) => computeDistancePx(point, star));
-  const extrapolationPx = distancesPx[selectSmallest(distancesPx, SUPPORT_COUNT)[SUPPORT_COUNT - 1]];
-  const areaPerStar = (camera.widthPx * camera.heightPx) / (rank + 1);
-  return Math.min(
-    Math.sqrt((MAX_FALSE_MATCH_CHANCE * areaPerStar) / Math.PI),
-    getMatchRadiusPx(camera) + RADIUS_GROWTH_PER_PX * extrapolationPx,
+/** Returns whether `match` is within the error that `fit` may have at its position, and unlikely to be chance. */
+function isCandidateMatch(
+  { camera, inliers }: SeedFit,
+  { point, starRank, detectionRank, residualPx }: StarMatch,
+): boolean {
+  if (detectionRank > BASE_DETECTION_DEPTH + DETECTION_DEPTH_FACTOR * starRank) return false;
+  const excessPx = residualPx - getMatchRadiusPx(camera);
+  if (excessPx <= 0) return true;
+  const falseMatchChance = ((starRank + 1) * Math.PI * residualPx ** 2) / (camera.widthPx * camera.heightPx);
+  if (falseMatchChance > MAX_FALSE_MATCH_CHANCE) return false;
+  const extrapolationPx = excessPx / ERROR_GROWTH_PER_PX;
+  return (
+    inliers.filter((inlier) => computeDistancePx(inlier.point, point) < extrapolationPx).length <
+    SUPPORT_COUNT
   );
 }
 
@@ -94,11 +105,8 @@ export function* growFit(
       MIN_FRAME_STAR_COUNT + FRAME_STARS_PER_MATCH * previous.inliers.length,
     );
     yield starCount;
-    const candidates = matchStars(
-      listFrameStars(camera, stars, starCount),
-      detections,
-      (residualPx, star, rank) =>
-        residualPx <= matchRadiusPx || residualPx <= computeSearchRadiusPx(previous, star, rank),
+    const candidates = matchStars(listFrameStars(camera, stars, starCount), detections, (match) =>
+      isCandidateMatch(previous, match),
     );
     if (candidates.length < MIN_MATCH_COUNT) return null;
     for (const scalePx of OUTLIER_SCALES_PX) {
@@ -107,7 +115,7 @@ export function* growFit(
     }
     yield starCount;
     const frameStars = listFrameStars(camera, stars, starCount);
-    const matches = matchStars(frameStars, detections, (residualPx) => residualPx <= matchRadiusPx);
+    const matches = matchStars(frameStars, detections, ({ residualPx }) => residualPx <= matchRadiusPx);
     if (matches.length < MIN_MATCH_COUNT) return null;
     if (
       round === MAX_ROUND_COUNT ||
@@ -116,9 +124,10 @@ export function* growFit(
       yield starCount;
       return {
         camera,
+        frameStars,
         matches,
         residualRmsPx: computeResidualRmsPx(matches),
-        explainedShare: computeExplainedShare(matches, frameStars, detections),
+        explainedShare: computeExplainedShare(matches),
         log10Chance: computeLog10Chance(camera, frameStars, detections, prior.freeMatchCount),
       };
     }

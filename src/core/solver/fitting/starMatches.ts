@@ -5,55 +5,52 @@ import type { Observation } from './fitCamera';
 
 export interface StarMatch extends Observation {
   readonly starIndex: number;
+  /** The positions in the lists of frame stars and of detections, which are both sorted brightest first. */
+  readonly starRank: number;
+  readonly detectionRank: number;
   readonly residualPx: number;
 }
 
-/** The star of brightness rank n in the frame may match the brightest `BASE + FACTOR * n` detections. */
-const BASE_DETECTION_DEPTH = 40;
-const DETECTION_DEPTH_FACTOR = 4;
 const MAX_EXPLAINED_COUNT = 30;
 
-/** Returns the point nearest to `target` among the first `count` of `points`, which must not be empty. */
-export function findNearestPoint(
-  points: readonly PhotoPoint[],
-  target: PhotoPoint,
-  count = points.length,
-): PhotoPoint {
-  const { xPx, yPx } = target;
-  const endIndex = Math.min(count, points.length);
-  let nearest = points[0];
+/** Returns the index of the point nearest to `target`. `points` must not be empty. */
+export function findNearestIndex(points: readonly PhotoPoint[], { xPx, yPx }: PhotoPoint): number {
+  let nearestIndex = 0;
   let minSquaredDistance = Infinity;
-  for (let index = 0; index < endIndex; index++) {
+  for (let index = 0; index < points.length; index++) {
     const point = points[index];
     const deltaX = point.xPx - xPx;
     const deltaY = point.yPx - yPx;
     const squaredDistance = deltaX * deltaX + deltaY * deltaY;
     if (squaredDistance < minSquaredDistance) {
       minSquaredDistance = squaredDistance;
-      nearest = point;
+      nearestIndex = index;
     }
   }
-  return nearest;
+  return nearestIndex;
 }
 
-/** Pairs each star with its nearest detection if that `isNear`. Of stars that share one, the brightest gets it. */
+/** Pairs each star with its nearest detection if `isPlausible`. Of stars that share a detection, the brightest gets it. */
 export function matchStars(
   frameStars: readonly FrameStar[],
   detections: readonly PhotoPoint[],
-  isNear: (residualPx: number, star: FrameStar, rank: number) => boolean,
+  isPlausible: (match: StarMatch) => boolean,
 ): StarMatch[] {
-  const matchByDetection = new Map<PhotoPoint, StarMatch>();
-  frameStars.forEach((star, rank) => {
-    const point = findNearestPoint(detections, star, BASE_DETECTION_DEPTH + DETECTION_DEPTH_FACTOR * rank);
-    const residualPx = computeDistancePx(star, point);
-    if (!matchByDetection.has(point) && isNear(residualPx, star, rank)) {
-      matchByDetection.set(point, {
-        point,
-        direction: star.direction,
-        starIndex: star.starIndex,
-        residualPx,
-      });
-    }
+  const matchByDetection = new Map<number, StarMatch>();
+  frameStars.forEach((star, starRank) => {
+    const detectionRank = findNearestIndex(detections, star);
+    const point = detections[detectionRank];
+    const { direction, starIndex } = star;
+    const match = {
+      point,
+      direction,
+      starIndex,
+      starRank,
+      detectionRank,
+      residualPx: computeDistancePx(star, point),
+    };
+    if (!matchByDetection.has(detectionRank) && isPlausible(match))
+      {matchByDetection.set(detectionRank, match);}
   });
   return Array.from(matchByDetection.values());
 }
@@ -68,15 +65,9 @@ export function computeResidualRmsPx(matches: readonly StarMatch[]): number {
  * Returns the matched share of the brightest catalog stars or of the brightest detections, whichever is larger:
  * ground hides stars of the first list, and lights add to the second.
  */
-export function computeExplainedShare(
-  matches: readonly StarMatch[],
-  frameStars: readonly FrameStar[],
-  detections: readonly PhotoPoint[],
-): number {
+export function computeExplainedShare(matches: readonly StarMatch[]): number {
   const count = Math.min(MAX_EXPLAINED_COUNT, matches.length);
-  const starIndices = new Set(matches.map(({ starIndex }) => starIndex));
-  const points = new Set(matches.map(({ point }) => point));
-  const starCount = frameStars.slice(0, count).filter(({ starIndex }) => starIndices.has(starIndex)).length;
-  const detectionCount = detections.slice(0, count).filter((point) => points.has(point)).length;
+  const starCount = matches.filter(({ starRank }) => starRank < count).length;
+  const detectionCount = matches.filter(({ detectionRank }) => detectionRank < count).length;
   return Math.max(starCount, detectionCount) / count;
 }

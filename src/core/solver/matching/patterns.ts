@@ -15,9 +15,11 @@ export interface Pattern {
   readonly probes: readonly number[];
 }
 
-const PROBE_COUNT = 10;
+const PROBE_COUNT = 12;
 /** Within this fraction of the longest side from the centroid, all positions are equally good for a probe. */
-const PROBE_RADIUS_FRACTION = 0.6;
+const PROBE_RADIUS_FRACTION = 0.4;
+/** The weight of a probe's brightness against its distance. */
+const PROBE_RANK_EXPONENT = 2;
 /** Centroid noise makes the shape of a smaller triangle too uncertain. */
 const MIN_LONGEST_SIDE_PX = 40;
 const ISOLATION_NEIGHBOR_COUNT = 2;
@@ -29,7 +31,9 @@ function selectProbes(points: readonly Vector3[], { vertices, longestSide }: Tri
   const squaredRadius = (PROBE_RADIUS_FRACTION * longestSide) ** 2;
   const faintestIndex = Math.max(...vertices);
   const costs = points.map(
-    (point, index) => (index + faintestIndex) * (computeSquaredDistance(point, centroid) + squaredRadius),
+    (point, index) =>
+      (index + faintestIndex) ** PROBE_RANK_EXPONENT *
+      (computeSquaredDistance(point, centroid) + squaredRadius),
   );
   for (const vertex of vertices) costs[vertex] = Infinity;
   return selectSmallest(costs, PROBE_COUNT);

@@ -18,7 +18,7 @@ export interface Probe {
 
 const MIN_HIT_COUNT = 3;
 /** A candidate gets this many probes, and more for each hit. */
-const INITIAL_PROBE_COUNT = 3;
+const INITIAL_PROBE_COUNT = 4;
 const EXTRA_PROBES_PER_HIT = 3;
 /** A probe may hit stars down to this multiple of the index of the triangle's faintest star. */
 const DEPTH_FACTOR = 10;
@@ -26,7 +26,7 @@ const MIN_DEPTH = 50;
 /** No hit counts as less likely than this, since even a true one is only that precise by luck. */
 const MIN_HIT_CHANCE = 1e-4;
 /** The limit of the product of the hits' chances, each as a fraction of `MAX_HIT_CHANCE`. */
-const MAX_JOINT_CHANCE = 2e-4;
+const MAX_JOINT_CHANCE = 1e-4;
 
 export function createProbes(
   directions: readonly Vector3[],

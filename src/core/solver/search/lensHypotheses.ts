@@ -23,7 +23,7 @@ export interface LensFamily {
 }
 
 /** The errors of side ratios and of size that centroid noise and an ordinary lens's distortion cause. */
-const RATIO_TOLERANCE = 0.005;
+const RATIO_TOLERANCE = 0.0035;
 const SCALE_TOLERANCE = 1.015;
 /** The step in tan² of half the field, as a fraction of 2 + tan², that keeps shapes within `RATIO_TOLERANCE`. */
 const PERSPECTIVE_STEP = 0.04;

@@ -17,7 +17,7 @@ const STANDARD_FAMILY: LensFamily = { minFovDeg: 8.5, maxFovDeg: 130, toleranceF
 const BARREL_FAMILIES = [-0.12, -0.3].map((divisionDistortion): LensFamily => ({
   minFovDeg: 50,
   maxFovDeg: 115,
-  toleranceFactor: 2,
+  toleranceFactor: 2.5,
   divisionDistortion,
 }));
 
@@ -30,7 +30,7 @@ function listOffCenterFamilies(
   return Array.from({ length: directionCount }, (_, index) => ({
     minFovDeg,
     maxFovDeg,
-    toleranceFactor: 2,
+    toleranceFactor: 2.5,
     offsetX: offset * Math.cos((2 * Math.PI * index) / directionCount),
     offsetY: offset * Math.sin((2 * Math.PI * index) / directionCount),
   }));
@@ -39,25 +39,16 @@ function listOffCenterFamilies(
 /** Off-centre crops of wide photos. */
 const CROP_FAMILIES = [...listOffCenterFamilies(0.25, 4, 45, 100), ...listOffCenterFamilies(0.5, 8, 28, 85)];
 
-const PLAN = [
-  [0, 0, 600, 3],
-  [1.5, 0, 700, 1],
-  [1, 1, 400, 1],
-  [0.5, 2, 700, 1],
-  [0.75, 0, 1000, 0],
-  [0.5, 3, 600, 0],
+/** A narrow crop from the side of a wide photo is evenly stretched by a few percent. */
+const STRETCHED_FAMILY: LensFamily = { minFovDeg: 9, maxFovDeg: 30, toleranceFactor: 7 };
+
+/** The likeliest and cheapest passes come first. The first one solves nearly every unedited photo. */
+export const SEARCH_PASSES: readonly SearchPass[] = [
+  { lensFamilies: [STANDARD_FAMILY], clutterExponent: 0, maxInterloperCount: 0, workBudget: 400_000 },
+  { lensFamilies: [STANDARD_FAMILY], clutterExponent: 1.5, maxInterloperCount: 0, workBudget: 500_000 },
+  { lensFamilies: [STANDARD_FAMILY], clutterExponent: 0.5, maxInterloperCount: 3, workBudget: 900_000 },
+  { lensFamilies: BARREL_FAMILIES, clutterExponent: 1, maxInterloperCount: 0, workBudget: 400_000 },
+  { lensFamilies: CROP_FAMILIES, clutterExponent: 0.5, maxInterloperCount: 0, workBudget: 600_000 },
+  { lensFamilies: [STANDARD_FAMILY], clutterExponent: 0.75, maxInterloperCount: 1, workBudget: 600_000 },
+  { lensFamilies: [STRETCHED_FAMILY], clutterExponent: 0.5, maxInterloperCount: 0, workBudget: 600_000 },
 ];
-export const SEARCH_PASSES: readonly SearchPass[] = PLAN.map(
-  ([clutterExponent, kind, budget, maxInterloperCount]) => ({
-    clutterExponent,
-    workBudget: budget * 1000,
-    maxInterloperCount,
-    lensFamilies: [
-      [STANDARD_FAMILY],
-      BARREL_FAMILIES,
-      CROP_FAMILIES,
-      [{ minFovDeg: 9, maxFovDeg: 30, toleranceFactor: 5 }],
-      [{ ...STANDARD_FAMILY, minFovDeg: 30 }],
-    ][kind],
-  }),
-);

@@ -9,7 +9,7 @@ import type { Lens } from '../photoCamera';
 import { type SearchState, WORK_COSTS } from './searchState';
 
 const MAX_RESIDUAL_RMS_PX = 2;
-const MAX_LOG10_CHANCE = -8;
+const MAX_LOG10_CHANCE = -7;
 
 /** Residuals are in match radii, where chance matches have an RMS of 0.7 and true ones about 0.15. */
 const CONCLUSIVE_FIT = { minExplainedShare: 0.8, maxResidual: 0.26 };
@@ -18,8 +18,10 @@ const PARTIAL_FIT = { maxExplainedShare: 0.7, minResidual: 0.4 };
 
 /** The work spent after an inconclusive fit on finding a better one. */
 const IMPROVEMENT_WORK = 300_000;
-/** An inconclusive mirrored fit may be the sky's reflection in a lake, so the sky itself is sought for longer. */
+/** The work spent on finding the sky itself after a fit that may be its reflection in water. */
 const REFLECTION_WORK = 2_000_000;
+/** A fit that explains less leaves enough bright stars for a second sky. */
+const MIN_DOMINANT_SHARE = 0.45;
 
 function getRelativeResidual({ camera, residualRmsPx }: FrameFit): number {
   return residualRmsPx / getMatchRadiusPx(camera);
@@ -33,8 +35,10 @@ export function computeSearchLog10Chance(search: SearchState, fit: FrameFit): nu
 function isAcceptable(search: SearchState, fit: FrameFit): boolean {
   const isPartial =
     fit.explainedShare < PARTIAL_FIT.maxExplainedShare && getRelativeResidual(fit) > PARTIAL_FIT.minResidual;
+  const isLikelyReflection = fit.camera.isMirrored && fit.explainedShare < MIN_DOMINANT_SHARE;
   return (
     !isPartial &&
+    !isLikelyReflection &&
     fit.residualRmsPx < MAX_RESIDUAL_RMS_PX &&
     computeSearchLog10Chance(search, fit) < MAX_LOG10_CHANCE
   );
@@ -50,9 +54,9 @@ function isConclusive(fit: FrameFit): boolean {
 /** Returns whether the search has a fit that more work is unlikely to improve. */
 export function hasFinalFit({ bestFit, work, workAtFirstFit }: SearchState): boolean {
   if (!bestFit) return false;
+  const mayBeReflection = bestFit.camera.isMirrored || bestFit.explainedShare < MIN_DOMINANT_SHARE;
   return (
-    isConclusive(bestFit) ||
-    work > workAtFirstFit + (bestFit.camera.isMirrored ? REFLECTION_WORK : IMPROVEMENT_WORK)
+    isConclusive(bestFit) || work > workAtFirstFit + (mayBeReflection ? REFLECTION_WORK : IMPROVEMENT_WORK)
   );
 }
 
@@ -73,8 +77,9 @@ export function* verifyPattern(
     search.work += WORK_COSTS.seed;
     yield;
     const seed = fitSeed(lens, observations, prior);
-    const isSeekingUnmirroredFit = search.work > search.workAtFirstFit + IMPROVEMENT_WORK;
-    if (!seed || (seed.camera.isMirrored && isSeekingUnmirroredFit)) continue;
+    const isSeekingMirrorImage = search.work > search.workAtFirstFit + IMPROVEMENT_WORK;
+    if (!seed || (isSeekingMirrorImage && seed.camera.isMirrored === search.bestFit?.camera.isMirrored))
+      {continue;}
 
     const fit = yield* mapYields(growFit(seed, prior, stars, detections), (starCount) => {
       search.work += WORK_COSTS.growthStep + WORK_COSTS.growthStar * starCount;

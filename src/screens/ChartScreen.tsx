@@ -18,7 +18,8 @@ export function ChartScreen({ route }: StaticScreenProps<{ chartId: string }>) {
   if (isSolving) return <SolvingView chart={chart} />;
   // A cancelled or deleted chart is gone while its screen closes.
   if (!chart) return <Screen header={<StackHeader title="Chart" />}>{null}</Screen>;
-  if (chart.outcome.status === 'solved')
-    {return <SolvedChartView key={chartId} chart={chart} outcome={chart.outcome} />;}
+  if (chart.outcome.status === 'solved') {
+    return <SolvedChartView key={chartId} chart={chart} outcome={chart.outcome} />;
+  }
   return <UnsolvedChartView key={chartId} chart={chart} />;
 }

@@ -38,8 +38,9 @@ export function getCaptureTimeMs({ captureTime }: ChartPhoto): number | null {
 /** Says why a chart has no Moon or planets. */
 export function explainMissingBodies(photo: ChartPhoto): string {
   const prefix = 'Planets and the Moon aren’t marked because this photo';
-  if (photo.captureTime === null)
-    {return `${prefix} doesn’t say when it was taken. The camera’s original usually does.`;}
+  if (photo.captureTime === null) {
+    return `${prefix} doesn’t say when it was taken. The camera’s original usually does.`;
+  }
   if (photo.captureTime.utcOffsetMs === null) return `${prefix} has a time but no time zone.`;
   if (getCaptureTimeMs(photo) === null) return `${prefix}’s date looks wrong.`;
   return 'The Moon and planets were elsewhere in the sky when this photo was taken.';

@@ -1,4 +1,4 @@
-import { getLongEdgePx, type PhotoSize } from '@/core/photos/photoSize';
+import type { PhotoSize } from '@/core/photos/photoSize';
 
 /** One of the JPEG files that the app keeps for a chart. */
 export interface PhotoCopy {
@@ -33,10 +33,4 @@ export function listResizeSteps(sourceSize: PhotoSize, targetSize: PhotoSize): P
     heightPx: Math.max(targetSize.heightPx, Math.ceil(sourceSize.heightPx / 2)),
   };
   return [step, ...listResizeSteps(step, targetSize)];
-}
-
-export function limitLongEdge(size: PhotoSize, maxLongEdgePx: number): PhotoSize {
-  const scaleEdge = (edgePx: number) =>
-    Math.max(1, Math.round(edgePx * Math.min(1, maxLongEdgePx / getLongEdgePx(size))));
-  return { widthPx: scaleEdge(size.widthPx), heightPx: scaleEdge(size.heightPx) };
 }

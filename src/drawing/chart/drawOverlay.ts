@@ -23,8 +23,9 @@ const UNSELECTED_OPACITY = 0.5;
 function groupByCoverage(figures: readonly ChartSceneFigure[]): SkPoint[][] {
   const groups = Array.from({ length: FADE_STEP_COUNT + 1 }, (): SkPoint[] => []);
   for (const { segments } of figures) {
-    for (const { start, end, source } of segments)
-      {groups[Math.round(source.coverage * FADE_STEP_COUNT)].push(start, end);}
+    for (const { start, end, source } of segments) {
+      groups[Math.round(source.coverage * FADE_STEP_COUNT)].push(start, end);
+    }
   }
   return groups;
 }

@@ -23,16 +23,13 @@ export function drawPhoto(
   const paint = Skia.Paint();
   const colorFilter = photoColorMatrix && Skia.ColorFilter.MakeMatrix([...photoColorMatrix]);
   paint.setColorFilter(colorFilter);
-  const sourceBounds = { x: 0, y: 0, width: image.width(), height: image.height() };
-  // Without mipmaps, stars of a few pixels would flicker while the reduced photo moves.
-  canvas.drawImageRectOptions(
-    image,
-    sourceBounds,
-    getPhotoScreenBounds(view),
-    FilterMode.Linear,
-    MipmapMode.Linear,
-    paint,
-  );
+  const { x, y, width, height } = getPhotoScreenBounds(view);
+  canvas.save();
+  canvas.translate(x, y);
+  canvas.scale(width / image.width(), height / image.height());
+  // Without mipmaps, stars flicker while a reduced photo moves. The native `drawImageRectOptions` ignores them.
+  canvas.drawImageOptions(image, 0, 0, FilterMode.Linear, MipmapMode.Linear, paint);
+  canvas.restore();
   colorFilter?.dispose();
   paint.dispose();
 }

@@ -32,8 +32,9 @@ export const devicePhotoPicker: PhotoPicker = {
 
   async getPendingPhoto() {
     const result = await getPendingResultAsync();
-    if (result && 'code' in result)
-      {throw new Error(`Picker failed with code ${result.code}: ${result.message}`);}
+    if (result && 'code' in result) {
+      throw new Error(`Picker failed with code ${result.code}: ${result.message}`);
+    }
     return result && createPickedPhoto(result);
   },
 };

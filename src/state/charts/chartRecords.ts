@@ -1,7 +1,7 @@
 import { z } from 'zod';
 
 import type { Chart } from '@/core/charts/chart';
-import { photoCameraSchema } from '@/core/solver/solutionSchema';
+import { coverageGridSchema, photoCameraSchema } from '@/core/solver/solutionSchema';
 import { SOLVE_FAILURE_CAUSES } from '@/core/solver/solveResult';
 import { yieldToEventLoop } from '@/services/scheduling';
 import type { KeyValueStorage } from '@/services/storage';
@@ -17,10 +17,6 @@ export interface StoredCharts {
 
 const KEY_PREFIX = 'chart/';
 const READ_BATCH_SIZE = 25;
-
-const coverageGridSchema = z
-  .object({ columnCount: z.int().positive(), rowCount: z.int().positive(), values: z.array(z.number()) })
-  .refine((grid) => grid.values.length === grid.columnCount * grid.rowCount);
 
 const chartSchema: z.ZodType<Chart> = z.object({
   id: z.uuid(),

@@ -43,6 +43,8 @@ export function createChartStore(
     }),
 
     saveChart(chart) {
+      // The user agreed to send the photo only because it could not be matched.
+      if (chart.outcome.status === 'solved') uploadStore.getState().removeUpload(chart.id);
       set({ charts: sortNewestFirst([chart, ...get().charts.filter(({ id }) => id !== chart.id)]) });
       void persistence.writeRecord(getChartRecord(chart.id), chart);
     },

@@ -1,14 +1,9 @@
 import type { ChartPhoto, ImportFailureCause } from '@/core/charts/chart';
-import {
-  FULL_COPY,
-  getCopyFileName,
-  getFileChartId,
-  limitLongEdge,
-  PHOTO_COPIES,
-} from '@/core/charts/photoCopies';
+import { FULL_COPY, getCopyFileName, getFileChartId, PHOTO_COPIES } from '@/core/charts/photoCopies';
 import { readPhotoMetadata } from '@/core/charts/photoMetadata';
 import { checkFileSize } from '@/core/photos/photoFile';
 import { PhotoReadError } from '@/core/photos/photoReadError';
+import { limitLongEdge } from '@/core/photos/photoSize';
 import type { DecodedImage, PhotoFiles, PickedPhoto } from '@/services/photos';
 import type { Services } from '@/services/services';
 

@@ -1,8 +1,9 @@
 import fc from 'fast-check';
 import sharp, { type Sharp } from 'sharp';
 
-import { limitLongEdge, listResizeSteps } from '@/core/charts/photoCopies';
+import { listResizeSteps } from '@/core/charts/photoCopies';
 import { parseCaptureTime, readPhotoMetadata } from '@/core/charts/photoMetadata';
+import { limitLongEdge } from '@/core/photos/photoSize';
 import { MS_PER_HOUR } from '@/core/time/intervals';
 import { runOnHermes } from '@scripts/hermes/runOnHermes';
 

@@ -59,7 +59,7 @@ function SummaryCard({ chart, title, message }: { chart: Chart; title: string; m
 }
 
 function FailedSolve({ chart, cause }: { chart: Chart; cause: SolveFailureCause }) {
-  const { isBusy, startNewChart } = useChartActions();
+  const { isBusy, retryChart, startNewChart } = useChartActions();
   const { message, tipIds } = FAILURE_ADVICE[cause];
   const canStartChart = useFeatureAccess('newChart') === 'granted';
   const hasFreeChart = useFeatureAccess() === 'locked' && canStartChart;
@@ -75,6 +75,14 @@ function FailedSolve({ chart, cause }: { chart: Chart; cause: SolveFailureCause 
         <SendPhotoControl chartId={chart.id} />
       </View>
       <PhotoTips title="For your next photo" tipIds={tipIds} />
+      <Button
+        label="Try this photo again"
+        icon="refresh"
+        variant="secondary"
+        size="medium"
+        disabled={isBusy}
+        onPress={() => retryChart(chart)}
+      />
     </>
   );
 }

@@ -37,8 +37,9 @@ function summarizeChart(
   uploadStatus: UploadStatus | null,
 ): { title: string; status: string; tone: Tone } {
   if (isSolving) return { title: 'Charting your photo', status: 'Just a moment', tone: 'information' };
-  if (outcome.status === 'pending')
-    {return { title: INTERRUPTED_TITLE, status: 'Open to finish', tone: 'warning' };}
+  if (outcome.status === 'pending') {
+    return { title: INTERRUPTED_TITLE, status: 'Open to finish', tone: 'warning' };
+  }
   if (outcome.status === 'solved') {
     return { title: outcome.title, status: `${outcome.matchedStarCount} stars matched`, tone: 'accent' };
   }

@@ -66,8 +66,9 @@ export function createChartViewController(
     lastScene = scene;
     onPicture(
       recordFrame(viewport, (canvas) => {
-        if (frameOptions.image)
-          {drawPhoto(canvas, frameOptions.image, view, frameOptions.style, resources.skia);}
+        if (frameOptions.image) {
+          drawPhoto(canvas, frameOptions.image, view, frameOptions.style, resources.skia);
+        }
         drawOverlay(canvas, scene, frameOptions, resources);
       }),
     );

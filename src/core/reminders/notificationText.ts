@@ -19,7 +19,7 @@ export interface ReminderNotification {
 const DAY_PHRASES = {
   daytime: ['today', 'tomorrow'],
   evening: ['tonight', 'tomorrow night'],
-  afterMidnight: ['early this morning', 'early tomorrow'],
+  afterMidnight: ['this morning', 'tomorrow morning'],
 };
 
 const OPTICAL_AID_NOTES = {

@@ -19,9 +19,9 @@ it.each<[string, LeadMinutes, string]>([
   ['fullMoon-2027-11-14', 1440, 'Full Moon tomorrow night'],
   ['eclipse-sun-2027-08-02', 60, 'Partial solar eclipse today'],
   ['eclipse-sun-2027-08-02', 1440, 'Partial solar eclipse tomorrow'],
-  ['conjunction-jupiter-2027-02-20', 60, 'Moon near Jupiter early this morning'],
-  ['conjunction-jupiter-2027-02-20', 1440, 'Moon near Jupiter early tomorrow'],
-  ['meteorShower-ETA-2027-05-06', 60, 'Eta Aquariids peak early tomorrow'],
+  ['conjunction-jupiter-2027-02-20', 60, 'Moon near Jupiter this morning'],
+  ['conjunction-jupiter-2027-02-20', 1440, 'Moon near Jupiter tomorrow morning'],
+  ['meteorShower-ETA-2027-05-06', 60, 'Eta Aquariids peak tomorrow morning'],
   ['meteorShower-ETA-2027-05-06', 1440, 'Eta Aquariids peak on Fri, May 7'],
 ])('titles %s, %i minutes ahead, "%s"', async (eventId, leadMinutes, title) => {
   expect(await findNotification(eventId, leadMinutes)).toMatchObject({ title });

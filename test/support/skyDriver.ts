@@ -21,7 +21,8 @@ import type { FakeServices } from '@test/fakes/fakeServices';
 import { createUserServices, launchApp, pressButton, type UserSetup } from './renderApp';
 import { SKY_VIEWPORT, startSkyLayout } from './skyScreen';
 
-const SAMPLE_INTERVAL_MS = 50;
+/** Recording a frame is slow under Jest, so these tests run at a low frame rate. */
+const FRAME_INTERVAL_MS = 200;
 /** Longer than any camera transition or label fade. */
 const SETTLE_DURATION_MS = 1500;
 
@@ -49,6 +50,8 @@ export function setUpSkyTests(): void {
 
   beforeEach(() => {
     jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+    global.requestAnimationFrame = (callback) => Number(setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS));
+    global.cancelAnimationFrame = (requestId) => clearTimeout(requestId ?? undefined);
     jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
     recordedFrames = [];
   });
@@ -92,17 +95,16 @@ export function createSkyDriver(services: FakeServices, place: Place) {
     await act(async () => jest.advanceTimersByTime(durationMs));
   }
 
-  /** Emits one sample of a phone that points at the true `position`, and lets one sample interval pass. */
+  /** Emits one sample of a phone that points at the true `position`, and lets one frame pass. */
   function emitSample({ altitudeDeg, azimuthDeg }: HorizontalPosition, compassBiasDeg = 0): void {
     const declinationDeg = computeMagneticDeclinationDeg(place, services.clock.getTimeMs());
     const magneticPosition = { altitudeDeg, azimuthDeg: azimuthDeg - declinationDeg + compassBiasDeg };
     act(() => services.attitude.emitSample(createLevelOrientation(magneticPosition)));
-    act(() => jest.advanceTimersByTime(SAMPLE_INTERVAL_MS));
+    act(() => jest.advanceTimersByTime(FRAME_INTERVAL_MS));
   }
 
   async function pointAt(target: HorizontalPosition | SkyObjectRef, compassBiasDeg = 0): Promise<void> {
     const position = 'kind' in target ? getObjectPosition(getScene(), target) : target;
-    emitSample(position, compassBiasDeg);
     emitSample(position, compassBiasDeg);
     await advanceTime();
   }

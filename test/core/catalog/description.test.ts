@@ -1,7 +1,7 @@
 import { BODY_IDS } from '@/core/astronomy/bodies';
 import { describeMagnitude } from '@/core/catalog/brightness';
 import type { Catalog } from '@/core/catalog/catalog';
-import { describeSkyObject } from '@/core/catalog/description';
+import { describeSkyObject, getObjectPhrase } from '@/core/catalog/description';
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import { TOUR_STARS } from '@/core/learning/tourContent/tourStars';
 import { loadCatalog } from '@/data/catalog';
@@ -106,5 +106,18 @@ describe('describeMagnitude', () => {
     [7.8, 'Too faint for the eye'],
   ])('describes %d as "%s"', (magnitude, expectedText) => {
     expect(describeMagnitude(magnitude)).toBe(expectedText);
+  });
+});
+
+describe('getObjectPhrase', () => {
+  it.each<[string, SkyObjectRef]>([
+    ['the Moon', { kind: 'body', id: 'moon' }],
+    ['Mars', { kind: 'body', id: 'mars' }],
+    ['Orion', { kind: 'constellation', id: 'Ori' }],
+    ['the Big Dipper', { kind: 'constellation', id: 'BigDipper' }],
+    ['the Pleiades', { kind: 'deepSky', id: 'M45' }],
+    ['Omega Centauri', { kind: 'deepSky', id: 'NGC5139' }],
+  ])('returns "%s"', (expected, object) => {
+    expect(getObjectPhrase(catalog, object)).toBe(expected);
   });
 });

@@ -1,6 +1,8 @@
 import { createObservingSite } from '@/core/astronomy/observingSite';
 import type { ObservingContext } from '@/core/learning/skySnapshot';
 import type { Place } from '@/core/places/place';
+import type { ObservedSky } from '@/core/catalog/observation';
+import { computeSkyState } from '@/core/sky/skyState';
 import { loadCatalog } from '@/data/catalog';
 import { readAssetFile } from '@scripts/support/assetFiles';
 import { loadFullEphemeris } from '@test/support/ephemeris';
@@ -10,4 +12,10 @@ const tablesPromise = Promise.all([loadCatalog(readAssetFile), loadFullEphemeris
 export async function loadObservingContext(place: Place): Promise<ObservingContext> {
   const [catalog, ephemeris] = await tablesPromise;
   return { catalog, ephemeris, site: createObservingSite(place) };
+}
+
+export async function loadObservedSky(place: Place, timeUtc: string): Promise<ObservedSky> {
+  const { catalog, ephemeris, site } = await loadObservingContext(place);
+  const timeFormat = { getUtcOffsetMs: site.getUtcOffsetMs, uses24HourClock: true };
+  return { catalog, ephemeris, state: computeSkyState(ephemeris, place, Date.parse(timeUtc)), timeFormat };
 }

@@ -185,3 +185,19 @@ describe('the instruction', () => {
     );
   });
 });
+
+describe('the excluded corner', () => {
+  it('never contains the arrow', () => {
+    const excludedCorner = { x: 290, y: 300 };
+    const layout = { viewport: VIEWPORT, arrowBounds: ARROW_BOUNDS, excludedCorner };
+    fc.assert(
+      fc.property(poseArbitrary, positionArbitrary, (orientation, target) => {
+        const query = { ...layout, camera: { orientation, fovDeg: 90 }, target, isFrozen: false };
+
+        const { x, y } = computeAimGuidance(query, null).arrowPoint;
+
+        expect(x > excludedCorner.x && y < excludedCorner.y).toBe(false);
+      }),
+    );
+  });
+});

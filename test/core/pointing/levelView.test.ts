@@ -2,7 +2,7 @@ import fc from 'fast-check';
 
 import { convertHorizontalToEnu, type HorizontalPosition } from '@/core/astronomy/coordinates';
 import { computeRotationAngleDeg } from '@/core/math/quaternion';
-import { computeDraggedPosition, findLevelPosition, getStartingPosition } from '@/core/pointing/levelView';
+import { computeDraggedPosition, computeFramingPosition, findLevelPosition, getStartingPosition } from '@/core/pointing/levelView';
 import {
   computeEnuToCamera,
   createLevelOrientation,
@@ -133,6 +133,21 @@ describe('computeDraggedPosition', () => {
         ).toBeLessThan(1);
       }),
       { numRuns: 1000 },
+    );
+  });
+});
+
+describe('computeFramingPosition', () => {
+  it('draws a target on the centre line at the requested height', () => {
+    const targetArbitrary = positionArbitrary.filter(({ altitudeDeg }) => altitudeDeg > -25);
+    fc.assert(
+      fc.property(targetArbitrary, generateUniform(0, VIEWPORT.height / 2), fovArbitrary, (target, screenY, fovDeg) => {
+        const projection = createLevelProjection(computeFramingPosition(target, screenY, VIEWPORT, fovDeg), fovDeg);
+
+        const point = projectEnuToScreen(projection, convertHorizontalToEnu(target));
+
+        expect(point).toEqual({ x: expect.closeTo(VIEWPORT.width / 2), y: expect.closeTo(screenY) });
+      }),
     );
   });
 });

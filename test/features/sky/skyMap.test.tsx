@@ -40,7 +40,7 @@ describe('frame loop', () => {
       await sky.pointAt({ altitudeDeg: 45, azimuthDeg: 270 });
       expect(onRender).toHaveBeenCalled();
       onRender.mockClear();
-      for (let azimuthDeg = 271; azimuthDeg <= 300; azimuthDeg++)
+      for (let azimuthDeg = 272; azimuthDeg <= 300; azimuthDeg += 2)
         {sky.emitSample({ altitudeDeg: 45, azimuthDeg });}
       await sky.advanceTime();
       return onRender.mock.calls.length;

@@ -8,6 +8,7 @@ import { createSimulatedAttitude } from './standIns/simulatedAttitude';
 import { createSimulatedLocation } from './standIns/simulatedLocation';
 import { connectThroughNetwork, createSimulatedNetwork } from './standIns/simulatedNetwork';
 import { createSimulatedNotifier } from './standIns/simulatedNotifier';
+import { createSimulatedPhotoPicker } from './standIns/simulatedPhotoPicker';
 
 export type BaseServices = Omit<Services, 'billing'>;
 
@@ -24,6 +25,7 @@ export function createSimulation(baseServices: BaseServices): Simulation {
   const location = createSimulatedLocation(baseServices.location);
   const network = createSimulatedNetwork(baseServices.network);
   const notifier = createSimulatedNotifier(baseServices.notifier);
+  const photoPicker = createSimulatedPhotoPicker(baseServices.photoPicker);
   let faults: Faults = {};
 
   return {
@@ -37,12 +39,14 @@ export function createSimulation(baseServices: BaseServices): Simulation {
       location,
       network,
       notifier,
+      photoPicker,
     },
     applyScenario(scenario) {
       if (scenario.timeMs !== undefined) clock.setTimeMs(scenario.timeMs);
       if (scenario.location !== undefined) location.setResult(scenario.location);
       if (scenario.pose !== undefined) attitude.setPose(scenario.pose);
       if (scenario.notifierFault !== undefined) notifier.setFault(scenario.notifierFault);
+      if (scenario.nextPhoto !== undefined) photoPicker.setNextPhoto(scenario.nextPhoto);
       if (scenario.connectionType) network.setConnectionType(scenario.connectionType);
       if (scenario.faults) faults = scenario.faults;
       if (scenario.billing) {

@@ -40,6 +40,11 @@ export const SCENARIO_PRESETS: Record<string, Record<string, Scenario>> = {
     Denied: { notifierFault: 'denied' },
     'Scheduling fails': { notifierFault: 'failing' },
   },
+  'Next photo': {
+    Picker: { nextPhoto: null },
+    'Starry sample': { nextPhoto: 'sample' },
+    Cloudy: { nextPhoto: 'cloudy' },
+  },
   Clock: {
     Now: { timeMs: null },
     'In 5 days': { timeMs: Date.now() + 5.1 * MS_PER_DAY },

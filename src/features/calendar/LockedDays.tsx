@@ -39,6 +39,7 @@ interface Props {
 /** Stands in for the days after tonight. It receives only their event count, so it can reveal nothing else. */
 export function LockedDays({ access, eventCount }: Props) {
   const navigation = useNavigation();
+  const palette = usePalette();
   const { icon, message, actionLabel } = PROMPTS[access];
   return (
     <Section title={`Next ${CALENDAR_DAY_COUNT} days`}>

@@ -1,8 +1,8 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Screen } from '@/components/Screen';
+import { Screen, useContentPadding } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { TextField } from '@/components/TextField';
 import { MAX_LINK_LENGTH } from '@/core/places/coordinateParser';
@@ -30,6 +30,13 @@ export function PlacePickerScreen({ route }: Props) {
   const navigation = useNavigation();
   const { selectedPlace, selectPlace } = usePlaceSelection(purpose);
   const [searchText, setSearchText] = useState('');
+  const scrollView = useRef<ScrollView>(null);
+  const contentPadding = useContentPadding();
+
+  function handleSearchChange(text: string) {
+    setSearchText(text);
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }
 
   function handleSelect(place: Place) {
     selectPlace(place);
@@ -50,31 +57,40 @@ export function PlacePickerScreen({ route }: Props) {
           placeholder="Town, city or park"
           maxLength={MAX_LINK_LENGTH}
           value={searchText}
-          onChangeText={setSearchText}
+          onChangeText={handleSearchChange}
         />
       </View>
     </>
   );
 
   return (
-    <Screen header={header}>
-      <PlaceSearchResults
-        searchText={searchText.trim()}
-        selectedPlace={selectedPlace}
-        onSelect={handleSelect}
-        onEnterCoordinates={openCoordinates}
+    <Screen header={header} isScrollable={false}>
+      <ScrollView
+        ref={scrollView}
+        contentContainerStyle={[styles.content, contentPadding]}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
       >
-        <PlaceShortcuts
-          purpose={purpose}
-          initialFailure={locationFailure}
+        <PlaceSearchResults
+          searchText={searchText.trim()}
+          selectedPlace={selectedPlace}
+          onSelect={handleSelect}
           onEnterCoordinates={openCoordinates}
-        />
-        <RecentPlaces selectedPlace={selectedPlace} onSelect={handleSelect} />
-      </PlaceSearchResults>
+        >
+          <PlaceShortcuts
+            purpose={purpose}
+            initialFailure={locationFailure}
+            onEnterCoordinates={openCoordinates}
+          />
+          <RecentPlaces selectedPlace={selectedPlace} onSelect={handleSelect} />
+        </PlaceSearchResults>
+      </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.lg },
   searchField: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
 });

@@ -53,7 +53,8 @@ export interface LocationState {
   refreshOwnPlace(): Promise<void>;
 }
 
-function addRecentPlace(recentPlaces: readonly Place[], place: Place): Place[] {
+function addRecentPlace(recentPlaces: readonly Place[], place: Place | null): readonly Place[] {
+  if (place?.source !== 'search' && place?.source !== 'darkPlace') return recentPlaces;
   return [place, ...recentPlaces.filter(({ id }) => id !== place.id)].slice(0, MAX_RECENT_PLACE_COUNT);
 }
 
@@ -74,8 +75,7 @@ export async function createLocationStore(
     browsedPlace: null,
     recentPlaces: [],
     browsePlace(place) {
-      const { recentPlaces } = get();
-      set({ browsedPlace: place, recentPlaces: place ? addRecentPlace(recentPlaces, place) : recentPlaces });
+      set({ browsedPlace: place, recentPlaces: addRecentPlace(get().recentPlaces, place) });
     },
     chooseOwnPlace(place) {
       fixController.abort();

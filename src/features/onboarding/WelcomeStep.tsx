@@ -17,8 +17,10 @@ export function WelcomeStep({ onContinue }: { onContinue(): void }) {
       button={<Button label="Get started" onPress={onContinue} />}
     >
       <AppText variant="largeBody" tone="secondary" isCentered style={styles.introduction}>
-        Hold up your phone to name the stars, planets and constellations. No account, no ads, and no signal
-        needed.
+        Hold up your phone to name the stars, planets and constellations above you.
+      </AppText>
+      <AppText variant="secondary" tone="muted" isCentered>
+        No account. No ads. Works offline.
       </AppText>
     </OnboardingStep>
   );
@@ -39,6 +41,6 @@ function StarwendMark() {
 }
 
 const styles = StyleSheet.create({
-  introduction: { paddingHorizontal: SPACING.md, paddingBottom: SPACING.sm },
+  introduction: { paddingHorizontal: SPACING.md },
   mark: { width: 96, height: 96 },
 });

@@ -1,14 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
-import { ActivityIndicator } from 'react-native';
+import { useEffect, useState } from 'react';
 
-import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
-import { useAppStore } from '@/hooks/useApp';
-import { usePalette } from '@/hooks/usePalette';
+import type { Place } from '@/core/places/place';
+import { useApp, useAppStore } from '@/hooks/useApp';
 import type { LocationFailure } from '@/services/location';
 
+import { DeviceLocationRow } from './DeviceLocationRow';
 import { LocationFailureBanner } from './LocationFailureBanner';
 import { PlaceRow } from './PlaceRow';
 import { useDeviceLocation } from './useDeviceLocation';
@@ -24,52 +23,48 @@ interface Props {
 /** The picker's alternatives to a search: the own place, the device's position and coordinates. */
 export function PlaceShortcuts({ purpose, initialFailure, onEnterCoordinates }: Props) {
   const navigation = useNavigation();
-  const palette = usePalette();
-  const { ownPlace, browsedPlace, browsePlace } = useAppStore('location', (location) => location);
+  const locationStore = useApp().stores.location;
+  const { ownPlace, browsedPlace, browsePlace, chooseOwnPlace } = useAppStore('location', (state) => state);
   const [failure, setFailure] = useState(initialFailure);
   const [isLocating, locateDevice] = useDeviceLocation((status) =>
-    status === 'located' ? selectOwnPlace() : setFailure(status),
+    status === 'located' ? returnToOwnPlace() : setFailure(status),
   );
-  const isOwnPlaceSelected = purpose === 'own' || browsedPlace === null;
-  const deviceFix = ownPlace?.source === 'gps' ? ownPlace : null;
+  const isBrowsing = purpose === 'browse';
 
-  function selectOwnPlace() {
-    if (purpose === 'browse') browsePlace(null);
+  // A refresh on resume can succeed while the picker is open.
+  useEffect(
+    () =>
+      locationStore.subscribe((state, previousState) => {
+        if (state.ownPlace !== previousState.ownPlace) setFailure(undefined);
+      }),
+    [locationStore],
+  );
+
+  function returnToOwnPlace() {
+    if (isBrowsing) browsePlace(null);
     navigation.goBack();
   }
 
-  // While browsing, an existing own place is only returned to, never replaced.
-  const hasOwnPlaceRow = ownPlace !== null && (purpose === 'browse' || !deviceFix);
-  const hasDeviceRow = ownPlace === null || purpose === 'own';
-  const deviceSubtitle = deviceFix
-    ? `${deviceFix.label} · follows you as you travel`
-    : 'Follows you as you travel';
-  const deviceCheckmark = deviceFix && <Icon name="checkmark" />;
+  function keepOwnPlace(place: Place) {
+    // Choosing the place again discards a pending fix.
+    if (!isBrowsing) chooseOwnPlace(place);
+    returnToOwnPlace();
+  }
 
   return (
     <>
       {failure && !isLocating && <LocationFailureBanner failure={failure} onRetry={locateDevice} />}
       <RowGroup>
-        {hasOwnPlaceRow && (
+        {ownPlace && (isBrowsing || ownPlace.source !== 'gps') && (
           <PlaceRow
             place={ownPlace}
-            icon="home-outline"
+            icon={ownPlace.source === 'gps' ? 'navigate-outline' : 'home-outline'}
             subtitle="My location"
-            isSelected={isOwnPlaceSelected}
-            onPress={selectOwnPlace}
+            isSelected={!isBrowsing || browsedPlace === null}
+            onPress={() => keepOwnPlace(ownPlace)}
           />
         )}
-        {hasDeviceRow && (
-          <Row
-            icon="navigate-outline"
-            title="Use my location"
-            subtitle={isLocating ? 'Finding your location…' : deviceSubtitle}
-            trailing={isLocating ? <ActivityIndicator color={palette.accent} /> : deviceCheckmark}
-            aria-busy={isLocating}
-            aria-selected={deviceFix !== null}
-            onPress={locateDevice}
-          />
-        )}
+        {(!ownPlace || !isBrowsing) && <DeviceLocationRow isLocating={isLocating} onPress={locateDevice} />}
         <Row
           icon="globe-outline"
           title="Enter coordinates"

@@ -4,14 +4,15 @@ import { useAppStore } from '@/hooks/useApp';
 
 import { PlaceList, type PlaceListProps } from './PlaceList';
 
+/** Lists the recent places other than the own place, which has a row of its own. */
 export function RecentPlaces(listProps: Omit<PlaceListProps, 'places'>) {
-  const recentPlaces = useAppStore('location', (location) => location.recentPlaces);
-  const clearRecentPlaces = useAppStore('location', (location) => location.clearRecentPlaces);
+  const { ownPlace, recentPlaces, clearRecentPlaces } = useAppStore('location', (location) => location);
+  const places = recentPlaces.filter(({ id }) => id !== ownPlace?.id);
 
-  if (recentPlaces.length === 0) return null;
+  if (places.length === 0) return null;
   return (
     <Section title="Recent">
-      <PlaceList places={recentPlaces} {...listProps} />
+      <PlaceList places={places} {...listProps} />
       <Button label="Clear recent places" variant="plain" size="medium" onPress={clearRecentPlaces} />
     </Section>
   );

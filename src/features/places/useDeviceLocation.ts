@@ -5,8 +5,6 @@ import { usePendingAction } from './usePendingAction';
 
 /** Returns whether the device is being located, and the function that asks for permission and locates it. */
 export function useDeviceLocation(onResult: (status: LocationStatus) => void) {
-  return usePendingAction(
-    useAppStore('location', (location) => location.locateDevice),
-    onResult,
-  );
+  const locateDevice = useAppStore('location', (location) => location.locateDevice);
+  return usePendingAction(locateDevice, onResult);
 }

@@ -1,27 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useState } from 'react';
 
 /**
- * Returns whether `performAction` is running, and the function that starts it. `onResult` is not called after the
- * component unmounts, so a slow result cannot navigate or select for a user who has left. `performAction` must not reject.
+ * Returns whether `performAction`, which must not reject, is running, and the function that starts it. `onResult` is
+ * called only while the component is mounted on the focused screen, so a slow result cannot act for a user who left.
  */
 export function usePendingAction<Args extends unknown[], Result>(
   performAction: (...args: Args) => Promise<Result>,
   onResult: (result: Result) => void,
 ): [isPending: boolean, startAction: (...args: Args) => void] {
+  const navigation = useNavigation();
   const [pendingResult, setPendingResult] = useState<Promise<Result> | null>(null);
-  const handleResult = useEffectEvent(onResult);
+  const handleResult = useEffectEvent((result: Result) => {
+    setPendingResult(null);
+    if (navigation.isFocused()) onResult(result);
+  });
 
   useEffect(() => {
     let isMounted = true;
     void pendingResult?.then((result) => {
-      if (!isMounted) return;
-      setPendingResult(null);
-      handleResult(result);
+      if (isMounted) handleResult(result);
     });
     return () => {
       isMounted = false;
     };
   }, [pendingResult]);
 
-  return [pendingResult !== null, (...args) => setPendingResult(pendingResult ?? performAction(...args))];
+  function startAction(...args: Args) {
+    if (!pendingResult) setPendingResult(performAction(...args));
+  }
+
+  return [pendingResult !== null, startAction];
 }

@@ -15,7 +15,7 @@ import type { LocationFailure } from '@/services/location';
 import { SPACING } from '@/theme/tokens';
 
 const HEADER_TEXTS: Record<PlacePurpose, { title: string; subtitle: string }> = {
-  own: { title: 'Where are you?', subtitle: 'For your sky map, reminders and widgets' },
+  own: { title: 'Where are you?', subtitle: 'For your sky map and reminders' },
   browse: { title: 'Choose a place', subtitle: 'Reminders still use your own location' },
 };
 

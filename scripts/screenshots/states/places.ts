@@ -4,14 +4,16 @@ import type { LocationFailure } from '@/services/location';
 import { RECENT_PLACES_RECORD } from '@/state/locationStore';
 import { serializeRecord } from '@/state/persistence';
 import { CAPE_TOWN, MOAB, SYDNEY, TROMSO } from '@dev/samplePlaces';
-import { pressButton, waitForText } from '@scripts/browser/actions';
+import type { Faults } from '@dev/standIns/faults';
+import { openTab, pressButton, waitForText } from '@scripts/browser/actions';
 import { FRESH_INSTALL, requestLocationInOnboarding } from '@scripts/browser/onboarding';
 import { applyScenario, type AppSetup } from '@scripts/browser/openApp';
 import { searchPlaces } from '@scripts/browser/placePicker';
 import type { ScreenState } from '@scripts/screenshots/screenState';
 
+const SEARCH_INDEX_PREFIX = 'data/settlement-search';
+
 const SETUP_WITH_RECENT_PLACES: AppSetup = {
-  ...FRESH_INSTALL,
   storedValues: {
     [RECENT_PLACES_RECORD.key]: serializeRecord(RECENT_PLACES_RECORD, {
       recentPlaces: [TROMSO, SYDNEY, CAPE_TOWN],
@@ -27,7 +29,7 @@ function definePickerState(
 ): ScreenState {
   return {
     name: `places-${name}`,
-    setup: SETUP_WITH_RECENT_PLACES,
+    setup: { ...FRESH_INSTALL, ...SETUP_WITH_RECENT_PLACES },
     async navigate(page) {
       await requestLocationInOnboarding(page, { status: 'located', observer: MOAB });
       await pressButton(page, /^Moab/);
@@ -48,6 +50,12 @@ function defineFailureState(name: string, expectedText: string, status: Location
   };
 }
 
+/** Returns the state of a search whose index is read with `faults`. */
+function defineAssetState(name: string, expectedText: string, faults: Faults): ScreenState {
+  const state = definePickerState(name, expectedText, (page) => searchPlaces(page, 'tromso'));
+  return { ...state, setup: { ...state.setup, scenario: { faults } } };
+}
+
 async function submitCoordinates(page: Page, latitude: string, longitude: string): Promise<void> {
   await pressButton(page, /^Enter coordinates/);
   await page.getByLabel('Latitude').fill(latitude);
@@ -56,9 +64,20 @@ async function submitCoordinates(page: Page, latitude: string, longitude: string
 }
 
 export const SCREEN_STATES: ScreenState[] = [
+  {
+    name: 'places-browse',
+    setup: SETUP_WITH_RECENT_PLACES,
+    async navigate(page) {
+      await openTab(page, 'Calendar');
+      await pressButton(page, /Change place/);
+      await waitForText(page, 'Cape Town');
+    },
+  },
   definePickerState('recent', 'Cape Town'),
   definePickerState('results', 'Dark place', (page) => searchPlaces(page, 'joshua')),
   definePickerState('no-results', 'No places found', (page) => searchPlaces(page, 'Hobbiton')),
+  defineAssetState('loading', 'Loading places…', { pendingAssetPrefix: SEARCH_INDEX_PREFIX }),
+  defineAssetState('load-failed', 'Couldn’t load places', { failingAssetPrefix: SEARCH_INDEX_PREFIX }),
   definePickerState('pasted-pair', '33.87° S', (page) => searchPlaces(page, '-33.87, 151.21')),
   definePickerState('locating', 'Finding your location…', async (page) => {
     await applyScenario(page, { location: { status: 'pending' } });

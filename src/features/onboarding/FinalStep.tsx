@@ -40,7 +40,7 @@ export function FinalStep() {
         <SwitchRow
           icon="stats-chart-outline"
           title="Send usage statistics"
-          subtitle="Optional. Helps us improve."
+          subtitle="Optional"
           isOn={analyticsOn}
           onChange={(isOn) => updateSettings({ analyticsOn: isOn })}
         />

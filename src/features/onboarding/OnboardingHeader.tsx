@@ -1,6 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 
+import { Glass } from '@/components/Glass';
 import { RoundButton } from '@/components/RoundButton';
 import { useBackButton } from '@/hooks/useBackButton';
 import { usePalette } from '@/hooks/usePalette';
@@ -23,7 +24,7 @@ export function OnboardingHeader({ stepIndex, stepCount, onBack }: Props) {
       <View style={styles.side}>
         {canGoBack && <RoundButton icon="chevron-back" label="Back" onPress={onBack} />}
       </View>
-      <View
+      <Glass
         accessible
         role="progressbar"
         aria-label={`Step ${stepIndex + 1} of ${stepCount}`}
@@ -39,7 +40,7 @@ export function OnboardingHeader({ stepIndex, stepCount, onBack }: Props) {
             ]}
           />
         ))}
-      </View>
+      </Glass>
       <View style={styles.side} />
     </View>
   );
@@ -59,7 +60,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm,
   },
   side: { width: MIN_TOUCH_SIZE, height: MIN_TOUCH_SIZE },
-  dots: { flexDirection: 'row', gap: SPACING.sm },
+  dots: { flexDirection: 'row', gap: SPACING.sm, padding: SPACING.sm },
   dot: { width: 7, height: 7, borderRadius: RADII.pill, opacity: 0.4 },
   currentDot: { width: 22, opacity: 1 },
 });

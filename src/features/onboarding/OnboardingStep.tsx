@@ -8,7 +8,7 @@ import { usePalette } from '@/hooks/usePalette';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { FADE_DURATION_MS, SPACING } from '@/theme/tokens';
 
-const SCRIM_HEIGHT = 130;
+const MAX_SCRIM_HEIGHT = 104;
 
 interface Props {
   /** Shown above the overline, where the sky fades out. */
@@ -39,15 +39,17 @@ export function OnboardingStep({ image, overline, title, button, children }: Pro
       >
         <LinearGradient colors={[palette.transparent, palette.background]} style={styles.scrim}>
           {image}
-          <AppText variant="wordmark" tone="accent" isCentered>
-            {overline}
-          </AppText>
         </LinearGradient>
         <View style={background}>
           <Animated.View entering={FadeIn.duration(FADE_DURATION_MS)} style={styles.content}>
-            <AppText role="heading" variant="largeTitle" isCentered>
-              {title}
-            </AppText>
+            <View>
+              <AppText variant="wordmark" tone="accent" isCentered>
+                {overline}
+              </AppText>
+              <AppText role="heading" variant="largeTitle" isCentered>
+                {title}
+              </AppText>
+            </View>
             {children}
           </Animated.View>
         </View>
@@ -59,11 +61,12 @@ export function OnboardingStep({ image, overline, title, button, children }: Pro
 
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1, justifyContent: 'flex-end' },
-  scrim: { minHeight: SCRIM_HEIGHT, alignItems: 'center', justifyContent: 'flex-end', gap: SPACING.sm },
+  /** On a short screen, the scrim shrinks before the content scrolls. */
+  scrim: { flexGrow: 1, minHeight: SPACING.lg, maxHeight: MAX_SCRIM_HEIGHT, alignItems: 'center' },
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.screen,
-    paddingTop: SPACING.xs,
+
     paddingBottom: SPACING.md,
   },
   footer: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.sm },

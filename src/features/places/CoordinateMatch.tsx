@@ -16,7 +16,7 @@ interface Props {
 export function CoordinateMatch({ text, onSelect }: Props) {
   const pair = parseCoordinatePair(text);
   if (pair.status === 'invalid')
-    return <Banner icon="alert-circle-outline" tone="warning" message={pair.message} />;
+    {return <Banner icon="alert-circle-outline" tone="warning" message={pair.message} />;}
   return (
     <>
       <RowGroup isAccented>

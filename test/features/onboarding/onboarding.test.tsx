@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { MOAB } from '@dev/samplePlaces';
 import type { SimulatedLocationResult } from '@dev/standIns/simulatedLocation';
@@ -91,6 +92,19 @@ describe('steps', () => {
     expect(await screen.findByRole('tab', { name: 'Sky' })).toBeSelected();
   });
 });
+
+if (Platform.OS === 'android') {
+  it('closes the picker and then returns one step with the system back button', async () => {
+    const pressSystemBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    await launchAndRequestLocation({ status: 'denied' });
+
+    await pressSystemBack();
+    expect(screen.getByRole('progressbar', { name: 'Step 3 of 3' })).toBeOnTheScreen();
+
+    await pressSystemBack();
+    expect(screen.getByRole('progressbar', { name: 'Step 2 of 3' })).toBeOnTheScreen();
+  });
+}
 
 describe('usage statistics', () => {
   it('sends nothing unless the user agrees', async () => {

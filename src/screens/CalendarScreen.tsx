@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 
+import { BundledDataError } from '@/components/BundledDataError';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
@@ -7,7 +8,6 @@ import { TabHeader } from '@/components/TabHeader';
 import { isSupportedTime, UNSUPPORTED_DATE_MESSAGE } from '@/core/astronomy/ephemerisLayout';
 import type { Place } from '@/core/places/place';
 import { CalendarList } from '@/features/calendar/CalendarList';
-import { SkyDataError } from '@/features/calendar/SkyDataError';
 import { NoPlaceState } from '@/features/places/NoPlaceState';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { useSkyTables } from '@/hooks/useSkyTables';
@@ -60,7 +60,7 @@ function PlaceCalendar({ nowMs, ...placeProps }: { place: Place; isOwnPlace: boo
   return (
     <StatusScreen>
       {tables.status === 'failed' ? (
-        <SkyDataError onRetry={tables.retry} />
+        <BundledDataError title="Couldn’t load the sky data" onRetry={tables.retry} />
       ) : (
         <LoadingState message="Working out tonight’s sky…" />
       )}

@@ -1,13 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 
+import { BundledDataError } from '@/components/BundledDataError';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
 import { Screen } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import type { Place } from '@/core/places/place';
 import { EventDetail } from '@/features/calendar/EventDetail';
-import { SkyDataError } from '@/features/calendar/SkyDataError';
 import { useEventLookup } from '@/features/calendar/useEventLookup';
 import { useOpenCalendarAction } from '@/features/calendar/useOpenCalendarAction';
 import { NoPlaceState } from '@/features/places/NoPlaceState';
@@ -41,7 +41,9 @@ function PlaceEvent({ eventId, place, isOwnPlace }: { eventId: string; place: Pl
   return (
     <StatusScreen>
       {lookup.status === 'loading' && <LoadingState message="Finding the event…" />}
-      {lookup.status === 'failed' && <SkyDataError onRetry={lookup.retry} />}
+      {lookup.status === 'failed' && (
+        <BundledDataError title="Couldn’t load the sky data" onRetry={lookup.retry} />
+      )}
       {lookup.value?.outcome === 'unknownId' && (
         <EmptyState
           icon="help-outline"

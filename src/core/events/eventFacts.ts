@@ -15,7 +15,7 @@ import type { NewMoonEvent, SkyEvent } from './skyEvent';
 export interface EventFact {
   readonly label: string;
   readonly value: string;
-  readonly note: string;
+  readonly caption: string;
 }
 
 /** When and where to look, as the detail of an event shows it. */
@@ -30,7 +30,7 @@ function describeInstant(label: string, timeMs: number, timeFormat: TimeFormat):
   return {
     label,
     value: formatClockTime(timeMs, timeFormat),
-    note: formatDate(getLocalDate(timeMs, timeFormat.getUtcOffsetMs)),
+    caption: formatDate(getLocalDate(timeMs, timeFormat.getUtcOffsetMs)),
   };
 }
 
@@ -44,7 +44,7 @@ function describeNewMoonFacts(
     headlineLabel: 'Fully dark',
     headline: capitalizeText(formatTimeRange(viewingWindow, timeFormat)),
     facts: [
-      { label: 'Darkness', value: formatIntervalDuration(viewingWindow), note: 'No moonlight' },
+      { label: 'Darkness', value: formatIntervalDuration(viewingWindow), caption: 'No moonlight' },
       instant,
     ],
   };
@@ -64,12 +64,12 @@ export function describeEventFacts(event: SkyEvent, timeFormat: TimeFormat): Eve
       {
         label: 'Altitude',
         value: `${Math.max(0, Math.round(altitudeDeg))}°`,
-        note: capitalizeText(describeAltitude(altitudeDeg)),
+        caption: capitalizeText(describeAltitude(altitudeDeg)),
       },
       {
         label: 'Direction',
         value: `${getCompassAbbreviation(azimuthDeg)} · ${normalizeDegrees(Math.round(azimuthDeg))}°`,
-        note: capitalizeText(getCompassName(azimuthDeg)),
+        caption: capitalizeText(getCompassName(azimuthDeg)),
       },
     ],
   };

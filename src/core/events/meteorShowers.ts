@@ -10,7 +10,7 @@ import { MS_PER_MINUTE, type TimeInterval } from '@/core/time/intervals';
 import {
   findNearestInterval,
   findPeakTime,
-  findPositiveIntervals,
+  findPositiveIntervalAround,
   type TimeFunction,
 } from '@/core/time/timeSearch';
 
@@ -93,10 +93,7 @@ function createShowerEvent(
   const meteorsPerHour = getRate(bestMs);
   const viewingWindow = findNearestInterval(intervals, bestMs);
   const getExcessRate = (timeMs: number) => getRate(timeMs) - BEST_HOURS_RATE_FRACTION * meteorsPerHour;
-  const bestHours = findNearestInterval(
-    findPositiveIntervals(getExcessRate, [viewingWindow], RATE_STEP_MS),
-    bestMs,
-  );
+  const bestHours = findPositiveIntervalAround(getExcessRate, bestMs, viewingWindow, RATE_STEP_MS);
   return {
     ...createCircumstances(ephemeris, site, { track, peakMs, bestMs, viewingWindow }),
     id: createEventId('meteorShower', peakMs, shower.code),

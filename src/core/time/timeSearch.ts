@@ -1,5 +1,5 @@
 import { findMaximum, findRoot, selectMaximum } from '@/core/math/numericSearch';
-import { interpolateLinear } from '@/core/math/scalars';
+import { clampValue, interpolateLinear } from '@/core/math/scalars';
 
 import { getDistanceToIntervalMs, getDurationMs, MS_PER_SECOND, type TimeInterval } from './intervals';
 
@@ -74,6 +74,30 @@ export function findPositiveIntervals(
       .map((startMs, index) => ({ startMs, endMs: startTimesMs[index + 1] ?? window.endMs }))
       .filter(({ startMs, endMs }) => startMs < endMs && evaluate((startMs + endMs) / 2) > 0);
   });
+}
+
+/**
+ * Returns the part of `window` around `positiveMs` in which `evaluate` stays positive, even if it is shorter than
+ * `stepMs`. `positiveMs` must be in `window`, and `evaluate` must be positive there.
+ */
+export function findPositiveIntervalAround(
+  evaluate: TimeFunction,
+  positiveMs: number,
+  window: TimeInterval,
+  stepMs: number,
+): TimeInterval {
+  function findBoundMs(limitMs: number): number {
+    let innerMs = positiveMs;
+    while (innerMs !== limitMs) {
+      const outerMs = clampValue(limitMs, innerMs - stepMs, innerMs + stepMs);
+      if (!(evaluate(outerMs) > 0))
+        return Math.round(findRoot(evaluate, innerMs, outerMs, ROOT_TOLERANCE_MS));
+      innerMs = outerMs;
+    }
+    return limitMs;
+  }
+
+  return { startMs: findBoundMs(window.startMs), endMs: findBoundMs(window.endMs) };
 }
 
 /** Returns evenly spaced instants at most `maxStepMs` apart, including both ends of `interval`. */

@@ -3,11 +3,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
+import { FigureRow } from '@/components/FigureRow';
 import { describeEventFacts } from '@/core/events/eventFacts';
 import type { SkyEvent } from '@/core/events/skyEvent';
 import type { Place } from '@/core/places/place';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
-import { SPACING } from '@/theme/tokens';
 
 import { TimeZoneNote } from './TimeZoneNote';
 
@@ -23,19 +23,7 @@ export function EventFactsCard({ event, place }: { event: SkyEvent; place: Place
         <TimeZoneNote place={place} interval={event} />
       </View>
       <Divider />
-      <View style={styles.facts}>
-        {facts.map(({ label, value, note }) => (
-          <View key={label} accessible style={[styles.lines, styles.fact]}>
-            <AppText variant="caption" tone="muted">
-              {label}
-            </AppText>
-            <AppText variant="value">{value}</AppText>
-            <AppText variant="caption" tone="muted">
-              {note}
-            </AppText>
-          </View>
-        ))}
-      </View>
+      <FigureRow figures={facts} />
     </Card>
   );
 }
@@ -43,6 +31,4 @@ export function EventFactsCard({ event, place }: { event: SkyEvent; place: Place
 const styles = StyleSheet.create({
   card: { gap: 12 },
   lines: { gap: 2 },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  fact: { flexGrow: 1 },
 });

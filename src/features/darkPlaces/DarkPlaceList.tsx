@@ -3,7 +3,7 @@ import { useCallback, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
-import { EmptyState } from '@/components/EmptyState';
+import { BundledDataError } from '@/components/BundledDataError';
 import { LoadingState } from '@/components/LoadingState';
 import { useContentPadding } from '@/components/Screen';
 import { SegmentedControl } from '@/components/SegmentedControl';
@@ -33,14 +33,7 @@ export function DarkPlaceList({ origin }: { origin: Place }) {
 
   if (darkPlaces.status === 'loading') return <LoadingState message="Finding dark places…" />;
   if (darkPlaces.status === 'failed') {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        title="Couldn’t load the dark places"
-        message="The list is stored on your phone, so you don’t need a connection. Try again, or restart Starwend."
-        action={{ label: 'Try again', onPress: darkPlaces.retry }}
-      />
-    );
+    return <BundledDataError title="Couldn’t load the dark places" onRetry={darkPlaces.retry} />;
   }
   return (
     <>

@@ -96,9 +96,9 @@ describe('describeEventFacts', () => {
       headlineLabel: 'When to look',
       headline: '15:51 – 18:36',
       facts: [
-        { label: 'Best time', value: '16:51', note: 'Sun, Dec 31' },
-        { label: 'Altitude', value: '7°', note: 'Very low' },
-        { label: 'Direction', value: 'NE · 62°', note: 'Northeast' },
+        { label: 'Best time', value: '16:51', caption: 'Sun, Dec 31' },
+        { label: 'Altitude', value: '7°', caption: 'Very low' },
+        { label: 'Direction', value: 'NE · 62°', caption: 'Northeast' },
       ],
     });
   });

@@ -20,7 +20,7 @@ export const PRIVACY_TEXT: LegalText = {
       heading: 'Photos',
       paragraphs: [
         'Starwend sees only the photos you choose, and reads them on your phone.',
-        `If a photo can’t be matched, you can agree to send it to help us improve Charts. It goes without its location data, with a random chart ID and the app’s version. We delete it after ${RETENTION_DAYS} days.`,
+        `If a photo can’t be matched, you can agree to send it to help us improve Charts. It goes without its location, time or camera details, with a random chart number and the app’s version. We delete it after ${RETENTION_DAYS} days.`,
       ],
     },
     {

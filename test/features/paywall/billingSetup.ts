@@ -17,8 +17,9 @@ export async function launchOnTab(
   setup?: UserSetup,
 ): Promise<FakeServices> {
   const services = createUserServices(setup);
-  for (const [key, value] of Object.entries(buildStoredEntitlement(null)))
+  for (const [key, value] of Object.entries(buildStoredEntitlement(null))) {
     services.storage.values.set(key, value);
+  }
   services.billing.updateConfiguration(billing);
   await launchApp(services);
   await openTab(tabName);

@@ -40,7 +40,13 @@ function definePhoneProject(platform) {
       '<rootDir>/test/support/setupPropertyTests.ts',
       '<rootDir>/test/support/setupPhoneTests.ts',
     ],
-    moduleNameMapper: { ...moduleNameMapper, '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src' },
+    moduleNameMapper: {
+      ...moduleNameMapper,
+      // Metro bundles these two from source, in which Babel finds their worklets.
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
+      '^react-native-gesture-handler/ReanimatedSwipeable$':
+        'react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    },
     sandboxInjectedGlobals,
   };
 }

@@ -15,11 +15,17 @@ const NIGHT_WIDGET_COLORS: typeof WIDGET_COLORS = {
 };
 
 /** iOS draws Lock Screen widgets in its own tint, and takes only the brightness of these colours. */
-export const LOCK_SCREEN_COLORS = { text: '#FFFFFF', moonLit: '#FFFFFF', moonUnlit: '#404040' };
+export const LOCK_SCREEN_COLORS = {
+  accent: '#FFFFFF',
+  text: '#FFFFFF',
+  moonLit: '#FFFFFF',
+  moonUnlit: '#404040',
+};
 
 /** Lengths and font sizes in points, shared by the iOS view, the Android view and the preview. */
 export const WIDGET_METRICS = {
   padding: 14,
+  compactPadding: 8,
   lineGap: 2,
   columnGap: 10,
   overlineSize: 11,
@@ -28,9 +34,9 @@ export const WIDGET_METRICS = {
   mediumTitleSize: 22,
   detailSize: 12,
   captionSize: 11,
-  lockScreenTitleSize: 14,
+  compactTitleSize: 14,
   glyphSize: 24,
-  lockScreenGlyphSize: 28,
+  compactGlyphSize: 28,
   mediumGlyphSize: 64,
   moonColumnWidth: 108,
 } as const;

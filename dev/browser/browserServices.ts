@@ -12,6 +12,7 @@ import type { FormatPreferences } from '@/services/deviceInfo';
 import type { Links } from '@/services/links';
 import type { BaseServices } from '@dev/simulation';
 import { createMemoryNotifier } from '@dev/standIns/memoryNotifier';
+import { createRecordingWidgets } from '@dev/standIns/recordingWidgets';
 import { createSimulatedNetwork } from '@dev/standIns/simulatedNetwork';
 
 import { browserPhotoServices } from './browserPhotoServices';
@@ -64,5 +65,6 @@ export function createBrowserServices(backendUrl: string): BaseServices {
     notifier: createMemoryNotifier(),
     readAssetBytes: fetchAssetBytes,
     storage: AsyncStorage,
+    widgets: createRecordingWidgets(),
   };
 }

@@ -17,6 +17,7 @@ import type { Notifier } from './notifier';
 import type { PhotoDecoder, PhotoFiles, PhotoPicker } from './photos';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage } from './storage';
+import type { Widgets } from './widgets';
 
 /** Everything outside the JavaScript runtime that the app uses. An entry point creates it and passes it to `App`. */
 export interface Services {
@@ -42,4 +43,5 @@ export interface Services {
   readonly readAssetBytes: ReadAssetBytes;
   readonly sharing: Sharing;
   readonly storage: KeyValueStorage;
+  readonly widgets: Widgets;
 }

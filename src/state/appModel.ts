@@ -10,6 +10,7 @@ import { createReminderStore } from './reminderStore';
 import { createSettingsStore } from './settingsStore';
 import { createSkyStore } from './skyStore';
 import { createUsageRecorder } from './usageStatistics';
+import { createWidgetStore } from './widgetStore';
 
 /** Creates the stores and restores them from storage. It reads no asset and makes no request. */
 export async function createAppModel(services: Services) {
@@ -37,6 +38,7 @@ export async function createAppModel(services: Services) {
       saveStatus: persistence.saveStatus,
       settings,
       sky: createSkyStore(),
+      widgets: createWidgetStore(),
     },
     recordUsage,
   };

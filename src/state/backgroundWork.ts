@@ -6,6 +6,7 @@ import { startEntitlementChecks } from './entitlementStore';
 import { startEnvironmentUpdates } from './environmentStore';
 import { startLocationUpdates } from './locationStore';
 import { startReminderUpdates } from './reminderUpdates';
+import { startWidgetUpdates } from './widgetUpdates';
 
 /** Starts everything that keeps the stores current while the app runs. */
 export function startBackgroundWork(appModel: AppModel): Unsubscribe {
@@ -16,6 +17,7 @@ export function startBackgroundWork(appModel: AppModel): Unsubscribe {
     startLocationUpdates(stores.location, stores.environment),
     startEntitlementChecks(stores.entitlement, services),
     startReminderUpdates(appModel),
+    startWidgetUpdates(appModel),
     startChartWork(stores, services),
   );
 }

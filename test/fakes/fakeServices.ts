@@ -7,6 +7,7 @@ import type { Services } from '@/services/services';
 import { createFakeBilling } from '@dev/billing/fakeBilling';
 import { createAdjustableClock, createFixedClock } from '@dev/standIns/adjustableClock';
 import { createEmitter } from '@dev/standIns/emitter';
+import { createRecordingWidgets } from '@dev/standIns/recordingWidgets';
 import { createSimulatedLocation } from '@dev/standIns/simulatedLocation';
 import { createSimulatedNetwork } from '@dev/standIns/simulatedNetwork';
 import { readAssetFile } from '@scripts/support/assetFiles';
@@ -68,6 +69,7 @@ export function createFakeServices() {
     notifier: createFakeNotifier(),
     readAssetBytes: jest.fn(readAssetFile),
     storage: createFakeStorage(),
+    widgets: createRecordingWidgets(),
   } satisfies Services;
 }
 

@@ -24,7 +24,7 @@ import { devicePhotoPicker } from './photoPicker';
 import { deviceSharing } from './sharing';
 
 /** Returns the services that need no custom native code, and therefore also run in Expo Go. */
-export function createDeviceServices(backendUrl: string): Omit<Services, 'billing'> {
+export function createDeviceServices(backendUrl: string): Omit<Services, 'billing' | 'widgets'> {
   return {
     attitude: createAttitudeSensor(),
     backend: createBackendClient(backendUrl, createFilePhotoPart),

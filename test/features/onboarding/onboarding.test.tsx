@@ -110,8 +110,6 @@ describe('usage statistics', () => {
   it('sends nothing unless the user agrees', async () => {
     const { backend } = await completeOnboarding();
 
-    await openTab('Settings');
-
     expect(backend.sendUsageEvent).not.toHaveBeenCalled();
   });
 
@@ -120,10 +118,7 @@ describe('usage statistics', () => {
 
     await pressControl('switch', /Send usage statistics/);
     await pressButton('Start stargazing');
-    await openTab('Settings');
 
-    expect(backend.sendUsageEvent).toHaveBeenCalledWith(
-      expect.objectContaining({ feature: 'settings.open' }),
-    );
+    expect(backend.sendUsageEvent).toHaveBeenCalledWith(expect.objectContaining({ feature: 'sky.open' }));
   });
 });

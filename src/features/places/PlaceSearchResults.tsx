@@ -1,5 +1,6 @@
 import { type ReactNode, useCallback } from 'react';
 
+import { BundledDataError } from '@/components/BundledDataError';
 import { EmptyState } from '@/components/EmptyState';
 import { LoadingState } from '@/components/LoadingState';
 import { hasCoordinatePairForm } from '@/core/places/coordinateParser';
@@ -32,14 +33,7 @@ export function PlaceSearchResults({ searchText, onEnterCoordinates, children, .
   }
   if (search.status === 'loading') return <LoadingState message="Loading places…" />;
   if (search.status === 'failed') {
-    return (
-      <EmptyState
-        icon="alert-circle-outline"
-        title="Couldn’t load places"
-        message="Something went wrong while reading the list of places."
-        action={{ label: 'Try again', onPress: search.retry }}
-      />
-    );
+    return <BundledDataError title="Couldn’t load places" onRetry={search.retry} />;
   }
   if (search.value.searchText === '') return children;
   if (search.value.places.length > 0) return <PlaceList places={search.value.places} {...listProps} />;

@@ -1,3 +1,6 @@
-const releaseConfig = require('../app.config');
+const createReleaseConfig = require('../app.config');
 
-module.exports = { ...releaseConfig, platforms: [...releaseConfig.platforms, 'web'] };
+module.exports = (context) => {
+  const releaseConfig = createReleaseConfig(context);
+  return { ...releaseConfig, platforms: [...releaseConfig.platforms, 'web'] };
+};

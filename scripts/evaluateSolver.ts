@@ -34,8 +34,9 @@ async function evaluatePhoto(
     return { file, status: 'unreadable', verdict: judgeResult(expected, null), message: photo.message };
   }
   const { result, durationMs } = solveTimed(photo.pixels, index);
-  if (result.status === 'failed')
-    {return { file, ...result, verdict: judgeResult(expected, null), durationMs };}
+  if (result.status === 'failed') {
+    return { file, ...result, verdict: judgeResult(expected, null), durationMs };
+  }
 
   const { camera, matchedStars, residualRmsPx } = result.solution;
   const errorsPx = measureOverlayErrorsPx(
@@ -74,8 +75,9 @@ runCommand(async (commandArguments) => {
     allowPositionals: true,
   });
   const randomFieldCount = Number(values['random-fields']);
-  if (!Number.isInteger(randomFieldCount) || (positionals.length === 0 && randomFieldCount <= 0))
-    {throw new Error(USAGE);}
+  if (!Number.isInteger(randomFieldCount) || (positionals.length === 0 && randomFieldCount <= 0)) {
+    throw new Error(USAGE);
+  }
 
   const index = await loadIndexWithCatalog(readAssetFile);
   const verdicts: Verdict[] = [];
@@ -84,8 +86,9 @@ runCommand(async (commandArguments) => {
     verdicts.push(evaluation.verdict);
   }
   for (const directory of positionals) {
-    for (const entry of await readManifest(directory))
-      {recordEvaluation(await evaluatePhoto(directory, entry, index));}
+    for (const entry of await readManifest(directory)) {
+      recordEvaluation(await evaluatePhoto(directory, entry, index));
+    }
   }
   for (let seed = 1; seed <= randomFieldCount; seed++) recordEvaluation(evaluateRandomField(seed, index));
 

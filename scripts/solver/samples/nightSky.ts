@@ -85,7 +85,7 @@ export async function renderNightSky(random: SeededRandom, scene: NightScene): P
     const height = Math.max(0, computeDotProduct(directionJ2000, zenithJ2000));
     const texelOffset = getTexelOffset(directionJ2000);
     const cloudDepth = isOvercast ? sampleCloud(xPx / 420, (1 + yPx / 750) ** 2) : -1;
-    const cloudOpacity = computeSmoothStep(-0.62, -0.3, cloudDepth);
+    const cloudOpacity = computeSmoothStep(-1, -0.7, cloudDepth);
 
     lightPlanes.forEach(({ levels }, channel) => {
       const clearLevel =

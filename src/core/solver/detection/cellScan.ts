@@ -8,6 +8,8 @@ export interface BoxFilter {
   readonly outerRadiusPx: number;
   /** The sampling interval of the scan. */
   readonly stepPx: number;
+  /** Makes contrasts comparable between filters. */
+  readonly weight: number;
 }
 
 /** A summary of a filter's response in square cells, in row-major order. */

@@ -1,7 +1,9 @@
 import { getLongEdgePx, type PhotoPixels, type PhotoPoint } from '@/core/photos/photoSize';
 
+import { mapYields } from '../mapYields';
+import { sortByScore } from '../ranking';
 import { allocateCellScan, type BoxFilter, type CellScan, measureClutter, scanCell } from './cellScan';
-import { computeCentroid, findCellPeak, type Peak } from './peaks';
+import { computeCentroid, findCellMaximum, type Maximum, measurePeak, type Peak } from './peaks';
 import { accumulateRows, allocateSummedAreaTable, type SummedAreaTable } from './summedAreaTable';
 
 export interface Detection extends PhotoPoint {
@@ -11,12 +13,15 @@ export interface Detection extends PhotoPoint {
   readonly clutter: number;
 }
 
-/** From sharp points to saturated discs about 35 px across. */
+/**
+ * From sharp points to saturated discs about 35 px across. The weights grow more slowly than the widths,
+ * so that a wide faint patch, such as a nebula, ranks below a sharp star.
+ */
 const FILTERS: readonly BoxFilter[] = [
-  { innerRadiusPx: 1, outerRadiusPx: 3, stepPx: 2 },
-  { innerRadiusPx: 2, outerRadiusPx: 6, stepPx: 3 },
-  { innerRadiusPx: 5, outerRadiusPx: 12, stepPx: 6 },
-  { innerRadiusPx: 11, outerRadiusPx: 24, stepPx: 10 },
+  { innerRadiusPx: 1, outerRadiusPx: 3, stepPx: 2, weight: 1 },
+  { innerRadiusPx: 2, outerRadiusPx: 6, stepPx: 3, weight: 1.45 },
+  { innerRadiusPx: 5, outerRadiusPx: 12, stepPx: 6, weight: 2.65 },
+  { innerRadiusPx: 11, outerRadiusPx: 24, stepPx: 10, weight: 4.6 },
 ];
 
 const CLUTTER_FILTER_INDEX = 1;
@@ -24,54 +29,64 @@ const CLUTTER_FILTER_INDEX = 1;
 const TILES_PER_LONG_EDGE = 14;
 const MAX_DETECTIONS_PER_TILE = 4;
 const ROWS_PER_SLICE = 64;
-const PEAKS_PER_SLICE = 32;
-/** Building the table, applying each filter and merging the peaks. */
+/** Building the table, applying each filter and selecting the peaks. */
 const PASS_COUNT = FILTERS.length + 2;
 
-function* findPeaks(table: SummedAreaTable, scan: CellScan): Generator<number, Peak[]> {
+/** Adds the maxima of one filter to `tiles`. */
+function* collectMaxima(table: SummedAreaTable, scan: CellScan, tiles: Maximum[][]): Generator<number, void> {
   const { columnCount, rowCount } = scan;
-  const peaks: Peak[] = [];
-  // Peak finding runs one row behind the scan, because the noise estimate needs the row below.
+  const tileSizePx = getLongEdgePx(table) / TILES_PER_LONG_EDGE;
+  // The search for maxima runs one row behind the scan, because the noise estimate needs the row below.
   for (let row = 0; row <= rowCount; row++) {
     for (let column = 0; row < rowCount && column < columnCount; column++) scanCell(table, scan, column, row);
     for (let column = 0; row > 0 && column < columnCount; column++) {
-      const peak = findCellPeak(table, scan, column, row - 1);
-      if (peak) peaks.push(peak);
+      const maximum = findCellMaximum(table, scan, column, row - 1);
+      if (!maximum) continue;
+      const tileRow = Math.floor(maximum.yPx / tileSizePx);
+      tiles[tileRow * TILES_PER_LONG_EDGE + Math.floor(maximum.xPx / tileSizePx)].push(maximum);
     }
     yield (1 + FILTERS.indexOf(scan.filter) + row / (rowCount + 1)) / PASS_COUNT;
   }
-  return peaks;
 }
 
-function overlapsAny({ xPx, yPx, filter }: Peak, others: readonly Peak[]): boolean {
-  for (let index = 0; index < others.length; index++) {
-    const other = others[index];
-    const deltaX = other.xPx - xPx;
-    const deltaY = other.yPx - yPx;
-    const minDistancePx = other.filter.outerRadiusPx + filter.outerRadiusPx;
+/** Several filters, or neighbouring cells, may find the same star. */
+function overlapsAny({ xPx, yPx, filter }: Maximum | Peak, peaks: readonly Peak[]): boolean {
+  for (let index = 0; index < peaks.length; index++) {
+    const peak = peaks[index];
+    const deltaX = peak.xPx - xPx;
+    const deltaY = peak.yPx - yPx;
+    const minDistancePx = peak.filter.outerRadiusPx + filter.outerRadiusPx;
     if (deltaX * deltaX + deltaY * deltaY < minDistancePx * minDistancePx) return true;
   }
   return false;
 }
 
-/** Returns the centroids of the strongest peaks. Of the peaks that several filters find in one star, one remains. */
-function* mergePeaks(
+function selectTilePeaks(table: SummedAreaTable, maxima: readonly Maximum[]): Peak[] {
+  const peaks: Peak[] = [];
+  for (const maximum of sortByScore(maxima, ({ response, filter }) => -response * filter.weight)) {
+    const peak = overlapsAny(maximum, peaks) ? null : measurePeak(table, maximum);
+    if (peak) peaks.push(peak);
+    if (peaks.length === MAX_DETECTIONS_PER_TILE) break;
+  }
+  return peaks;
+}
+
+function* selectDetections(
   table: SummedAreaTable,
   clutterScan: CellScan,
-  peaks: Peak[],
-): Generator<number, Detection[]> {
-  peaks.sort((a, b) => b.strength - a.strength || a.yPx - b.yPx || a.xPx - b.xPx);
-  const tileSizePx = getLongEdgePx(table) / TILES_PER_LONG_EDGE;
-  const tileCounts = new Uint8Array(TILES_PER_LONG_EDGE * TILES_PER_LONG_EDGE);
-  const keptPeaks: Peak[] = [];
+  tiles: readonly Maximum[][],
+): Generator<void, Detection[]> {
+  const peaks: Peak[] = [];
+  for (const maxima of tiles) {
+    yield;
+    peaks.push(...selectTilePeaks(table, maxima));
+  }
+  const distinctPeaks: Peak[] = [];
   const detections: Detection[] = [];
-  for (let index = 0; index < peaks.length; index++) {
-    if (index % PEAKS_PER_SLICE === 0) yield (PASS_COUNT - 1) / PASS_COUNT;
-    const peak = peaks[index];
-    const tile = Math.floor(peak.yPx / tileSizePx) * TILES_PER_LONG_EDGE + Math.floor(peak.xPx / tileSizePx);
-    if (tileCounts[tile] === MAX_DETECTIONS_PER_TILE || overlapsAny(peak, keptPeaks)) continue;
-    tileCounts[tile]++;
-    keptPeaks.push(peak);
+  for (const peak of sortByScore(peaks, ({ strength }) => -strength)) {
+    yield;
+    if (overlapsAny(peak, distinctPeaks)) continue;
+    distinctPeaks.push(peak);
     const { xPx, yPx } = computeCentroid(table, peak);
     detections.push({ xPx, yPx, strength: peak.strength, clutter: measureClutter(clutterScan, peak) });
   }
@@ -86,7 +101,10 @@ export function* detectStars(pixels: PhotoPixels): Generator<number, Detection[]
     accumulateRows(table, pixels, row, Math.min(row + ROWS_PER_SLICE, pixels.heightPx));
   }
   const scans = FILTERS.map((filter) => allocateCellScan(table, filter));
-  let peaks: Peak[] = [];
-  for (const scan of scans) peaks = peaks.concat(yield* findPeaks(table, scan));
-  return yield* mergePeaks(table, scans[CLUTTER_FILTER_INDEX], peaks);
+  const tiles = Array.from({ length: TILES_PER_LONG_EDGE ** 2 }, (): Maximum[] => []);
+  for (const scan of scans) yield* collectMaxima(table, scan, tiles);
+  return yield* mapYields(
+    selectDetections(table, scans[CLUTTER_FILTER_INDEX], tiles),
+    () => 1 - 1 / PASS_COUNT,
+  );
 }

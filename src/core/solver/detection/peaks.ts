@@ -4,7 +4,7 @@ import { type BoxFilter, type CellScan, isNoiseBelow } from './cellScan';
 import { computeBoxMean, containsBox, type SummedAreaTable } from './summedAreaTable';
 
 /** A local maximum of a filter's response, at a whole pixel. */
-interface Maximum extends PhotoPoint {
+export interface Maximum extends PhotoPoint {
   readonly filter: BoxFilter;
   readonly response: number;
 }
@@ -30,8 +30,6 @@ const RING_SAMPLE_COUNT = 16;
 /** The number of brightest and of darkest ring samples to ignore, which allows a neighbouring star. */
 const RING_OUTLIER_COUNT = 1;
 const MIN_CONTRAST_TO_RING_SPREAD = 2;
-/** Below 1, so that a wide faint patch, such as a nebula, ranks below a sharp star. */
-const WIDTH_EXPONENT = 0.75;
 /** The share of a peak's contrast below which a pixel has no weight in the centroid. */
 const CENTROID_THRESHOLD_SHARE = 0.25;
 
@@ -93,28 +91,31 @@ function hasRidge(
   );
 }
 
-/**
- * Returns the cell's maximum if it stands out from the noise and from an even surrounding, otherwise null.
- * Leaves, windows, wires and cloud edges have an uneven surrounding.
- */
-export function findCellPeak(
+/** Returns a cell's maximum if it stands out from the noise, otherwise null. */
+export function findCellMaximum(
   table: SummedAreaTable,
   scan: CellScan,
   column: number,
   row: number,
-): Peak | null {
+): Maximum | null {
   const { filter } = scan;
   const cellIndex = row * scan.columnCount + column;
   const responseBound = scan.maxResponses[cellIndex] / MIN_SAMPLED_SHARE;
   if (!isNoiseBelow(scan, column, row, responseBound / MIN_SIGNAL_TO_NOISE)) return null;
 
   const maximum = refineMaximum(table, filter, scan.maxXs[cellIndex], scan.maxYs[cellIndex]);
-  if (!isNoiseBelow(scan, column, row, maximum.response / MIN_SIGNAL_TO_NOISE)) return null;
+  return isNoiseBelow(scan, column, row, maximum.response / MIN_SIGNAL_TO_NOISE) ? maximum : null;
+}
 
+/**
+ * Returns `maximum` as a peak if it stands out from an even surrounding, otherwise null.
+ * Leaves, windows, wires and cloud edges have an uneven surrounding.
+ */
+export function measurePeak(table: SummedAreaTable, maximum: Maximum): Peak | null {
   const ring = RING_ANGLES_RAD.map((_, directionIndex) => sampleAround(table, maximum, directionIndex, 1));
   const sortedRing = ring.filter((luminance) => luminance >= 0).sort((a, b) => a - b);
   if (sortedRing.length < RING_SAMPLE_COUNT / 2) return null;
-  const { xPx, yPx } = maximum;
+  const { xPx, yPx, filter } = maximum;
   const background = sortedRing[sortedRing.length >> 1];
   const spread = sortedRing[sortedRing.length - 1 - RING_OUTLIER_COUNT] - sortedRing[RING_OUTLIER_COUNT];
   const contrast = computeBoxMean(table, xPx, yPx, filter.innerRadiusPx) - background;
@@ -126,13 +127,13 @@ export function findCellPeak(
     yPx,
     filter,
     background,
-    strength: (contrast - spread) * (2 * filter.innerRadiusPx + 1) ** WIDTH_EXPONENT,
+    strength: (contrast - spread) * filter.weight,
   };
 }
 
 /** Returns the luminance-weighted centre of a peak. */
 export function computeCentroid(table: SummedAreaTable, { xPx, yPx, filter, background }: Peak): PhotoPoint {
-  const radiusPx = (filter.innerRadiusPx + filter.outerRadiusPx) >> 1;
+  const radiusPx = 2 * filter.innerRadiusPx;
   const contrast = computeBoxMean(table, xPx, yPx, filter.innerRadiusPx) - background;
   const threshold = background + CENTROID_THRESHOLD_SHARE * contrast;
   let weightSum = 0;

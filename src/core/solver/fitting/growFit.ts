@@ -12,7 +12,7 @@ import { type Lens, type PhotoCamera, projectJ2000ToPhoto } from '../photoCamera
 import type { LensPrior } from './cameraParameters';
 import { computeLog10Chance } from './chance';
 import { estimateCamera, improveCamera, type Observation } from './fitCamera';
-import { computeExplainedShare, computeResidualRmsPx, matchStars, type StarMatch } from './starMatches';
+import { computeResidualRmsPx, matchStars, type StarMatch } from './starMatches';
 
 /** A camera that fits the stars of one pattern. */
 export interface SeedFit {
@@ -26,8 +26,8 @@ export interface FrameFit {
   readonly frameStars: readonly FrameStar[];
   readonly matches: readonly StarMatch[];
   readonly residualRmsPx: number;
-  /** See `computeExplainedShare`. */
-  readonly explainedShare: number;
+  readonly detectionCount: number;
+  /** See `computeLog10Chance`. */
   readonly log10Chance: number;
 }
 
@@ -127,7 +127,7 @@ export function* growFit(
         frameStars,
         matches,
         residualRmsPx: computeResidualRmsPx(matches),
-        explainedShare: computeExplainedShare(matches),
+        detectionCount: detections.length,
         log10Chance: computeLog10Chance(camera, frameStars, detections, prior.freeMatchCount),
       };
     }

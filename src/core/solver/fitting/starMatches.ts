@@ -11,8 +11,6 @@ export interface StarMatch extends Observation {
   readonly residualPx: number;
 }
 
-const MAX_EXPLAINED_COUNT = 30;
-
 /** Returns the index of the point nearest to `target`. `points` must not be empty. */
 export function findNearestIndex(points: readonly PhotoPoint[], { xPx, yPx }: PhotoPoint): number {
   let nearestIndex = 0;
@@ -49,8 +47,9 @@ export function matchStars(
       detectionRank,
       residualPx: computeDistancePx(star, point),
     };
-    if (!matchByDetection.has(detectionRank) && isPlausible(match))
-      {matchByDetection.set(detectionRank, match);}
+    if (!matchByDetection.has(detectionRank) && isPlausible(match)) {
+      matchByDetection.set(detectionRank, match);
+    }
   });
   return Array.from(matchByDetection.values());
 }
@@ -59,15 +58,4 @@ export function computeResidualRmsPx(matches: readonly StarMatch[]): number {
   return Math.sqrt(
     matches.reduce((sum, { residualPx }) => sum + residualPx * residualPx, 0) / matches.length,
   );
-}
-
-/**
- * Returns the matched share of the brightest catalog stars or of the brightest detections, whichever is larger:
- * ground hides stars of the first list, and lights add to the second.
- */
-export function computeExplainedShare(matches: readonly StarMatch[]): number {
-  const count = Math.min(MAX_EXPLAINED_COUNT, matches.length);
-  const starCount = matches.filter(({ starRank }) => starRank < count).length;
-  const detectionCount = matches.filter(({ detectionRank }) => detectionRank < count).length;
-  return Math.max(starCount, detectionCount) / count;
 }

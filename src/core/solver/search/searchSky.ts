@@ -11,8 +11,8 @@ import { sortByScore } from '../ranking';
 import type { SolverIndex } from '../solverIndex';
 import { type LensHypothesis, listLensHypotheses } from './lensHypotheses';
 import { SEARCH_PASSES, type SearchPass } from './searchPlan';
-import { type SearchState, WORK_COSTS } from './searchState';
-import { computeSearchLog10Chance, hasFinalFit, verifyPattern } from './verifyPattern';
+import { getSearchResult, isSearchFinished, type SearchState, WORK_COSTS } from './searchState';
+import { verifyPattern } from './verifyPattern';
 
 interface LensView extends LensHypothesis {
   /** The unit vectors of the detections through the lens, filled in as patterns need them. */
@@ -45,7 +45,7 @@ function* tryPattern(
     search.work += WORK_COSTS.lookup + WORK_COSTS.candidate * candidateCount;
     for (const correspondences of confirmed) {
       yield* verifyPattern(search, detections, view.lens, correspondences);
-      if (hasFinalFit(search)) return;
+      if (isSearchFinished(search)) return;
     }
   }
 }
@@ -70,7 +70,7 @@ function* runPass(
     yield;
     for (const pattern of listPatterns(points, anchorIndex, pass.maxInterloperCount)) {
       yield* tryPattern(search, pattern, detections, views);
-      if (search.work > endWork || hasFinalFit(search)) return;
+      if (search.work > endWork || isSearchFinished(search)) return;
     }
   }
 }
@@ -85,15 +85,13 @@ export function* searchSky(
   detections: readonly Detection[],
   focalLength35mm: number,
 ): Generator<number, FrameFit | null> {
-  const search: SearchState = { index, work: 0, candidateCount: 0, bestFit: null, workAtFirstFit: Infinity };
+  const search: SearchState = { index, work: 0, candidateCount: 0, bestFit: null, workAtUsableFit: Infinity };
   for (const pass of SEARCH_PASSES) {
     const hypotheses = listLensHypotheses(size, pass.lensFamilies, focalLength35mm);
     yield* mapYields(runPass(search, pass, detections, hypotheses), () =>
       Math.min(1, search.work / TOTAL_WORK_BUDGET),
     );
-    if (hasFinalFit(search)) break;
+    if (isSearchFinished(search)) break;
   }
-  return (
-    search.bestFit && { ...search.bestFit, log10Chance: computeSearchLog10Chance(search, search.bestFit) }
-  );
+  return getSearchResult(search);
 }

@@ -38,3 +38,13 @@ export async function tapObject(page: Page, object: SkyObjectRef, timeUtc: strin
   await pointAtObject(page, object, timeUtc);
   await page.getByRole('img', { name: 'Sky map' }).click();
 }
+
+/** Waits until an open sheet has stopped moving. */
+export async function waitForSheet(page: Page): Promise<void> {
+  const closeButton = await page.getByRole('button', { name: 'Close' }).last().elementHandle();
+  await page.waitForFunction(
+    (button) => button && button.getBoundingClientRect().bottom < innerHeight,
+    closeButton,
+  );
+  await closeButton?.waitForElementState('stable');
+}

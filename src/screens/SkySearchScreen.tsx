@@ -1,7 +1,7 @@
-import { useDeferredValue, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useDeferredValue, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { Screen } from '@/components/Screen';
+import { Screen, useContentPadding } from '@/components/Screen';
 import { StackHeader } from '@/components/StackHeader';
 import { TextField } from '@/components/TextField';
 import { MAX_OBJECT_QUERY_LENGTH } from '@/core/search/objectSearch';
@@ -14,6 +14,12 @@ export function SkySearchScreen() {
   const ownPlace = useAppStore('location', (location) => location.ownPlace);
   const [text, setText] = useState('');
   const query = useDeferredValue(text.trim());
+  const contentPadding = useContentPadding();
+  const scrollView = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    scrollView.current?.scrollTo({ y: 0, animated: false });
+  }, [query]);
 
   const header = (
     <>
@@ -31,16 +37,25 @@ export function SkySearchScreen() {
     </>
   );
   return (
-    <Screen header={header}>
-      {ownPlace ? (
-        <SearchContent query={query} ownPlace={ownPlace} />
-      ) : (
-        <NoPlaceState message="Choose your place to learn what’s up and when it rises." />
-      )}
+    <Screen header={header} isScrollable={false}>
+      <ScrollView
+        ref={scrollView}
+        contentContainerStyle={[styles.content, contentPadding]}
+        keyboardDismissMode="on-drag"
+        keyboardShouldPersistTaps="handled"
+        showsVerticalScrollIndicator={false}
+      >
+        {ownPlace ? (
+          <SearchContent query={query} ownPlace={ownPlace} />
+        ) : (
+          <NoPlaceState message="Choose your place to learn what’s up and when it rises." />
+        )}
+      </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: SPACING.lg },
   field: { paddingHorizontal: SPACING.screen, paddingBottom: SPACING.sm },
 });

@@ -1,16 +1,18 @@
-import type { Page } from 'playwright-core';
-
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
+import { getEventUrl } from '@/core/links/deepLinks';
 import { LONDON } from '@dev/samplePlaces';
 import { pressButton, waitForText } from '@scripts/browser/actions';
 import type { AppSetup } from '@scripts/browser/openApp';
-import { tapObject, waitForHeading } from '@scripts/browser/sky';
+import { tapObject, waitForHeading, waitForSheet } from '@scripts/browser/sky';
 
 import type { ScreenState } from '../screenState';
 
 const WINTER_EVENING_UTC = '2027-01-09T04:30:00Z';
 const DARK_SKY_LIMIT = 5.8;
 const SOUTH_POSE = { altitudeDeg: 24, azimuthDeg: 176 };
+const IN_VIEW_ROW = /What’s in view/;
+const ALIGNMENT_ROW = /Sky looks off/;
+const SHEET_BUTTON_NAMES = ['Layers', 'Pick a date', IN_VIEW_ROW, ALIGNMENT_ROW];
 
 function createMapState(name: string, setup: AppSetup): ScreenState {
   return {
@@ -30,7 +32,10 @@ function createPanelState(
   return {
     ...createMapState(name, setup ?? {}),
     async navigate(page) {
-      for (const buttonName of buttonNames) await pressButton(page, buttonName);
+      for (const buttonName of buttonNames) {
+        await pressButton(page, buttonName);
+        if (SHEET_BUTTON_NAMES.includes(buttonName)) await waitForSheet(page);
+      }
       await waitForText(page, text);
     },
   };
@@ -39,9 +44,10 @@ function createPanelState(
 function createSelectionState(name: string, object: SkyObjectRef, timeUtc: string): ScreenState {
   return {
     ...createMapState(name, { timeUtc }),
-    async navigate(page: Page) {
+    async navigate(page) {
       await tapObject(page, object, timeUtc);
       await waitForText(page, 'Guide me there');
+      await waitForSheet(page);
     },
   };
 }
@@ -70,15 +76,18 @@ export const SCREEN_STATES: ScreenState[] = [
   createSelectionState('object-planet', { kind: 'body', id: 'saturn' }, WINTER_EVENING_UTC),
   createSelectionState('object-moon', { kind: 'body', id: 'moon' }, '2027-01-18T04:30:00Z'),
   createPanelState('layers', ['Layers'], 'Match my sky'),
-  createPanelState('in-view', ['Layers', /What’s in view/], 'Antares'),
+  createPanelState('in-view', ['Layers', IN_VIEW_ROW], 'Antares'),
   createPanelState('time', ['Change time'], 'Pick a date'),
   createPanelState('time-preview', ['Change time', 'Next day'], 'Back to now'),
   createPanelState('time-preview-collapsed', ['Change time', 'Next day', 'Change time'], 'Freeze'),
+  createPanelState('time-event-preview', ['Show in sky'], 'Back to now', {
+    launchUrl: getEventUrl('meteorShower-PER-2027-08-13'),
+  }),
   createPanelState('time-date-picker', ['Change time', 'Pick a date'], 'August'),
-  createPanelState('alignment', ['Layers', /Sky looks off/], 'Pick one you can see'),
-  createPanelState('alignment-daytime', ['Layers', /Sky looks off/], 'Nothing to align on', {
+  createPanelState('alignment', ['Layers', ALIGNMENT_ROW], 'Pick one you can see'),
+  createPanelState('alignment-daytime', ['Layers', ALIGNMENT_ROW], 'Nothing to align on', {
     timeUtc: '2027-01-08T19:00:00Z',
   }),
-  createPanelState('alignment-refused', ['Layers', /Sky looks off/, /Altair/, 'Align'], 'pointing too low'),
-  createPanelState('alignment-done', ['Layers', /Sky looks off/, /Antares/, 'Align'], 'Compass corrected'),
+  createPanelState('alignment-refused', ['Layers', ALIGNMENT_ROW, /Altair/, 'Align'], 'pointing too low'),
+  createPanelState('alignment-done', ['Layers', ALIGNMENT_ROW, /Antares/, 'Align'], 'Compass corrected'),
 ];

@@ -3,7 +3,7 @@ import type { Page } from 'playwright-core';
 import { TROMSO } from '@dev/samplePlaces';
 import { pressButton, scrollToText, waitForText } from '@scripts/browser/actions';
 import type { AppSetup } from '@scripts/browser/openApp';
-import { pointAtObject } from '@scripts/browser/sky';
+import { pointAtObject, waitForSheet } from '@scripts/browser/sky';
 
 import type { ScreenState } from '../screenState';
 
@@ -21,7 +21,7 @@ function createSearchState(name: string, query: string, text: string, setup?: Ap
     setup,
     async navigate(page) {
       await searchSky(page, query);
-      await scrollToText(page, text);
+      await waitForText(page, text);
     },
   };
 }
@@ -58,19 +58,25 @@ function createTourState(name: string, skippedStepCount: number): ScreenState {
 
 export const SCREEN_STATES: ScreenState[] = [
   createSearchState('tonight', '', 'Tonight for you', { timeUtc: SUMMER_EVENING_UTC }),
-  createSearchState('star-hops', '', 'Star-hops'),
+  {
+    name: 'sky-search-star-hops',
+    async navigate(page) {
+      await searchSky(page, '');
+      await scrollToText(page, 'Star-hops');
+    },
+  },
   createSearchState('midnight-sun', '', 'Tonight for you', {
     ownPlace: TROMSO,
     timeUtc: '2027-06-21T21:00:00Z',
   }),
-  createSearchState('results', 'sa', 'Saturn'),
+  createSearchState('results', 'sa', 'Saiph'),
   createSearchState('no-results', 'zzzzzz', 'Nothing by that name'),
   {
     name: 'sky-object-constellation',
     async navigate(page) {
       await searchSky(page, 'scorpion');
       await pressButton(page, /Scorpius.*Up now/);
-      await waitForText(page, 'Guide me there');
+      await waitForSheet(page);
     },
   },
   createAimState('turn', 'Moon', 'Turn left', {

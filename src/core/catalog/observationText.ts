@@ -11,7 +11,13 @@ import { formatClockTime, formatDate } from '@/core/time/timeText';
 
 import { describeMagnitude, describeMoonPhase } from './brightness';
 import { describeSkyObject } from './description';
-import { findObjectRiseAndSet, getObjectPosition, type ObservedSky } from './observation';
+import {
+  findObjectRiseAndSet,
+  findPartlyUpPosition,
+  getObjectPosition,
+  hasRisingStar,
+  type ObservedSky,
+} from './observation';
 import type { SkyObjectRef } from './skyObject';
 
 export interface ObjectFigure {
@@ -55,12 +61,19 @@ function appendDay(verb: string, { state, timeFormat }: ObservedSky, timeMs: num
   return `${verb} ${dayCount === 1 ? 'tomorrow' : formatDate(localDate, 'monthDay')}`;
 }
 
-function describeRiseAndSetFigure(sky: ObservedSky, riseAndSet: RiseAndSet): ObjectFigure {
+function describeNextCrossing(sky: ObservedSky, object: SkyObjectRef, riseAndSet: RiseAndSet): string {
+  const isAlwaysDown = !riseAndSet.isUp && riseAndSet.nextRiseMs === null;
+  return isAlwaysDown && hasRisingStar(sky, object)
+    ? 'Only partly rises here'
+    : describeNextRiseOrSet(riseAndSet, sky.state.timeMs, sky.timeFormat);
+}
+
+function describeRiseAndSetFigure(sky: ObservedSky, object: SkyObjectRef): ObjectFigure {
+  const riseAndSet = findObjectRiseAndSet(sky, object);
   const { isUp, nextRiseMs, nextSetMs, previousRiseMs, previousSetMs } = riseAndSet;
   const nextMs = isUp ? nextSetMs : nextRiseMs;
   if (nextMs === null) {
-    const value = describeNextRiseOrSet(riseAndSet, sky.state.timeMs, sky.timeFormat);
-    return { label: 'Rise and set', value, caption: null };
+    return { label: 'Rise and set', value: describeNextCrossing(sky, object, riseAndSet), caption: null };
   }
   const previousMs = previousRiseMs ?? previousSetMs;
   const previousVerb = isUp ? 'Rose' : 'Set';
@@ -82,13 +95,16 @@ export function describeObservation(sky: ObservedSky, object: SkyObjectRef): Obs
   const position = getObjectPosition(sky, object);
   const magnitude = object.kind === 'body' ? sky.state.bodies[object.id].magnitude : description.magnitude;
   const appearance = description.brightness ?? describeBodyAppearance(sky, object);
-  const sentence = capitalizeText([appearance, describePosition(position)].filter(Boolean).join(', '));
+  const positionText = findPartlyUpPosition(sky, object)
+    ? 'partly below the horizon'
+    : describePosition(position);
+  const sentence = capitalizeText([appearance, positionText].filter(Boolean).join(', '));
   return {
     summary: [sentence, OPTICAL_AID_TEXTS[description.opticalAid]].filter(Boolean).join(' · '),
     figures: [
       ...(magnitude === null ? [] : [describeMagnitudeFigure(magnitude)]),
       describePositionFigure(position),
-      describeRiseAndSetFigure(sky, findObjectRiseAndSet(sky, object)),
+      describeRiseAndSetFigure(sky, object),
     ],
   };
 }
@@ -97,5 +113,5 @@ export function describeObservation(sky: ObservedSky, object: SkyObjectRef): Obs
 export function describeNextRise(sky: ObservedSky, object: SkyObjectRef): string | null {
   if (getObjectPosition(sky, object).altitudeDeg > 0) return null;
   const riseAndSet = findObjectRiseAndSet(sky, object);
-  return riseAndSet.isUp ? null : describeNextRiseOrSet(riseAndSet, sky.state.timeMs, sky.timeFormat);
+  return riseAndSet.isUp ? null : describeNextCrossing(sky, object, riseAndSet);
 }

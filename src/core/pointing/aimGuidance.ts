@@ -3,7 +3,7 @@ import { RADIANS_PER_DEGREE } from '@/core/math/angles';
 import { computeSeparationDeg } from '@/core/math/vector3';
 import { getViewDirectionEnu } from '@/core/sky/camera';
 
-import { type AimMarkers, type AimScene, computeAimMarkers } from './aimMarkers';
+import { type AimMarkers, type AimScene, computeAimMarkers, computeTurnWeight } from './aimMarkers';
 import { computeViewOffset, type ViewOffset } from './levelView';
 
 const ON_TARGET_ENTER_DEG = 5;
@@ -47,13 +47,16 @@ export interface AimGuidance extends AimMarkers, ViewOffset {
 
 function selectDirection(
   { altitudeOffsetDeg, azimuthOffsetDeg }: ViewOffset,
-  { target, isFrozen }: AimQuery,
+  { camera, target, isFrozen }: AimQuery,
   previousDirection: AimDirection | null,
 ): AimDirection {
   const wasVertical = previousDirection === 'up' || previousDirection === 'down';
   const verticalWeight = wasVertical ? DIRECTION_HYSTERESIS_RATIO : 1 / DIRECTION_HYSTERESIS_RATIO;
   const horizontalArcDeg = Math.abs(azimuthOffsetDeg) * Math.cos(target.altitudeDeg * RADIANS_PER_DEGREE);
-  if (Math.abs(altitudeOffsetDeg) * verticalWeight > horizontalArcDeg) {
+  // While the arrow points along the horizon, the instruction must not say to look higher or lower.
+  const turnWeight = computeTurnWeight(getViewDirectionEnu(camera.orientation), target);
+  const verticalArcDeg = Math.abs(altitudeOffsetDeg) * (1 - turnWeight);
+  if (verticalArcDeg * verticalWeight > horizontalArcDeg) {
     return altitudeOffsetDeg > 0 ? 'up' : 'down';
   }
 

@@ -29,6 +29,8 @@ const TURN_AZIMUTH_RANGE_DEG = [80, 130] as const;
 const TURN_SEPARATION_RANGE_DEG = [65, 85] as const;
 /** The view's azimuth is unstable near the zenith and nadir, so the great circle applies there. */
 const TURN_VIEW_ALTITUDE_RANGE_DEG = [85, 70] as const;
+/** A target this near the zenith or nadir is reached without turning. */
+const TURN_TARGET_ALTITUDE_RANGE_DEG = [86, 82] as const;
 
 /** Edges in points from the viewport's top-left corner. */
 export interface ArrowBounds {
@@ -58,18 +60,26 @@ export interface AimMarkers {
 }
 
 /**
- * Returns the ENU vector that the arrow points toward. The great circle to a target behind the user passes
- * overhead, where neither a person nor a drag can follow, so the arrow then points along the horizon.
+ * Returns 1 if the way to `target` is a horizontal turn, 0 if it is the great circle, or a blend. The great circle
+ * to a target behind the user passes overhead, where neither a person nor a drag can follow.
  */
+export function computeTurnWeight(viewDirection: Vector3, target: HorizontalPosition): number {
+  const view = convertEnuToHorizontal(viewDirection);
+  const separationDeg = computeSeparationDeg(viewDirection, convertHorizontalToEnu(target));
+  return (
+    computeSmoothStep(...TURN_AZIMUTH_RANGE_DEG, Math.abs(computeViewOffset(view, target).azimuthOffsetDeg)) *
+    computeSmoothStep(...TURN_SEPARATION_RANGE_DEG, separationDeg) *
+    computeSmoothStep(...TURN_VIEW_ALTITUDE_RANGE_DEG, Math.abs(view.altitudeDeg)) *
+    computeSmoothStep(...TURN_TARGET_ALTITUDE_RANGE_DEG, Math.abs(target.altitudeDeg))
+  );
+}
+
+/** Returns the ENU vector that the arrow points toward. */
 function computeWaypointEnu(viewDirection: Vector3, target: HorizontalPosition): Vector3 {
   const view = convertEnuToHorizontal(viewDirection);
   const targetDirection = convertHorizontalToEnu(target);
   const { azimuthOffsetDeg } = computeViewOffset(view, target);
-  const turnWeight =
-    computeSmoothStep(...TURN_AZIMUTH_RANGE_DEG, Math.abs(azimuthOffsetDeg)) *
-    computeSmoothStep(...TURN_SEPARATION_RANGE_DEG, computeSeparationDeg(viewDirection, targetDirection)) *
-    computeSmoothStep(...TURN_VIEW_ALTITUDE_RANGE_DEG, Math.abs(view.altitudeDeg));
-
+  const turnWeight = computeTurnWeight(viewDirection, target);
   const turnAzimuthDeg = view.azimuthDeg + (azimuthOffsetDeg >= 0 ? 90 : -90);
   const turnDirection = convertHorizontalToEnu({ altitudeDeg: 0, azimuthDeg: turnAzimuthDeg });
   return addVectors(scaleVector(targetDirection, 1 - turnWeight), scaleVector(turnDirection, turnWeight));

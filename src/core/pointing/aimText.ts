@@ -1,7 +1,7 @@
 import { CIVIL_DUSK_ALTITUDE_DEG } from '@/core/astronomy/nights';
 import { OPTICAL_AID_TEXTS } from '@/core/astronomy/visibilityText';
 import { describeSkyObject } from '@/core/catalog/description';
-import { getObjectPosition, type ObservedSky } from '@/core/catalog/observation';
+import { findPartlyUpPosition, getObjectPosition, type ObservedSky } from '@/core/catalog/observation';
 import { describeNextRise } from '@/core/catalog/observationText';
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
 
@@ -32,8 +32,9 @@ export function listAimNotices(sky: ObservedSky, target: SkyObjectRef): AimNotic
   const isSunHazard =
     sun.altitudeDeg > CIVIL_DUSK_ALTITUDE_DEG && isNearSun(getObjectPosition(sky, target), sun);
   const nextRise = describeNextRise(sky, target);
+  const horizonText = findPartlyUpPosition(sky, target) ? 'Partly below the horizon' : 'Below the horizon';
   const advice = nextRise
-    ? `Below the horizon · ${nextRise}`
+    ? `${horizonText} · ${nextRise}`
     : OPTICAL_AID_TEXTS[describeSkyObject(sky.catalog, target).opticalAid];
 
   const notices: AimNotice[] = isSunHazard ? [{ text: SUN_WARNING, isWarning: true }] : [];

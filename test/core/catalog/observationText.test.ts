@@ -4,7 +4,7 @@ import { BODY_IDS } from '@/core/astronomy/bodies';
 import { SUPPORTED_INTERVAL } from '@/core/astronomy/ephemerisLayout';
 import { describeObservation } from '@/core/catalog/observationText';
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
-import { createPlace, LONDON, SYDNEY, TROMSO } from '@dev/samplePlaces';
+import { createPlace, LONDON, MOAB, SYDNEY, TROMSO } from '@dev/samplePlaces';
 import { observerArbitrary } from '@test/support/observerArbitrary';
 import { MOON, SIRIUS, SUN } from '@test/support/skyScenes';
 
@@ -60,14 +60,30 @@ describe('describeObservation', () => {
     expect(figures.map(({ label }) => label)).toEqual(['Altitude', 'Sets tomorrow']);
   });
 
+  it('does not say "Never rises here" of a constellation whose northern stars rise', async () => {
+    const sky = await loadObservedSky(MOAB, '2027-01-09T09:00:00Z');
+
+    expect(describeObservation(sky, { kind: 'constellation', id: 'Vel' })).toMatchObject({
+      summary: 'Partly below the horizon',
+      figures: [{ label: 'Altitude' }, { value: 'Only partly rises here' }],
+    });
+  });
+
   it('has no invalid number or date for any body, place and time', async () => {
     const timeArbitrary = fc.integer({ min: SUPPORTED_INTERVAL.startMs, max: SUPPORTED_INTERVAL.endMs - 1 });
     await fc.assert(
-      fc.asyncProperty(observerArbitrary, timeArbitrary, fc.constantFrom(...BODY_IDS), async (observer, timeMs, id) => {
-        const sky = await loadObservedSky(createPlace(observer), new Date(timeMs).toISOString());
+      fc.asyncProperty(
+        observerArbitrary,
+        timeArbitrary,
+        fc.constantFrom(...BODY_IDS),
+        async (observer, timeMs, id) => {
+          const sky = await loadObservedSky(createPlace(observer), new Date(timeMs).toISOString());
 
-        expect(JSON.stringify(describeObservation(sky, { kind: 'body', id }))).not.toMatch(/NaN|Invalid|undefined/);
-      }),
+          expect(JSON.stringify(describeObservation(sky, { kind: 'body', id }))).not.toMatch(
+            /NaN|Invalid|undefined/,
+          );
+        },
+      ),
     );
   });
 });

@@ -123,6 +123,12 @@ describe('the arrow', () => {
 });
 
 describe('the instruction', () => {
+  it('says to turn, as the arrow does, for a target behind the user and far below the horizon', () => {
+    const guidance = getGuidance(createPose(30, 189), { altitudeDeg: -60, azimuthDeg: 320 });
+
+    expect(guidance).toMatchObject({ direction: 'right', arrowAngleDeg: expect.closeTo(90) });
+  });
+
   it.each([
     { altitudeDeg: 10, azimuthDeg: 120, turnText: 'Turn left', dragText: 'Drag the sky right' },
     { altitudeDeg: 10, azimuthDeg: 240, turnText: 'Turn right', dragText: 'Drag the sky left' },

@@ -7,7 +7,7 @@ import { normalizeSignedDegrees } from '@/core/math/angles';
 import * as localSky from '@/features/sky/useLocalSky';
 import { TROMSO } from '@dev/samplePlaces';
 import { DEFAULT_TIME_MS } from '@test/fakes/fakeServices';
-import type { UserSetup } from '@test/support/renderApp';
+import { openTab, type UserSetup } from '@test/support/renderApp';
 import {
   getLastFrame,
   getScene,
@@ -182,7 +182,7 @@ describe('time control', () => {
     await sky.fireSliderEvent('valueChange', startValue + 120);
 
     expect(getScene().state.timeMs).toBe(TWO_HOURS_LATER_MS);
-    expect(screen.getByText('Jan 8, 2027 · 23:00')).toBeOnTheScreen();
+    expect(screen.getByText('Fri, Jan 8 · 23:00')).toBeOnTheScreen();
     expect(useLocalSky).not.toHaveBeenCalled();
     useLocalSky.mockRestore();
   });
@@ -222,13 +222,25 @@ describe('time control', () => {
     expect(getScene().state.timeMs).toBe(Date.parse('2016-12-25T21:00:00Z'));
   });
 
+  it('opens an event’s moment and direction, and Back to now releases the view', async () => {
+    const sky = await launchSky({ timeUtc: '2027-08-02T06:00:00Z' });
+    await openTab('Calendar');
+
+    await sky.pressButtons(/solar eclipse/i, 'Show in sky');
+    expect(new Date(getScene().state.timeMs).toISOString()).toMatch(/^2027-08-02T(08:5|09:0)/);
+    expect(getViewCenter().azimuthDeg).toBeCloseTo(getScene().state.bodies.sun.azimuthDeg, 0);
+
+    await sky.pressButtons('Back to now');
+    expect(screen.getByRole('button', { name: 'Freeze' })).toBeOnTheScreen();
+  });
+
   it('stores nothing about a preview', async () => {
     const sky = await launchSky();
     const expectedValues = new Map(sky.services.storage.values);
 
     await sky.pressButtons('Change time', 'Next day');
 
-    expect(screen.getByText('Jan 9, 2027 · 21:00')).toBeOnTheScreen();
+    expect(screen.getByText('Sat, Jan 9 · 21:00')).toBeOnTheScreen();
     expect(sky.services.storage.values).toEqual(expectedValues);
   });
 });

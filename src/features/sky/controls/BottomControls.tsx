@@ -1,5 +1,6 @@
 import { ScrollView, StyleSheet } from 'react-native';
 
+import { ConnectReminderBanner } from '@/features/paywall/ConnectReminderBanner';
 import { useAppStore } from '@/hooks/useApp';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
 import { SPACING } from '@/theme/tokens';
@@ -28,9 +29,11 @@ export function BottomControls() {
     <ControlArea name="bottom" style={styles.area}>
       <ScrollView
         bounces={false}
+        showsVerticalScrollIndicator={false}
         style={{ maxHeight, marginBottom: bottom }}
         contentContainerStyle={styles.stack}
       >
+        {!guide && !isTimeOpen && !isPreview && <ConnectReminderBanner />}
         {guide?.kind === 'aim' && <AimCard target={guide.object} />}
         {guide?.kind === 'tour' && <TourCard tour={guide.tour} stepIndex={guide.stepIndex} />}
         {guide?.kind === 'alignment' && <AlignmentCard reference={guide.object} />}

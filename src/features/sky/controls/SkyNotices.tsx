@@ -23,7 +23,7 @@ export function SkyNotices({ width }: { width: number }) {
         <Banner
           icon="hand-left-outline"
           title="No motion sensors"
-          message="The map can’t follow this phone. Drag to look around, and pinch to zoom."
+          message="The map can’t follow this phone. Drag to look around instead."
           onDismiss={() => setIsSensorNoticeDismissed(true)}
         />
       </View>

@@ -93,12 +93,12 @@ const styles = StyleSheet.create({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: SPACING.md,
+    gap: SPACING.sm,
     padding: 10,
     paddingLeft: SPACING.card,
   },
   /** The negative margins overlap the slider's touch target with the captions and the bar's padding. */
-  sliderColumn: { flex: 1, marginBottom: -10 },
+  sliderColumn: { flex: 1, marginRight: 6, marginBottom: -10 },
   captions: {
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -6,6 +6,7 @@ import { Glass } from '@/components/Glass';
 import { Icon } from '@/components/Icon';
 import { RoundButton } from '@/components/RoundButton';
 import { Touchable } from '@/components/Touchable';
+import { useSetNightMode } from '@/features/settings/useSetNightMode';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { useNightMode } from '@/hooks/usePalette';
 import { useScreenInsets } from '@/hooks/useScreenInsets';
@@ -83,21 +84,15 @@ function FeatureButtons() {
 }
 
 function NightModeButton() {
-  const { stores, recordUsage } = useApp();
   const isNightMode = useNightMode();
-
-  function toggleNightMode() {
-    stores.settings.getState().updateSettings({ nightMode: !isNightMode });
-    if (!isNightMode) recordUsage('settings.enableNightMode');
-  }
-
+  const setNightMode = useSetNightMode();
   return (
     <RoundButton
       icon={isNightMode ? 'moon' : 'moon-outline'}
       label="Night mode"
       role="switch"
       aria-checked={isNightMode}
-      onPress={toggleNightMode}
+      onPress={() => setNightMode(!isNightMode)}
     />
   );
 }

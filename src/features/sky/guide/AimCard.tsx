@@ -4,12 +4,9 @@ import { AppText } from '@/components/AppText';
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import { listAimNotices } from '@/core/pointing/aimText';
 
-import { useSkyView } from '../map/skyViewContext';
-import { ObjectImage } from '../ObjectImage';
 import { AimReadout } from './AimReadout';
 import { GuideCard } from './GuideCard';
-
-const IMAGE_SIZE = 32;
+import { useSkyView } from '../map/skyViewContext';
 
 export function AimCard({ target }: { target: SkyObjectRef }) {
   const { sky } = useSkyView();
@@ -17,7 +14,7 @@ export function AimCard({ target }: { target: SkyObjectRef }) {
   return (
     <GuideCard
       closeLabel="Stop guiding"
-      leading={<ObjectImage object={target} size={IMAGE_SIZE} timeMs={sky.state.timeMs} />}
+      object={target}
       header={<AimReadout target={target} introduction={notices.map(({ text }) => text).join(' ')} />}
     >
       {notices.length > 0 &&

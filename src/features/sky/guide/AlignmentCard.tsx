@@ -11,14 +11,13 @@ import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import { computeHeadingCorrection } from '@/core/pointing/compassAlignment';
 import { useApp } from '@/hooks/useApp';
 
-import { useSkyView } from '../map/skyViewContext';
-import { ObjectImage } from '../ObjectImage';
 import { GuideCard } from './GuideCard';
+import { useSkyView } from '../map/skyViewContext';
 
 const FAILURE_MESSAGES = {
   noAttitude: 'The motion sensors haven’t started yet. Try again in a moment.',
-  pointingTooHigh: 'You’re pointing too high. It’s lower in the sky than that.',
-  pointingTooLow: 'You’re pointing too low. It’s higher in the sky than that.',
+  pointingTooHigh: 'You’re pointing too high. Try a little lower.',
+  pointingTooLow: 'You’re pointing too low. Try a little higher.',
 };
 
 export function AlignmentCard({ reference }: { reference: SkyObjectRef }) {
@@ -50,18 +49,17 @@ export function AlignmentCard({ reference }: { reference: SkyObjectRef }) {
   return (
     <GuideCard
       closeLabel="Cancel alignment"
-      leading={<ObjectImage object={reference} />}
+      object={reference}
       header={
         <AppText role="heading" variant="heading">
           Point at {getObjectPhrase(sky.catalog, reference)}
         </AppText>
       }
     >
-      <AppText tone="secondary">
-        Ignore the map. Hold the phone at arm’s length so that the cross covers it in the real sky.
+      <AppText variant="secondary" tone={failureMessage ? 'warning' : 'secondary'}>
+        {failureMessage ?? 'Ignore the map. Hold the phone up so the cross covers the real thing.'}
       </AppText>
-      {failureMessage !== null && <AppText tone="warning">{failureMessage}</AppText>}
-      <Button label="Align" onPress={alignCompass} />
+      <Button label="Align" size="medium" onPress={alignCompass} />
     </GuideCard>
   );
 }

@@ -26,6 +26,7 @@ interface Props {
 /** One line of text that follows the frames without a render. Only a text input has its text as a native prop. */
 export function FrameText({ label, selectText, widestText, variant, tone = 'text' }: Props) {
   const palette = usePalette();
+  const { fontFamily, fontSize } = TEXT_STYLES[variant];
   const { output } = useSkyView().loop;
   const [initialText] = useState(() => selectText(output.getState()));
   const text = useFrameValue(selectText);
@@ -42,7 +43,7 @@ export function FrameText({ label, selectText, widestText, variant, tone = 'text
         defaultValue={initialText}
         animatedProps={animatedProps}
         maxFontSizeMultiplier={MAX_FONT_SCALE}
-        style={[TEXT_STYLES[variant], styles.input, { color: palette[tone] }]}
+        style={[styles.input, { fontFamily, fontSize, color: palette[tone] }]}
       />
     </View>
   );

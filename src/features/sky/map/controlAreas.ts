@@ -16,12 +16,16 @@ export function listControlAreas(areas: ControlAreas): Rectangle[] {
   return Object.values(areas).filter((area) => area !== undefined);
 }
 
+export function getBottomEdge(area: Rectangle | undefined): number {
+  return area ? area.y + area.height : 0;
+}
+
 /** Returns the limits that keep the Aim arrow clear of the controls. */
 export function computeArrowLimits(
   { status, toolbar, bottom, sheet }: ControlAreas,
   { width, height }: Viewport,
 ): Pick<AimScene, 'arrowBounds' | 'excludedCorner'> {
-  const top = (status ? status.y + status.height : 0) + ARROW_CLEARANCE;
+  const top = getBottomEdge(status) + ARROW_CLEARANCE;
   const lowerControlsY = Math.min(bottom?.y ?? height, sheet?.y ?? height);
   return {
     arrowBounds: {
@@ -32,7 +36,7 @@ export function computeArrowLimits(
     },
     excludedCorner: toolbar && {
       x: toolbar.x - ARROW_CLEARANCE,
-      y: toolbar.y + toolbar.height + ARROW_CLEARANCE,
+      y: getBottomEdge(toolbar) + ARROW_CLEARANCE,
     },
   };
 }

@@ -110,8 +110,8 @@ export class FrameLoop {
     this.requestRedraw();
   }
 
-  getControlAreas(): Rectangle[] {
-    return listControlAreas(this.controlAreas);
+  getControlAreas(): ControlAreas {
+    return this.controlAreas;
   }
 
   /** Calls `operation` with the camera controller, and schedules the frame that shows its effect. */
@@ -178,7 +178,7 @@ export class FrameLoop {
     const { request, options } = this.inputs;
     const camera = this.controller.getCamera();
     const guidance = this.computeGuidance(camera);
-    const excludedAreas = this.getControlAreas();
+    const excludedAreas = listControlAreas(this.controlAreas);
     if (guidance && guidance.direction !== 'onTarget') excludedAreas.push(getArrowArea(guidance.arrowPoint));
 
     const limitMagnitude = this.drafts.limitMagnitude ?? request.limitMagnitude;

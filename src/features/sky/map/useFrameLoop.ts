@@ -36,7 +36,7 @@ function useFrameInputs(sky: ObservedSky, viewport: Viewport): FrameInputs {
         starHopPath: guide?.kind === 'tour' ? createStarHopPath(guide.tour, guide.stepIndex) : null,
         limitMagnitude: settings.limitMag,
         showLines: settings.showLines,
-        showLabels: settings.showLabels,
+        showLabels: settings.showLabels && guide?.kind !== 'alignment',
       },
       options: {
         styleId: settings.style,

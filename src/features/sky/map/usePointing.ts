@@ -25,9 +25,9 @@ function useAttitudeSamples(loop: FrameLoop, isActive: boolean): void {
     if (!isSensing) return;
     return services.attitude.subscribeToAttitude({
       onSample(sample) {
-        const state = stores.sky.getState();
-        if (!state.isSensorAvailable) state.setSensorAvailable(true);
-        if (!selectIsFrozen(state)) loop.controlCamera((controller) => controller.addAttitudeSample(sample));
+        const { isSensorAvailable, setSensorAvailable, selectedObject } = stores.sky.getState();
+        if (!isSensorAvailable) setSensorAvailable(true);
+        if (!selectedObject) loop.controlCamera((controller) => controller.addAttitudeSample(sample));
       },
       onUnavailable: () => stores.sky.getState().setSensorAvailable(false),
     });

@@ -1,43 +1,48 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 
-import { getObjectPosition } from '@/core/catalog/observation';
+import { convertHorizontalToEnu, type HorizontalPosition } from '@/core/astronomy/coordinates';
+import { findPartlyUpPosition, getObjectPosition } from '@/core/catalog/observation';
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import { containsPoint } from '@/core/labels/geometry';
 import { computeFramingPosition, findLevelPosition } from '@/core/pointing/levelView';
-import { computeEnuToCamera, createLevelOrientation } from '@/core/sky/camera';
-import { createProjection, isInsideViewport, projectEnuToScreen } from '@/core/sky/projection';
-import { getObjectDirectionEnu } from '@/core/sky/skyState';
+import { computeEnuToCamera, createLevelOrientation, type SkyCamera } from '@/core/sky/camera';
+import { createProjection, isInsideViewport, projectEnuToScreen, type Viewport } from '@/core/sky/projection';
 
+import { getBottomEdge, listControlAreas } from '../map/controlAreas';
 import { useSkyView } from '../map/skyViewContext';
 
 /** The room that the selection ring needs at the screen's edges and above the sheet. */
 const EDGE_CLEARANCE_POINTS = 24;
-/** A revealed object lands at this fraction of the distance from the top of the screen to the sheet. */
-const FRAMING_FRACTION = 0.62;
+
+/** Returns where `position` is drawn once a selection has levelled the horizon of `camera`. */
+function projectInLevelView(camera: SkyCamera, viewport: Viewport, position: HorizontalPosition) {
+  const enuToCamera = computeEnuToCamera(createLevelOrientation(findLevelPosition(camera)));
+  return projectEnuToScreen(
+    createProjection(enuToCamera, camera.fovDeg, viewport),
+    convertHorizontalToEnu(position),
+  );
+}
 
 /** Keeps labels clear of a sheet whose top edge is at `sheetTop`, and turns the view if `object` is not visible. */
 export function useRevealObject(object: SkyObjectRef, sheetTop: number): void {
   const { loop, sky, viewport } = useSkyView();
+  const framedObject = useRef<SkyObjectRef | null>(null);
 
   const revealObject = useEffectEvent(() => {
     const { camera } = loop.output.getState();
-    const { fovDeg } = camera;
-    // A selection levels the horizon, which moves the object.
-    const orientation = createLevelOrientation(findLevelPosition(camera));
-    const projection = createProjection(computeEnuToCamera(orientation), fovDeg, viewport);
-    const point = projectEnuToScreen(projection, getObjectDirectionEnu(sky.catalog, sky.state, object));
+    const areas = loop.getControlAreas();
+    const position = findPartlyUpPosition(sky, object) ?? getObjectPosition(sky, object);
+    const point = projectInLevelView(camera, viewport, position);
     const isVisible =
       isInsideViewport(point, { width: viewport.width, height: sheetTop }, -EDGE_CLEARANCE_POINTS) &&
-      !loop.getControlAreas().some((area) => containsPoint(area, point));
-    if (isVisible) return;
+      !listControlAreas(areas).some((area) => containsPoint(area, point));
+    // A turn that started for an earlier `sheetTop` may still be running, so it is always redirected.
+    if (isVisible && framedObject.current !== object) return;
 
-    const position = computeFramingPosition(
-      getObjectPosition(sky, object),
-      sheetTop * FRAMING_FRACTION,
-      viewport,
-      fovDeg,
-    );
-    loop.controlCamera((controller) => controller.turnToPosition(position));
+    framedObject.current = object;
+    const screenY = (getBottomEdge(areas.status) + sheetTop) / 2;
+    const viewPosition = computeFramingPosition(position, screenY, viewport, camera.fovDeg);
+    loop.controlCamera((controller) => controller.turnToPosition(viewPosition));
   });
 
   useEffect(() => {

@@ -48,18 +48,28 @@ export function GuideRow({ object, name, timeMs, keepsPreviewTime = false, child
           onPress={showObject}
         />
       </View>
-      <GuideButton
-        object={object}
-        label="Guide"
-        accessibleName={`Guide me to ${name}`}
-        size="pill"
-        onPress={() => startAim(object)}
-      />
+      <View style={styles.button}>
+        <GuideButton
+          object={object}
+          label="Guide"
+          accessibleName={`Guide me to ${name}`}
+          size="pill"
+          onPress={() => startAim(object)}
+        />
+      </View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  row: { flex: 1 },
+  container: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    columnGap: SPACING.xs,
+  },
+  /** With large text the button no longer fits beside this width, and moves below the row. */
+  row: { flexGrow: 1, flexBasis: '60%' },
+  button: { paddingVertical: SPACING.sm },
 });

@@ -1,10 +1,11 @@
-import { AppText } from '@/components/AppText';
 import { Banner } from '@/components/Banner';
 import { LoadingState } from '@/components/LoadingState';
 import type { Place } from '@/core/places/place';
+import { MS_PER_DAY } from '@/core/time/intervals';
 import { getLocalDate } from '@/core/time/localDates';
 import { formatClockTime, formatDate } from '@/core/time/timeText';
 import type { SkyTables } from '@/data/bundledData';
+import { TimeZoneNote } from '@/features/calendar/TimeZoneNote';
 import { useAppStore } from '@/hooks/useApp';
 import { useSkyTables } from '@/hooks/useSkyTables';
 
@@ -54,11 +55,10 @@ function LoadedContent({
       ) : (
         <SearchResults query={query} sky={sky} isPreview={isPreview} />
       )}
-      {sky.timeZoneName !== null && (
-        <AppText variant="caption" tone="muted" isCentered>
-          Times are in {sky.timeZoneName}.
-        </AppText>
-      )}
+      <TimeZoneNote
+        place={ownPlace}
+        interval={{ startMs: tables.timeMs, endMs: tables.timeMs + MS_PER_DAY }}
+      />
     </>
   );
 }

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Button } from '@/components/Button';
 import { Glass } from '@/components/Glass';
+import { MS_PER_DAY } from '@/core/time/intervals';
 import { getLocalDate } from '@/core/time/localDates';
 import { formatClockTime, formatDate } from '@/core/time/timeText';
 import { useApp, useAppStore } from '@/hooks/useApp';
@@ -13,6 +14,9 @@ import { DateStepper } from './DateStepper';
 import { TimeScrubber } from './TimeScrubber';
 import { CloseButton } from '../controls/CloseButton';
 import { useFrameState, useSkyView } from '../map/skyViewContext';
+
+/** A date this near to now shows its weekday instead of its year. */
+const MAX_YEARLESS_OFFSET_MS = 60 * MS_PER_DAY;
 
 /** Marks a preview and leads back to now. Expanded, it also changes the time and date. */
 export function TimeCard({ isExpanded }: { isExpanded: boolean }) {
@@ -41,7 +45,14 @@ function TimeReadout() {
   const { state, timeFormat, timeZoneName } = useSkyView().sky;
   const preview = useAppStore('sky', (skyState) => skyState.preview);
   const timeMs = useFrameState(({ scene }) => (preview && scene ? scene.state : state).timeMs);
-  const dateText = formatDate(getLocalDate(timeMs, timeFormat.getUtcOffsetMs), 'withYear');
+  const isNearNow = useAppStore(
+    'environment',
+    ({ nowMs }) => Math.abs(timeMs - nowMs) < MAX_YEARLESS_OFFSET_MS,
+  );
+  const dateText = formatDate(
+    getLocalDate(timeMs, timeFormat.getUtcOffsetMs),
+    isNearNow ? 'short' : 'withYear',
+  );
   const placeText = preview?.place && `From ${preview.place.label}`;
   const details = [placeText, timeZoneName].filter(Boolean).join(' · ');
 
@@ -51,7 +62,7 @@ function TimeReadout() {
         {preview ? 'Preview' : 'Now'}
       </AppText>
       {preview?.title && <AppText variant="row">{preview.title}</AppText>}
-      <AppText variant={preview?.title ? 'secondary' : 'row'} style={styles.time}>
+      <AppText variant={preview?.title ? 'secondary' : 'label'} style={styles.time}>
         {dateText} · {formatClockTime(timeMs, timeFormat)}
       </AppText>
       {details !== '' && (
@@ -65,7 +76,7 @@ function TimeReadout() {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, padding: 10 },
-  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, paddingLeft: 6 },
-  readout: { flex: 1 },
+  header: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm, paddingLeft: 6 },
+  readout: { flexGrow: 1, flexBasis: '50%' },
   time: { fontVariant: ['tabular-nums'] },
 });

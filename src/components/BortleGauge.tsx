@@ -38,7 +38,7 @@ export function BortleGauge({ bortle, isCompact = false }: Props) {
             ]}
           >
             {showsNumber && (
-              <AppText variant="selectedTab" isCentered>
+              <AppText variant="label" isCentered>
                 {bortle}
               </AppText>
             )}

@@ -56,6 +56,7 @@ function EventRow({ event, place, isOwnPlace }: PlaceProps & { event: SkyEvent }
             </>
           }
           leading={<EventImage event={event} place={place} framing="thumbnail" style={styles.thumbnail} />}
+          // The reminder button replaces the default chevron.
           trailing={isOwnPlace ? null : undefined}
           onPress={() =>
             navigation.navigate('EventDetail', { eventId: event.id, place: isOwnPlace ? undefined : place })

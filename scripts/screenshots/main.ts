@@ -3,6 +3,7 @@ import { parseArgs } from 'node:util';
 
 import { z } from 'zod';
 
+import { countNonRedPixels, listControlDefects } from '@scripts/browser/audits';
 import { exportPreview } from '@scripts/browser/exportPreview';
 import { findChromiumPath, type Preview, startPreview } from '@scripts/browser/preview';
 import { printJsonLine, runCommand } from '@scripts/support/commandLine';
@@ -70,9 +71,11 @@ async function captureState(preview: Preview, state: ScreenState, nightMode: boo
   });
   if (options['text-scale'] > 1) await scaleText(page, options['text-scale']);
   const filePath = path.join(options.outputDirectory, `${state.name}${nightMode ? '.night' : ''}.png`);
-  await page.screenshot({ path: filePath });
+  const screenshot = await page.screenshot({ path: filePath });
+  const controlDefects = await listControlDefects(page);
+  const nonRedPixelCount = nightMode ? await countNonRedPixels(screenshot) : undefined;
   await page.close();
-  printJsonLine({ filePath, errorMessages });
+  printJsonLine({ filePath, errorMessages, controlDefects, nonRedPixelCount });
 }
 
 runCommand(async (args) => {

@@ -14,7 +14,7 @@ import type { LabelFrame } from './labelFrame';
 import type { ChartSceneFigure } from './types';
 
 /** The level of detail from which constellations of rank 1, 2 and 3 are named. */
-const RANK_DETAIL_LEVELS = [-Infinity, -0.3, 0.4];
+const RANK_DETAIL_LEVELS = [-Infinity, -0.55, 0.4];
 /** Its figure is exactly the Little Dipper's, which carries the better-known name. */
 const URSA_MINOR_ID = 'UMi';
 const SIDES = [LABEL_SIDES.above, LABEL_SIDES.below, LABEL_SIDES.right, LABEL_SIDES.left];

@@ -70,10 +70,10 @@ export function createChartSceneBuilder(overlay: ChartOverlay, measureLabel: Mea
     const annotations = listFrameAnnotations(frame);
     const rings: ChartRing[] = [];
     for (const annotation of annotations) {
-      const { chartObject, ringKind, role } = annotation;
+      const { chartObject, ringKind } = annotation;
       const { x, y } = convertChartToScreen(view, chartObject);
       const radius = computeSymbolRadius(annotation, view);
-      if (role === 'object') layout.reserveSymbol(x, y, radius);
+      if (ringKind && ringKind !== 'deepSky') layout.reserveSymbol(x, y, radius);
       if (ringKind) rings.push({ x, y, radius, kind: ringKind, coverage: chartObject.coverage });
     }
     addLabels(frame, annotations, figures);

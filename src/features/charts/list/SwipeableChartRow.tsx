@@ -61,7 +61,7 @@ export function SwipeableChartRow({ chart, onRequestDelete }: Props) {
 }
 
 const styles = StyleSheet.create({
-  container: { marginBottom: SPACING.sm + 2 },
+  container: { marginBottom: SPACING.sm + 2, overflow: 'visible' },
   row: { borderRadius: RADII.card },
   deleteHint: { minWidth: 96, alignItems: 'center', justifyContent: 'center', gap: SPACING.xs },
 });

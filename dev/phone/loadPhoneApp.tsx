@@ -1,4 +1,5 @@
 import Constants from 'expo-constants';
+import { NativeModules } from 'react-native';
 
 import { createDeviceServices } from '@/services/device/deviceServices';
 import type { Widgets } from '@/services/widgets';
@@ -6,11 +7,14 @@ import { getBackendUrl } from '@dev/backendUrl';
 import { DevelopmentApp } from '@dev/DevelopmentApp';
 import { createSimulation } from '@dev/simulation';
 
+/** Returns the computer that serves the bundle; `localhost` would be the phone. Only Expo Go has `hostUri`. */
+function getBundlerHostname(): string {
+  const hostUri = Constants.expoConfig?.hostUri;
+  return new URL(hostUri ? `http://${hostUri}` : NativeModules.SourceCode.getConstants().scriptURL).hostname;
+}
+
 export async function loadPhoneApp(widgets: Widgets) {
-  // On a phone, `localhost` is the phone. `hostUri` names the computer that serves the bundle.
-  const { hostname } = new URL(`http://${Constants.expoConfig?.hostUri ?? 'localhost'}`);
-  const backendUrl = getBackendUrl(hostname);
-  const services = { ...createDeviceServices(backendUrl), widgets };
-  const simulation = createSimulation(services);
+  const backendUrl = getBackendUrl(getBundlerHostname());
+  const simulation = createSimulation({ ...createDeviceServices(backendUrl), widgets });
   return <DevelopmentApp simulation={simulation} backendUrl={backendUrl} hasPanel />;
 }

@@ -8,7 +8,6 @@ import type { WidgetEntry } from '@/core/widgets/widgetSchema';
 import { generateWidgetEntries, getTimelineSearchWindow } from '@/core/widgets/widgetTimeline';
 import type { Services } from '@/services/services';
 import { combineSubscriptions, type Unsubscribe } from '@/services/subscriptions';
-import type { Widgets } from '@/services/widgets';
 
 import type { LocationState } from './locationStore';
 import type { SettingsState } from './settingsStore';
@@ -17,7 +16,7 @@ import type { WidgetState } from './widgetStore';
 
 /** The part of `AppModel` that widget updates use. */
 interface WidgetContext extends EventSearchContext {
-  readonly services: Pick<Services, 'logError'> & { readonly widgets: Widgets };
+  readonly services: Pick<Services, 'logError' | 'widgets'>;
   readonly stores: EventSearchContext['stores'] & {
     readonly location: StoreApi<LocationState>;
     readonly settings: StoreApi<SettingsState>;

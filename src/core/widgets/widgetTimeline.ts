@@ -5,6 +5,7 @@ import type { ObservingSite } from '@/core/astronomy/observingSite';
 import { getCurrentDates } from '@/core/events/eventGroups';
 import { CALENDAR_DURATION_MS, selectUpcomingEvents } from '@/core/events/eventSearch';
 import { isSolarEclipse, type SkyEvent } from '@/core/events/skyEvent';
+import { CALENDAR_URL } from '@/core/links/deepLinks';
 import { MS_PER_DAY, type TimeInterval } from '@/core/time/intervals';
 import { convertLocalTimeToMs } from '@/core/time/localDates';
 
@@ -76,4 +77,10 @@ export function* generateWidgetEntries(
 /** Returns the entry on display at `timeMs`. Before the first of the non-empty `entries` starts, that is the first. */
 export function findEntryAt(entries: readonly WidgetEntry[], timeMs: number): WidgetEntry {
   return entries.findLast(({ startMs }) => startMs <= timeMs) ?? entries[0];
+}
+
+/** Returns the first entry after `timeMs` that shows an event other than the one on display. */
+export function findNextEventEntry(entries: readonly WidgetEntry[], timeMs: number): WidgetEntry | undefined {
+  const excludedUrls = [CALENDAR_URL, findEntryAt(entries, timeMs).content.url];
+  return entries.find(({ startMs, content }) => startMs > timeMs && !excludedUrls.includes(content.url));
 }

@@ -1,0 +1,32 @@
+import type { TextStyle } from 'react-native';
+
+import { AppText } from '@/components/AppText';
+import type { Tone } from '@/theme/palette';
+import type { TextVariant } from '@/theme/typography';
+
+const LINE_HEIGHT_RATIO = 1.25;
+
+interface Props {
+  text: string | undefined;
+  fontSize: number;
+  variant?: TextVariant;
+  tone?: Tone;
+  maxLineCount?: number;
+  style?: TextStyle;
+}
+
+/** Has a fixed size, like the text of a real widget. */
+export function PreviewText({ text, fontSize, variant, tone, maxLineCount = 1, style }: Props) {
+  if (text === undefined) return null;
+  return (
+    <AppText
+      variant={variant}
+      tone={tone}
+      numberOfLines={maxLineCount}
+      allowFontScaling={false}
+      style={[{ fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) }, style]}
+    >
+      {text}
+    </AppText>
+  );
+}

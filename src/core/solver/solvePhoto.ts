@@ -70,7 +70,7 @@ function createSolution(
 
 /**
  * Identifies the stars in an upright photo at its working size (see `computeWorkingSize`); alpha is ignored.
- * Yields after each slice of work. Most slices take a few milliseconds, so resume it for a frame's worth of time
+ * Yields after each slice of work. Most slices take under a millisecond, so resume it for a frame's worth of time
  * before rendering, and stop resuming it to cancel. The result depends only on the arguments.
  */
 export function* solvePhoto(

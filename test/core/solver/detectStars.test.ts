@@ -28,8 +28,9 @@ describe('detectStars', () => {
     const pixels = renderSources(createSeededRandom(1), SIZE, []);
     for (let index = 0; index < SIZE.widthPx * SIZE.heightPx; index++) {
       const point = { xPx: index % SIZE.widthPx, yPx: Math.floor(index / SIZE.widthPx) };
-      if (computeDistancePx(point, POSITION) <= diameterPx / 2)
-        {pixels.rgba.fill(255, 4 * index, 4 * index + 4);}
+      if (computeDistancePx(point, POSITION) <= diameterPx / 2) {
+        pixels.rgba.fill(255, 4 * index, 4 * index + 4);
+      }
     }
 
     const detections = runToCompletion(detectStars(pixels));

@@ -122,13 +122,7 @@ export function measurePeak(table: SummedAreaTable, maximum: Maximum): Peak | nu
   if (contrast <= MIN_CONTRAST_TO_RING_SPREAD * spread) return null;
   if (hasRidge(table, maximum, ring, background + MIN_RIDGE_SHARE * contrast)) return null;
 
-  return {
-    xPx,
-    yPx,
-    filter,
-    background,
-    strength: (contrast - spread) * filter.weight,
-  };
+  return { xPx, yPx, filter, background, strength: (contrast - spread) * filter.weight };
 }
 
 /** Returns the luminance-weighted centre of a peak. */

@@ -11,6 +11,8 @@ const PARTIAL_FIT = { maxExplainedShare: 0.7, minResidual: 0.4 };
 const MIN_FULL_FRAME_SHARE = 0.7;
 /** A fit that matches a smaller share of all detections is a minor feature of the photo. */
 const MIN_MAJOR_SHARE = 0.1;
+/** A minor fit that finds fewer of the frame's bright stars rests on a strip of sky, as in a view of a city. */
+const MIN_OPEN_SKY_SHARE = 0.5;
 
 /** Returns the matched share of the brightest catalog stars in the frame, or of the brightest detections. */
 function computeBrightShare({ matches }: FrameFit, rankKey: 'starRank' | 'detectionRank'): number {
@@ -27,10 +29,15 @@ function computeRelativeResidual({ camera, residualRmsPx }: FrameFit): number {
   return residualRmsPx / getMatchRadiusPx(camera);
 }
 
-/** Returns how many of two signs suggest that `fit` is the sky's reflection in water: being mirrored, and being minor. */
-export function countReflectionSigns(fit: FrameFit): number {
-  if (computeBrightShare(fit, 'starRank') >= MIN_FULL_FRAME_SHARE) return 0;
-  return Number(fit.camera.isMirrored) + Number(fit.matches.length < MIN_MAJOR_SHARE * fit.detectionCount);
+function isMinorFit({ matches, detectionCount }: FrameFit): boolean {
+  return matches.length < MIN_MAJOR_SHARE * detectionCount;
+}
+
+/** Returns whether `fit` may be the sky's reflection in water, which is mirrored and shows fewer stars. */
+export function mayBeReflection(fit: FrameFit): boolean {
+  return (
+    computeBrightShare(fit, 'starRank') < MIN_FULL_FRAME_SHARE && (fit.camera.isMirrored || isMinorFit(fit))
+  );
 }
 
 /** Returns whether a fit that is not chance gives a correct overlay. */
@@ -38,7 +45,9 @@ export function isUsableFit(fit: FrameFit): boolean {
   const isPartial =
     computeExplainedShare(fit) < PARTIAL_FIT.maxExplainedShare &&
     computeRelativeResidual(fit) > PARTIAL_FIT.minResidual;
-  return fit.residualRmsPx < MAX_RESIDUAL_RMS_PX && !isPartial && countReflectionSigns(fit) < 2;
+  const minSkyShare = fit.camera.isMirrored ? MIN_FULL_FRAME_SHARE : MIN_OPEN_SKY_SHARE;
+  const isIncidental = isMinorFit(fit) && computeBrightShare(fit, 'starRank') < minSkyShare;
+  return fit.residualRmsPx < MAX_RESIDUAL_RMS_PX && !isPartial && !isIncidental;
 }
 
 /** Returns whether `fit` explains so much, so precisely, that another fit of the same stars cannot be much better. */

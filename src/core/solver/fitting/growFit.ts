@@ -14,7 +14,7 @@ import { computeLog10Chance } from './chance';
 import { estimateCamera, improveCamera, type Observation } from './fitCamera';
 import { computeResidualRmsPx, matchStars, type StarMatch } from './starMatches';
 
-/** A camera that fits the stars of one pattern. */
+/** A camera and the stars that it was fitted to. */
 export interface SeedFit {
   readonly camera: PhotoCamera;
   readonly inliers: readonly Observation[];
@@ -31,7 +31,7 @@ export interface FrameFit {
   readonly log10Chance: number;
 }
 
-export const MIN_MATCH_COUNT = 6;
+const MIN_MATCH_COUNT = 6;
 
 const MATCH_RADIUS_PX = 3.5;
 /** Each fit takes one step per scale, so that it first follows distant matches and then rejects the false ones. */

@@ -1,4 +1,4 @@
-import { countReflectionSigns, isCompleteFit, isUsableFit } from '../fitting/fitQuality';
+import { isCompleteFit, isUsableFit, mayBeReflection } from '../fitting/fitQuality';
 import type { FrameFit } from '../fitting/growFit';
 import type { SolverIndex } from '../solverIndex';
 
@@ -58,7 +58,7 @@ export function hasSettledFit({ bestFit, work, workAtUsableFit }: SearchState): 
 export function isSearchFinished(search: SearchState): boolean {
   const { bestFit, work, workAtUsableFit } = search;
   if (!bestFit || !hasSettledFit(search)) return false;
-  return countReflectionSigns(bestFit) === 0 || work > workAtUsableFit + REFLECTION_WORK;
+  return !mayBeReflection(bestFit) || work > workAtUsableFit + REFLECTION_WORK;
 }
 
 /** Returns the best fit with the chance of the whole search, or null if there is no usable one. */

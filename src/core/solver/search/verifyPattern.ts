@@ -38,8 +38,9 @@ export function* verifyPattern(
     search.work += WORK_COSTS.seed;
     yield;
     const seed = fitSeed(lens, observations, prior);
-    if (!seed || (hasSettledFit(search) && seed.camera.isMirrored === search.bestFit?.camera.isMirrored))
-      {continue;}
+    if (!seed || (hasSettledFit(search) && seed.camera.isMirrored === search.bestFit?.camera.isMirrored)) {
+      continue;
+    }
 
     const fit = yield* growSeed(search, detections, seed, prior);
     if (fit && prior === UNEDITED_PRIOR && !isCompleteFit(fit)) {

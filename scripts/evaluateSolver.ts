@@ -68,6 +68,9 @@ function evaluateRandomField(seed: number, index: SolverIndex): Evaluation {
   };
 }
 
+// libheif reports faults with console.log, and standard output holds only JSON lines.
+console.log = console.error;
+
 runCommand(async (commandArguments) => {
   const { positionals, values } = parseArgs({
     args: commandArguments,

@@ -142,7 +142,7 @@ describe('solvePhoto', () => {
   });
 
   it('refuses seven stars', () => {
-    const { pixels } = renderPhoto(createSparseOptions(7));
+    const { pixels } = renderPhoto({ ...createSparseOptions(7), size: { widthPx: 800, heightPx: 600 } });
 
     expect(solvePixels(pixels)).toEqual({ status: 'failed', cause: 'tooFewStars', detectedStarCount: 7 });
   });

@@ -20,7 +20,7 @@ import {
 } from './observation';
 import type { SkyObjectRef } from './skyObject';
 
-export interface ObjectFigure {
+interface ObjectFigure {
   readonly label: string;
   readonly value: string;
   readonly caption: string | null;

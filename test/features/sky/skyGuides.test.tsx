@@ -1,5 +1,6 @@
 import Slider from '@react-native-community/slider';
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 
 import { getObjectPosition } from '@/core/catalog/observation';
 import { TOURS } from '@/core/learning/tours';
@@ -152,6 +153,16 @@ describe('Aim', () => {
 
     expect(screen.queryByTestId('aim-arrow')).toBeNull();
   });
+
+  if (Platform.OS === 'android') {
+    it('ends with the back button', async () => {
+      await launchAim('Sirius');
+
+      await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+
+      expect(screen.queryByTestId('aim-arrow')).toBeNull();
+    });
+  }
 
   it('opens the paywall for a planet instead of the arrow', async () => {
     const sky = await launchSky();

@@ -3,9 +3,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Divider } from '@/components/Divider';
+import { FigureRow } from '@/components/FigureRow';
 import { Sheet } from '@/components/Sheet';
 import { describeSkyObject } from '@/core/catalog/description';
-import { describeObservation, type ObjectFigure } from '@/core/catalog/observationText';
+import { describeObservation } from '@/core/catalog/observationText';
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAppStore } from '@/hooks/useApp';
@@ -45,11 +46,7 @@ export function ObjectSheet({ object }: { object: SkyObjectRef }) {
         <AppText tone="secondary">{facts ?? subtitle}</AppText>
       </View>
       <Divider />
-      <View style={styles.figures}>
-        {figures.map((figure) => (
-          <Figure key={figure.label} {...figure} />
-        ))}
-      </View>
+      <FigureRow figures={figures} />
       <GuideButton
         object={object}
         label={isOtherPlace ? 'Find it in my sky' : 'Guide me there'}
@@ -60,24 +57,6 @@ export function ObjectSheet({ object }: { object: SkyObjectRef }) {
   );
 }
 
-function Figure({ label, value, caption }: ObjectFigure) {
-  return (
-    <View accessible style={styles.figure}>
-      <AppText variant="caption" tone="muted">
-        {label}
-      </AppText>
-      <AppText variant="value">{value}</AppText>
-      {caption !== null && (
-        <AppText variant="caption" tone="muted">
-          {caption}
-        </AppText>
-      )}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   text: { gap: SPACING.xs },
-  figures: { flexDirection: 'row', flexWrap: 'wrap', columnGap: SPACING.md, rowGap: SPACING.sm },
-  figure: { flexGrow: 1 },
 });

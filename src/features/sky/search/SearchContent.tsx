@@ -11,6 +11,7 @@ import { useSkyTables } from '@/hooks/useSkyTables';
 
 import { SkyLoadFailure } from '../SkyLoadFailure';
 import { type LocalSky, useLocalSky } from '../useLocalSky';
+import { usePreloadSearchIndex } from './searchIndex';
 import { SearchResults } from './SearchResults';
 import { TonightSections } from './TonightSections';
 
@@ -47,6 +48,7 @@ function LoadedContent({
   isPreview,
 }: Props & { tables: SkyTables; isPreview: boolean }) {
   const sky = useLocalSky(tables, ownPlace);
+  usePreloadSearchIndex(sky.catalog);
   return (
     <>
       {isPreview && <PreviewBanner sky={sky} />}

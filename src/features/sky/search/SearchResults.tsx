@@ -4,28 +4,15 @@ import { AppText } from '@/components/AppText';
 import { EmptyState } from '@/components/EmptyState';
 import { RowGroup } from '@/components/RowGroup';
 import { describePosition } from '@/core/astronomy/positionText';
-import type { Catalog } from '@/core/catalog/catalog';
 import { describeSkyObject } from '@/core/catalog/description';
 import { getObjectPosition, type ObservedSky } from '@/core/catalog/observation';
 import { describeNextRise } from '@/core/catalog/observationText';
 import { getObjectKey } from '@/core/catalog/skyObject';
-import {
-  createObjectSearchIndex,
-  type ObjectSearchIndex,
-  type ObjectSearchResult,
-  searchSkyObjects,
-} from '@/core/search/objectSearch';
+import { type ObjectSearchResult, searchSkyObjects } from '@/core/search/objectSearch';
 import { useApp } from '@/hooks/useApp';
 
 import { GuideRow } from './GuideRow';
-
-const searchIndexCache = new WeakMap<Catalog, ObjectSearchIndex>();
-
-function getSearchIndex(catalog: Catalog): ObjectSearchIndex {
-  const index = searchIndexCache.get(catalog) ?? createObjectSearchIndex(catalog);
-  searchIndexCache.set(catalog, index);
-  return index;
-}
+import { getSearchIndex } from './searchIndex';
 
 interface SkyProps {
   sky: ObservedSky;

@@ -98,7 +98,7 @@ function TourSection({ visibleTours, upcomingTours, timeFormat }: TonightTours &
     return (
       <Section
         title="Star-hops"
-        footnote="Star-hops need a darker sky than the rest of tonight has. Come back on a darker night."
+        footnote="No star-hop is up for the rest of tonight. Come back when the sky is dark."
       />
     );
   }

@@ -36,7 +36,8 @@ function createNavigationTheme(palette: Palette): Theme {
 }
 
 export function RootNavigator() {
-  const { services, recordUsage } = useApp();
+  const app = useApp();
+  const { services, recordUsage } = app;
   const palette = usePalette();
   const hasCompletedOnboarding = useAppStore('settings', (settings) => settings.hasCompletedOnboarding);
   const navigation = useNavigationContainerRef<RootStackParamList>();
@@ -45,8 +46,8 @@ export function RootNavigator() {
   const usageFeature = routeName && ROUTE_USAGE_FEATURES[routeName];
 
   useEffect(() => {
-    if (canOpenLinks) return startDeepLinks(navigation, services);
-  }, [canOpenLinks, navigation, services]);
+    if (canOpenLinks) return startDeepLinks(navigation, app);
+  }, [canOpenLinks, navigation, app]);
 
   useEffect(() => {
     if (usageFeature) recordUsage(usageFeature);

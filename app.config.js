@@ -26,7 +26,7 @@ const ANDROID_WIDGET_DEFAULTS = {
   updatePeriodMillis: 30 * 60 * 1000,
 };
 
-const ANDROID_WIDGETS = [
+const listAndroidWidgets = (getImagePath) => [
   {
     ...ANDROID_WIDGET_DEFAULTS,
     name: 'SkyEventsSmall',
@@ -34,6 +34,7 @@ const ANDROID_WIDGETS = [
     description: 'Tonight’s sky event or dark hours.',
     minWidth: '110dp',
     targetCellWidth: 2,
+    previewImage: getImagePath('widget-small'),
   },
   {
     ...ANDROID_WIDGET_DEFAULTS,
@@ -42,6 +43,7 @@ const ANDROID_WIDGETS = [
     description: 'Tonight’s sky event or dark hours, with the Moon’s phase.',
     minWidth: '250dp',
     targetCellWidth: 4,
+    previewImage: getImagePath('widget-medium'),
   },
 ];
 
@@ -139,7 +141,7 @@ module.exports = ({ projectRoot }) => {
       ],
       [
         'react-native-android-widget',
-        { fonts: ANDROID_WIDGET_FONTS.map(getProjectPath), widgets: ANDROID_WIDGETS },
+        { fonts: ANDROID_WIDGET_FONTS.map(getProjectPath), widgets: listAndroidWidgets(getImagePath) },
       ],
     ],
   };

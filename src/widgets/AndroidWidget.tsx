@@ -9,7 +9,7 @@ import { IconGlyph, Label, MoonGlyph } from './androidParts';
 
 const MIN_MEDIUM_WIDTH_DP = 250;
 /** A lower widget has a smaller title, and omits the note and the place. */
-const MIN_FULL_HEIGHT_DP = 156;
+const MIN_FULL_HEIGHT_DP = 166;
 
 interface PartProps {
   content: WidgetContent;
@@ -92,7 +92,7 @@ function MoonColumn({ moon, colors, isCompact }: PartProps & { moon: WidgetMoon 
         color={colors.muted}
         fontSize={METRICS.captionSize}
         textAlign="center"
-        maxLines={2}
+        maxLines={3}
       />
     </FlexWidget>
   );

@@ -141,7 +141,7 @@ export function IosWidget(props: Props, environment: WidgetEnvironment) {
         {renderMoon(moon, metrics.mediumGlyphSize)}
         <VStack spacing={metrics.lineGap}>
           {renderText(moon.name, colors.text, { size: metrics.detailSize, weight: 'semibold' })}
-          {renderText(moon.detail, colors.muted, { size: metrics.captionSize }, 2)}
+          {renderText(moon.detail, colors.muted, { size: metrics.captionSize }, 3)}
         </VStack>
       </VStack>
     );

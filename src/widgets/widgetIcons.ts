@@ -14,8 +14,6 @@ export const WIDGET_ICONS: Record<WidgetIcon, PlatformIcons> = {
   eclipse: { symbolName: 'circle.lefthalf.filled', iconName: 'contrast' },
   opposition: { symbolName: 'sparkle', iconName: 'planet' },
   conjunction: { symbolName: 'moon.stars.fill', iconName: 'moon' },
-  fullMoon: { symbolName: 'circle.fill', iconName: 'ellipse' },
-  newMoon: { symbolName: 'circle', iconName: 'ellipse-outline' },
   location: { symbolName: 'location', iconName: 'location-outline' },
   refresh: { symbolName: 'arrow.clockwise', iconName: 'refresh' },
 };

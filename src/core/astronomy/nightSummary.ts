@@ -66,12 +66,12 @@ function findDarknessReturnDate(ephemeris: Ephemeris, site: ObservingSite, night
   return duskMs === null ? null : findNight(ephemeris, site, duskMs).localDate;
 }
 
-/** Adds darkness, moonlight and a timeline to a night from `findTonight` or `findNight`. */
-export function summarizeNight(
+function createSummary(
   ephemeris: Ephemeris,
   site: ObservingSite,
   night: Night,
-  timelineInterval = getTimelineInterval(night),
+  timelineInterval: TimeInterval,
+  darknessReturnDate: LocalDate | null,
 ): NightSummary {
   const sunTrack = createSkyTrack(ephemeris, 'sun', site);
   const moonTrack = createSkyTrack(ephemeris, 'moon', site);
@@ -81,7 +81,7 @@ export function summarizeNight(
     darkness: getCoverage(night.darkInterval, night.window),
     sunDown: getCoverage(night.sunDownInterval, night.window),
     darkestMoment: findLowestMoment(sunTrack, night.window),
-    darknessReturnDate: findDarknessReturnDate(ephemeris, site, night),
+    darknessReturnDate,
     moonPhase: computeMoonPhase(ephemeris, midnightMs),
     timelineInterval,
     sunSamples: listSampleTimes(timelineInterval, TIMELINE_STEP_MS).map((timeMs) =>
@@ -94,4 +94,31 @@ export function summarizeNight(
       ALTITUDE_STEP_MS,
     ),
   };
+}
+
+/** Adds darkness, moonlight and a timeline to a night from `findTonight` or `findNight`. */
+export function summarizeNight(
+  ephemeris: Ephemeris,
+  site: ObservingSite,
+  night: Night,
+  timelineInterval = getTimelineInterval(night),
+): NightSummary {
+  return createSummary(
+    ephemeris,
+    site,
+    night,
+    timelineInterval,
+    findDarknessReturnDate(ephemeris, site, night),
+  );
+}
+
+/** Summarizes the night after `previous`. It reuses `darknessReturnDate`, whose search can span months. */
+export function summarizeNextNight(
+  ephemeris: Ephemeris,
+  site: ObservingSite,
+  previous: NightSummary,
+): NightSummary {
+  const night = findNight(ephemeris, site, previous.window.endMs);
+  if (night.darkInterval || previous.darkInterval) return summarizeNight(ephemeris, site, night);
+  return createSummary(ephemeris, site, night, getTimelineInterval(night), previous.darknessReturnDate);
 }

@@ -7,6 +7,7 @@ import { getEventCardNote, summarizeEvent } from '@/core/events/eventText';
 import { type EventKind, isSolarEclipse, type SkyEvent } from '@/core/events/skyEvent';
 import { CALENDAR_URL, getEventUrl } from '@/core/links/deepLinks';
 import { selectMaximum } from '@/core/math/numericSearch';
+import { capitalizeText } from '@/core/text/capitalizeText';
 import { formatClockTime, formatDate, type TimeFormat } from '@/core/time/timeText';
 
 import type { WidgetContent, WidgetMoon } from './widgetSchema';
@@ -34,7 +35,7 @@ const KIND_PRIORITIES: Record<EventKind, number> = {
 function addAccessibilityLabel(content: Omit<WidgetContent, 'accessibilityLabel'>): WidgetContent {
   const { overline, title, detail, moon, placeName } = content;
   const sentences = [overline, title, detail, moon && `${moon.name}, ${moon.detail}`, placeName];
-  return { ...content, accessibilityLabel: sentences.filter(Boolean).join('. ') };
+  return { ...content, accessibilityLabel: sentences.filter(Boolean).join('. ').replace(/\n/g, '. ') };
 }
 
 const PROMPT_FIELDS = { url: CALENDAR_URL, overline: 'Starwend', caption: 'Open app' };
@@ -60,7 +61,7 @@ function formatIllumination({ moonPhase }: NightSummary): string {
 function describeMoon({ tonight, observer }: WidgetSky, timeFormat: TimeFormat): WidgetMoon {
   return {
     name: tonight.moonPhase.name,
-    detail: `${formatIllumination(tonight)} · ${describeMoonTimes(tonight, timeFormat)}`,
+    detail: `${formatIllumination(tonight)} lit\n${capitalizeText(describeMoonTimes(tonight, timeFormat))}`,
     litSide: getMoonLitSide(tonight.moonPhase, observer),
     terminatorWidth: 2 * tonight.moonPhase.illuminatedFraction - 1,
   };
@@ -82,13 +83,16 @@ function describeNight({ tonight, upcomingEvents: [nextEvent] }: WidgetSky, time
 /** A solar eclipse has its eye-safety warning in `detail`, which the small size also shows. */
 function describeEventDetails(event: SkyEvent, timeFormat: TimeFormat) {
   if (isSolarEclipse(event)) {
-    return { detail: `Only with eclipse glasses · ${formatClockTime(event.bestMoment.timeMs, timeFormat)}` };
+    return { detail: `Use eclipse glasses\nBest at ${formatClockTime(event.bestMoment.timeMs, timeFormat)}` };
   }
   const note = getEventCardNote(event);
-  return { detail: summarizeEvent(event, timeFormat), ...(note !== null && { note }) };
+  // A comma, unlike a middle dot, can end a wrapped line.
+  const detail = summarizeEvent(event, timeFormat).replace(/ · /g, ', ');
+  return { detail, ...(note !== null && { note }) };
 }
 
 function describeEvent(event: SkyEvent, dates: CurrentDates, timeFormat: TimeFormat) {
+  const { kind } = event;
   const [{ heading }] = groupEvents([event], dates);
   return {
     ...describeEventDetails(event, timeFormat),
@@ -96,7 +100,7 @@ function describeEvent(event: SkyEvent, dates: CurrentDates, timeFormat: TimeFor
     overline: heading,
     title: event.title,
     caption: heading,
-    icon: event.kind,
+    ...(kind !== 'fullMoon' && kind !== 'newMoon' && { icon: kind }),
   };
 }
 

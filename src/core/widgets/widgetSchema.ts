@@ -1,7 +1,5 @@
 import { z } from 'zod';
 
-import { EVENT_KINDS } from '@/core/events/skyEvent';
-
 const moonSchema = z.object({
   name: z.string(),
   detail: z.string(),
@@ -23,7 +21,7 @@ const contentSchema = z.object({
   /** The only text of the circular Lock Screen widget. */
   caption: z.string(),
   /** Replaces the Moon glyph in the sizes that have one picture. */
-  icon: z.enum([...EVENT_KINDS, 'location', 'refresh']).optional(),
+  icon: z.enum(['meteorShower', 'eclipse', 'opposition', 'conjunction', 'location', 'refresh']).optional(),
   moon: moonSchema.optional(),
   accessibilityLabel: z.string(),
 });

@@ -1,6 +1,6 @@
 import type { Ephemeris } from '@/core/astronomy/ephemeris';
-import { findNight, findTonight } from '@/core/astronomy/nights';
-import { summarizeNight } from '@/core/astronomy/nightSummary';
+import { findTonight } from '@/core/astronomy/nights';
+import { summarizeNextNight, summarizeNight } from '@/core/astronomy/nightSummary';
 import type { ObservingSite } from '@/core/astronomy/observingSite';
 import { getCurrentDates } from '@/core/events/eventGroups';
 import { CALENDAR_DURATION_MS, selectUpcomingEvents } from '@/core/events/eventSearch';
@@ -57,19 +57,18 @@ export function* generateWidgetEntries(
 ): Generator<WidgetEntry> {
   const { site, placeName, events, uses24HourClock, nowMs } = request;
   const timeFormat = { getUtcOffsetMs: site.getUtcOffsetMs, uses24HourClock };
-  let night = findTonight(ephemeris, site, nowMs);
+  let tonight = summarizeNight(ephemeris, site, findTonight(ephemeris, site, nowMs));
   let coveredUntilMs = nowMs;
 
   while (coveredUntilMs <= nowMs + MIN_TIMELINE_DURATION_MS) {
-    const tonight = summarizeNight(ephemeris, site, night);
-    for (const startMs of listEntryStartTimesMs(request, { startMs: coveredUntilMs, endMs: night.endMs })) {
-      const dates = getCurrentDates(night, startMs, site.getUtcOffsetMs);
+    for (const startMs of listEntryStartTimesMs(request, { startMs: coveredUntilMs, endMs: tonight.endMs })) {
+      const dates = getCurrentDates(tonight, startMs, site.getUtcOffsetMs);
       const upcomingEvents = selectUpcomingEvents(events, startMs);
       const sky = { observer: site, placeName, dates, tonight, upcomingEvents };
       yield { startMs, content: createWidgetContent(sky, timeFormat) };
     }
-    coveredUntilMs = night.endMs;
-    night = findNight(ephemeris, site, night.window.endMs);
+    coveredUntilMs = tonight.endMs;
+    tonight = summarizeNextNight(ephemeris, site, tonight);
   }
   yield { startMs: Math.ceil(coveredUntilMs), content: EXPIRED_CONTENT };
 }

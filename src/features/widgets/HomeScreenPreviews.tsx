@@ -53,8 +53,8 @@ function Overline({ content }: Props) {
 function Summary({ content, titleSize }: Props & { titleSize: number }) {
   return (
     <>
-      <PreviewText text={content.title} variant="heading" fontSize={titleSize} maxLineCount={2} />
-      <PreviewText text={content.detail} tone="secondary" fontSize={METRICS.detailSize} maxLineCount={2} />
+      <PreviewText text={content.title} variant="heading" fontSize={titleSize} />
+      <PreviewText text={content.detail} tone="secondary" fontSize={METRICS.detailSize} />
     </>
   );
 }
@@ -65,13 +65,7 @@ function MoonColumn({ moon }: { moon: WidgetMoon }) {
       <PreviewMoon moon={moon} size={METRICS.mediumGlyphSize} />
       <View style={[styles.lines, styles.moonText]}>
         <PreviewText text={moon.name} variant="label" fontSize={METRICS.detailSize} style={styles.centered} />
-        <PreviewText
-          text={moon.detail}
-          tone="muted"
-          fontSize={METRICS.captionSize}
-          maxLineCount={2}
-          style={styles.centered}
-        />
+        <PreviewText text={moon.detail} tone="muted" fontSize={METRICS.captionSize} style={styles.centered} />
       </View>
     </View>
   );
@@ -80,7 +74,7 @@ function MoonColumn({ moon }: { moon: WidgetMoon }) {
 export function SmallPreview({ content }: Props) {
   return (
     <Frame content={content} name="Small widget" style={styles.small}>
-      <View style={styles.row}>
+      <View style={[styles.row, styles.smallHeader]}>
         <Overline content={content} />
         <PreviewGlyph content={content} size={METRICS.glyphSize} />
       </View>
@@ -115,6 +109,7 @@ export function MediumPreview({ content }: Props) {
 const styles = StyleSheet.create({
   frame: { minHeight: WIDGET_HEIGHT, padding: METRICS.padding, borderRadius: RADII.card, borderWidth: 1 },
   small: { flexGrow: 1, justifyContent: 'space-between' },
+  smallHeader: { height: METRICS.glyphSize },
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   lines: { gap: METRICS.lineGap },
   overline: { letterSpacing: METRICS.overlineTracking },

@@ -31,13 +31,8 @@ export function LockScreenSection({ content }: { content: WidgetContent }) {
         <View style={styles.rectangular}>
           {glyph}
           <View style={styles.text}>
-            <PreviewText
-              text={content.title}
-              variant="label"
-              fontSize={METRICS.compactTitleSize}
-              maxLineCount={2}
-            />
-            <PreviewText text={content.detail} fontSize={METRICS.captionSize} maxLineCount={2} />
+            <PreviewText text={content.title} variant="label" fontSize={METRICS.compactTitleSize} />
+            <PreviewText text={content.detail} fontSize={METRICS.captionSize} />
           </View>
         </View>
       </Card>

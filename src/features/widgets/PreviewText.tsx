@@ -11,18 +11,16 @@ interface Props {
   fontSize: number;
   variant?: TextVariant;
   tone?: Tone;
-  maxLineCount?: number;
   style?: TextStyle;
 }
 
 /** Has a fixed size, like the text of a real widget. */
-export function PreviewText({ text, fontSize, variant, tone, maxLineCount = 1, style }: Props) {
+export function PreviewText({ text, fontSize, variant, tone, style }: Props) {
   if (text === undefined) return null;
   return (
     <AppText
       variant={variant}
       tone={tone}
-      numberOfLines={maxLineCount}
       allowFontScaling={false}
       style={[{ fontSize, lineHeight: Math.round(fontSize * LINE_HEIGHT_RATIO) }, style]}
     >

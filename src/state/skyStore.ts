@@ -7,7 +7,7 @@ import type { Place } from '@/core/places/place';
 import { clampToSupportedTime } from '@/core/time/datePicking';
 
 /** A time, and possibly a place, that only the Sky tab shows. It never feeds reminders, widgets or entitlements. */
-export interface SkyPreview {
+interface SkyPreview {
   readonly timeMs: number;
   /** Null for the user's own place. */
   readonly place: Place | null;
@@ -23,7 +23,7 @@ export type SkyGuide =
   | { readonly kind: 'alignment'; readonly object: SkyObjectRef }
   | { readonly kind: 'tour'; readonly tour: Tour; readonly stepIndex: number };
 
-export interface HeadingCorrection {
+interface HeadingCorrection {
   readonly correctionDeg: number;
   readonly expiresAtMs: number;
 }

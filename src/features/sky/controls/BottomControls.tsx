@@ -13,13 +13,10 @@ import { ControlArea } from '../map/ControlArea';
 import { useSkyView } from '../map/skyViewContext';
 import { TimeCard } from '../time/TimeCard';
 
-/** Keeps the ring and the crosshair at the centre of the map uncovered. */
-const CENTER_CLEARANCE_POINTS = 20;
-
 /** The stack of panels above the tab bar. With large text it scrolls rather than cover the centre of the map. */
 export function BottomControls() {
   const bottom = useScreenInsets().bottom + SPACING.sm + SPACING.xs;
-  const maxHeight = useSkyView().viewport.height / 2 - CENTER_CLEARANCE_POINTS - bottom;
+  const maxHeight = useSkyView().viewport.height / 2 - bottom;
   const guide = useAppStore('sky', (state) => state.guide);
   const isTimeOpen = useAppStore('sky', (state) => state.panel === 'time');
   const isPreview = useAppStore('sky', (state) => state.preview !== null);

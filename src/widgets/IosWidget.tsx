@@ -83,6 +83,10 @@ export function IosWidget(props: Props, environment: WidgetEnvironment) {
     return <Text modifiers={modifiers}>{text}</Text>;
   }
 
+  function renderTitle(size: number) {
+    return renderText(content.title, colors.text, { size, weight: 'semibold', design: 'serif' }, 2);
+  }
+
   function renderOverline() {
     return (
       <HStack modifiers={[textCase('uppercase'), kerning(metrics.overlineTracking)]}>
@@ -122,12 +126,7 @@ export function IosWidget(props: Props, environment: WidgetEnvironment) {
           {renderGlyph(metrics.glyphSize)}
         </HStack>
         <Spacer minLength={0} />
-        {renderText(
-          content.title,
-          colors.text,
-          { size: metrics.titleSize, weight: 'semibold', design: 'serif' },
-          2,
-        )}
+        {renderTitle(metrics.titleSize)}
         {renderText(content.detail, colors.secondary, { size: metrics.detailSize }, 2)}
         {renderText(content.placeName, colors.muted, { size: metrics.captionSize })}
       </VStack>
@@ -153,12 +152,7 @@ export function IosWidget(props: Props, environment: WidgetEnvironment) {
         <VStack alignment="leading" spacing={metrics.lineGap}>
           {renderOverline()}
           <Spacer minLength={0} />
-          {renderText(
-            content.title,
-            colors.text,
-            { size: metrics.mediumTitleSize, weight: 'semibold', design: 'serif' },
-            2,
-          )}
+          {renderTitle(metrics.mediumTitleSize)}
           {renderText(content.detail, colors.secondary, { size: metrics.detailSize }, 2)}
           {renderText(content.note, colors.accent, { size: metrics.detailSize })}
           <Spacer minLength={0} />

@@ -30,11 +30,13 @@ export function createSharedDrawing(skia: SkiaModule, readAssetBytes: ReadAssetB
   });
   let renderQueue: Promise<unknown> = Promise.resolve();
 
-  async function renderImage(cacheKey: string, renderDataUri: RenderDataUri): Promise<string> {
+  async function renderImage(cacheKey: string, renderDataUri: RenderDataUri, abortSignal: AbortSignal) {
     const cachedUri = images.get(cacheKey);
     if (cachedUri) return cachedUri;
-    await yieldToEventLoop();
-    const dataUri = await renderDataUri(await loadResources());
+    const resources = await loadResources();
+    if (!abortSignal.aborted) await yieldToEventLoop();
+    if (abortSignal.aborted) return null;
+    const dataUri = await renderDataUri(resources);
     images.set(cacheKey, dataUri);
     return dataUri;
   }
@@ -42,9 +44,7 @@ export function createSharedDrawing(skia: SkiaModule, readAssetBytes: ReadAssetB
   return {
     loadResources,
     loadImage(cacheKey, renderDataUri, abortSignal) {
-      const pendingImage = renderQueue.then(() =>
-        abortSignal.aborted ? null : renderImage(cacheKey, renderDataUri),
-      );
+      const pendingImage = renderQueue.then(() => renderImage(cacheKey, renderDataUri, abortSignal));
       renderQueue = Promise.allSettled([pendingImage]);
       return pendingImage;
     },

@@ -17,6 +17,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 // Test views have no native handle, without which the bottom sheet warns.
 jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNodeHandle: () => 1 }));
 
+// Decorative images take long to rasterize without a GPU. test/components, test/drawing and test/browser cover them.
+jest.mock('@/components/RenderedImage', () => ({ RenderedImage: () => null }));
+
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 

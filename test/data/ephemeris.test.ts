@@ -6,10 +6,10 @@ import { computeBodyPosition } from '@/core/astronomy/bodyPositions';
 import { computeSeparationDeg } from '@/core/math/vector3';
 import { createIntervalAround, MS_PER_DAY } from '@/core/time/intervals';
 import { createEphemerisLoader } from '@/data/ephemeris';
+import { LONDON } from '@dev/samplePlaces';
 import { readAssetFile } from '@scripts/support/assetFiles';
 import { expectNear, supportedTimeArbitrary } from '@test/support/almanac';
 import { loadFullEphemeris } from '@test/support/ephemeris';
-import { LONDON } from '@test/support/places';
 
 function createInstant(time: string) {
   return createIntervalAround(Date.parse(time), 0);

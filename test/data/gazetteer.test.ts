@@ -6,9 +6,9 @@ import { findUtcOffsetLookup } from '@/core/time/timeZones';
 import { DARK_PLACE_ASSET_PATHS } from '@/data/darkPlaces';
 import { createGazetteer } from '@/data/gazetteer';
 import { LIGHT_POLLUTION_ASSET_PATH, loadLightPollutionGrid } from '@/data/lightPollution';
+import { LONDON, MOAB } from '@dev/samplePlaces';
 import { readAssetFile } from '@scripts/support/assetFiles';
 import { observerArbitrary } from '@test/support/observerArbitrary';
-import { LONDON, MOAB } from '@test/support/places';
 
 const { getBortleClass, describeLocation, findNearestDarkPlaces } = createGazetteer(readAssetFile);
 

@@ -6,9 +6,9 @@ import type { Place } from '@/core/places/place';
 import { MS_PER_MINUTE } from '@/core/time/intervals';
 import type { TimeFormat } from '@/core/time/timeText';
 import { getUtcOffsetLookup } from '@/core/time/timeZones';
+import { createPlace } from '@dev/samplePlaces';
 
 import { generateUniform } from './arbitraries';
-import { createPlace } from './places';
 
 export const REFERENCE_YEARS = { startMs: Date.UTC(2027, 0, 1), endMs: Date.UTC(2029, 0, 1) };
 export const GRAZING_TOLERANCE_MS = 10 * MS_PER_MINUTE;

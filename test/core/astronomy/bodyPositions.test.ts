@@ -10,11 +10,11 @@ import { computeRefractionDeg } from '@/core/astronomy/refraction';
 import { getFixedDirectionJ2000 } from '@/core/catalog/direction';
 import { computeSeparationDeg } from '@/core/math/vector3';
 import { loadCatalog } from '@/data/catalog';
+import { LONDON } from '@dev/samplePlaces';
 import { readAssetFile } from '@scripts/support/assetFiles';
 import referencePositions from '@test/fixtures/reference/almanac/positions.json';
 import { expectNear, placeArbitrary, supportedTimeArbitrary } from '@test/support/almanac';
 import { loadFullEphemeris } from '@test/support/ephemeris';
-import { LONDON } from '@test/support/places';
 
 let ephemeris: Ephemeris;
 

@@ -1,7 +1,7 @@
 import type { Ephemeris } from '@/core/astronomy/ephemeris';
 import { computeMoonPhase, getMoonLitSide } from '@/core/astronomy/moonPhase';
+import { LONDON, SYDNEY } from '@dev/samplePlaces';
 import { loadFullEphemeris } from '@test/support/ephemeris';
-import { LONDON, SYDNEY } from '@test/support/places';
 
 let ephemeris: Ephemeris;
 

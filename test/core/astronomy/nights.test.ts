@@ -7,6 +7,7 @@ import { type NightSummary, summarizeNight } from '@/core/astronomy/nightSummary
 import { describeDarkness, describeMoonTimes } from '@/core/astronomy/nightText';
 import type { Place } from '@/core/places/place';
 import { MS_PER_SECOND } from '@/core/time/intervals';
+import { createPlace, LONDON, SYDNEY, TROMSO } from '@dev/samplePlaces';
 import referenceNights from '@test/fixtures/reference/almanac/nights.json';
 import {
   create24HourFormat,
@@ -18,7 +19,6 @@ import {
   supportedTimeArbitrary,
 } from '@test/support/almanac';
 import { loadFullEphemeris } from '@test/support/ephemeris';
-import { createPlace, LONDON, SYDNEY, TROMSO } from '@test/support/places';
 
 let ephemeris: Ephemeris;
 

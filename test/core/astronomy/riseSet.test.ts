@@ -9,6 +9,7 @@ import { describeNextRiseOrSet } from '@/core/astronomy/visibilityText';
 import type { Place } from '@/core/places/place';
 import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from '@/core/time/intervals';
 import { findZeroCrossings } from '@/core/time/timeSearch';
+import { LONDON, TROMSO } from '@dev/samplePlaces';
 import referenceNights from '@test/fixtures/reference/almanac/nights.json';
 import {
   create24HourFormat,
@@ -19,7 +20,6 @@ import {
   supportedTimeArbitrary,
 } from '@test/support/almanac';
 import { loadFullEphemeris } from '@test/support/ephemeris';
-import { LONDON, TROMSO } from '@test/support/places';
 
 let ephemeris: Ephemeris;
 

@@ -6,6 +6,7 @@ import { findTonight } from '@/core/astronomy/nights';
 import { type BodyVisibility, listBodyVisibilities } from '@/core/astronomy/visibility';
 import { describeBodyVisibility, OPTICAL_AID_TEXTS } from '@/core/astronomy/visibilityText';
 import type { Place } from '@/core/places/place';
+import { LONDON, TROMSO } from '@dev/samplePlaces';
 import {
   create24HourFormat,
   createSite,
@@ -14,7 +15,6 @@ import {
   supportedTimeArbitrary,
 } from '@test/support/almanac';
 import { loadFullEphemeris } from '@test/support/ephemeris';
-import { LONDON, TROMSO } from '@test/support/places';
 
 let ephemeris: Ephemeris;
 

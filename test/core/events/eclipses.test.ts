@@ -5,10 +5,10 @@ import { findEvents } from '@/core/events/eventSearch';
 import type { EclipseEvent } from '@/core/events/skyEvent';
 import { createIntervalAround, MS_PER_DAY, MS_PER_MINUTE } from '@/core/time/intervals';
 import { getUtcDate } from '@/core/time/localDates';
+import { CAPE_TOWN, LONDON, MOAB, SYDNEY } from '@dev/samplePlaces';
 import referenceEclipses from '@test/fixtures/reference/almanac/eclipses.json';
 import { createSite, expectNear, expectTimeNear, REFERENCE_YEARS } from '@test/support/almanac';
 import { loadFullEphemeris } from '@test/support/ephemeris';
-import { CAPE_TOWN, LONDON, MOAB, SYDNEY } from '@test/support/places';
 
 let ephemeris: Ephemeris;
 

@@ -2,9 +2,9 @@ import type { Ephemeris } from '@/core/astronomy/ephemeris';
 import { findTonight } from '@/core/astronomy/nights';
 import { getCurrentDates, groupEvents, isWithinTonight } from '@/core/events/eventGroups';
 import { findUpcomingEvents } from '@/core/events/eventSearch';
+import { LONDON } from '@dev/samplePlaces';
 import { createSite } from '@test/support/almanac';
 import { loadFullEphemeris } from '@test/support/ephemeris';
-import { LONDON } from '@test/support/places';
 
 let ephemeris: Ephemeris;
 

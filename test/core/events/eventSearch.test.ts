@@ -8,6 +8,7 @@ import { listViewingAdvice, summarizeEvent } from '@/core/events/eventText';
 import type { MeteorShowerEvent, SkyEvent } from '@/core/events/skyEvent';
 import type { Place } from '@/core/places/place';
 import { MS_PER_DAY } from '@/core/time/intervals';
+import { CAPE_TOWN, LONDON, MOAB, SYDNEY, TROMSO } from '@dev/samplePlaces';
 import {
   create24HourFormat,
   createSite,
@@ -17,7 +18,6 @@ import {
   supportedTimeArbitrary,
 } from '@test/support/almanac';
 import { loadFullEphemeris } from '@test/support/ephemeris';
-import { CAPE_TOWN, LONDON, MOAB, SYDNEY, TROMSO } from '@test/support/places';
 
 let ephemeris: Ephemeris;
 

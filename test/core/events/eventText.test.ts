@@ -10,9 +10,9 @@ import {
 } from '@/core/events/eventText';
 import { describeMeteorRate } from '@/core/events/meteorShowerText';
 import type { SkyEvent } from '@/core/events/skyEvent';
+import { LONDON } from '@dev/samplePlaces';
 import { create24HourFormat, createSite } from '@test/support/almanac';
 import { loadFullEphemeris } from '@test/support/ephemeris';
-import { LONDON } from '@test/support/places';
 
 let ephemeris: Ephemeris;
 

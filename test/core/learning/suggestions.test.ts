@@ -6,8 +6,8 @@ import { createSkySnapshot, type ObservingContext } from '@/core/learning/skySna
 import { type Suggestion, suggestTonightObjects, type TonightSuggestions } from '@/core/learning/suggestions';
 import type { Place } from '@/core/places/place';
 import { MS_PER_DAY } from '@/core/time/intervals';
+import { createPlace, LONDON, MOAB, SYDNEY, TROMSO } from '@dev/samplePlaces';
 import { generateUniform } from '@test/support/arbitraries';
-import { createPlace, LONDON, MOAB, SYDNEY, TROMSO } from '@test/support/places';
 
 import { loadObservingContext } from './observingContext';
 

@@ -4,7 +4,7 @@ import { listUpcomingTours, listVisibleTours } from '@/core/learning/tourAvailab
 import { TOUR_STARS } from '@/core/learning/tourContent/tourStars';
 import { TOURS } from '@/core/learning/tours';
 import type { Place } from '@/core/places/place';
-import { createPlace, LONDON, TROMSO } from '@test/support/places';
+import { createPlace, LONDON, TROMSO } from '@dev/samplePlaces';
 
 import { loadObservingContext } from './observingContext';
 

@@ -3,8 +3,8 @@ import fc from 'fast-check';
 import { convertEquatorialToVector, type Observer } from '@/core/astronomy/coordinates';
 import { computeSeparationDeg } from '@/core/math/vector3';
 import { computeBearingDeg, computeDistanceKm, KM_PER_DEGREE } from '@/core/places/geodesy';
+import { LONDON, SYDNEY } from '@dev/samplePlaces';
 import { observerArbitrary } from '@test/support/observerArbitrary';
-import { LONDON, SYDNEY } from '@test/support/places';
 
 const convertToVector = (observer: Observer) =>
   convertEquatorialToVector({ raDeg: observer.longitudeDeg, decDeg: observer.latitudeDeg });

@@ -1,6 +1,6 @@
 import { addDays, convertLocalTimeToMs, countDaysBetween, getLocalDate } from '@/core/time/localDates';
 import { getUtcOffsetLookup } from '@/core/time/timeZones';
-import { LONDON, SYDNEY } from '@test/support/places';
+import { LONDON, SYDNEY } from '@dev/samplePlaces';
 
 const getLondonOffsetMs = getUtcOffsetLookup(LONDON);
 

@@ -8,8 +8,8 @@ import {
   formatDuration,
   formatTimeZoneName,
 } from '@/core/time/timeText';
+import { LONDON, MOAB, SYDNEY } from '@dev/samplePlaces';
 import { create24HourFormat } from '@test/support/almanac';
-import { LONDON, MOAB, SYDNEY } from '@test/support/places';
 
 const LONDON_FORMAT = create24HourFormat(LONDON);
 const NOON_MS = Date.parse('2027-01-28T12:00Z');

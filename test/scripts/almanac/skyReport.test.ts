@@ -1,7 +1,7 @@
 import { listEphemerisFiles } from '@/core/astronomy/ephemerisLayout';
+import { LONDON, SYDNEY, TROMSO } from '@dev/samplePlaces';
 import { runOnHermes } from '@scripts/hermes/runOnHermes';
 import { readAssetFile } from '@scripts/support/assetFiles';
-import { LONDON, SYDNEY, TROMSO } from '@test/support/places';
 
 import { type FixedOffsetQuery, runProgram } from './skyReportProgram';
 

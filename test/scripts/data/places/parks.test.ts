@@ -1,6 +1,6 @@
+import { MOAB } from '@dev/samplePlaces';
 import type { GeoNamesSettlement } from '@scripts/data/places/geoNames';
 import { type Park, verifyParks } from '@scripts/data/places/parks';
-import { MOAB } from '@test/support/places';
 
 const GATEWAY: GeoNamesSettlement = {
   ...MOAB,

@@ -19,7 +19,7 @@ export function DeleteChartDialog({ chartId, onClose, onDeleted }: Props) {
   const uploadStatus = useUploadStatus(chartId);
   const sentences = [
     'The original stays in your photo library.',
-    isSolved && isFreeUser && 'Deleting it doesn’t give your free chart back.',
+    isSolved && isFreeUser && 'You won’t get your free chart back.',
     (uploadStatus === 'queued' || uploadStatus === 'sending') && 'The photo won’t be sent.',
   ];
 

@@ -140,7 +140,7 @@ describe('labels', () => {
     );
   });
 
-  it.each(['Hatysa', 'σ'])('include %s only after zooming in', (text) => {
+  it.each(['Hatysa', 'σ Ori'])('include %s only after zooming in', (text) => {
     const overlay = createOverlay(ORION);
 
     expect([1, 4].map((zoom) => listTexts(buildScene(overlay, zoom)).includes(text))).toEqual([false, true]);

@@ -9,7 +9,7 @@ import { LABEL_SIDES, type LabelSide } from '@/core/labels/labelLayout';
 import type { ChartFigure, LineSegment } from '../chartFigures';
 import { MIN_VISIBLE_COVERAGE } from '../chartProjection';
 import { convertChartToScreen } from '../chartView';
-import { intersectsFigureLines } from './figures';
+import { avoidsFigureLines } from './figures';
 import type { LabelFrame } from './labelFrame';
 import type { ChartSceneFigure } from './types';
 
@@ -86,13 +86,7 @@ export function createFigureLabeler() {
     const anchors = listAnchors(sceneFigure);
     const findAnchor = (avoidedFigures: readonly ChartSceneFigure[]) =>
       anchors.find((candidate) =>
-        addName(
-          frame,
-          sceneFigure,
-          candidate,
-          SIDES,
-          (bounds) => !avoidedFigures.some((other) => intersectsFigureLines(bounds, other)),
-        ),
+        addName(frame, sceneFigure, candidate, SIDES, (bounds) => avoidsFigureLines(bounds, avoidedFigures)),
       );
     // A name may cross its own lines, but across another figure's it would seem to belong to that figure.
     const anchor = findAnchor(allFigures) ?? findAnchor(listOtherFigures(sceneFigure, allFigures));

@@ -56,9 +56,10 @@ export function listVisibleFigures(
   return visibleFigures;
 }
 
-export function intersectsFigureLines(rectangle: Rectangle, { bounds, segments }: ChartSceneFigure): boolean {
-  return (
-    intersectsRectangle(rectangle, bounds) &&
-    segments.some(({ start, end }) => intersectsSegment(rectangle, start, end))
+export function avoidsFigureLines(rectangle: Rectangle, figures: readonly ChartSceneFigure[]): boolean {
+  return !figures.some(
+    ({ bounds, segments }) =>
+      intersectsRectangle(rectangle, bounds) &&
+      segments.some(({ start, end }) => intersectsSegment(rectangle, start, end)),
   );
 }

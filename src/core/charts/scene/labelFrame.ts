@@ -20,9 +20,6 @@ export interface LabelFrame {
   addLabel(candidate: LabelCandidate): boolean;
 }
 
-/** Nothing but a body or the selection is named where the coverage is lower. */
-export const MIN_LABEL_COVERAGE = 0.25;
-
 const BASE_POINTS_PER_DEGREE = 6.5;
 
 /** Returns 0 for a whole photo from a phone's main camera, and 1 more for each doubling of the points per degree. */

@@ -3,18 +3,17 @@ import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import { createLabelLayout } from '@/core/labels/labelLayout';
 
 import { type ChartOverlay, findChartObject } from '../chartOverlay';
-import { convertChartToScreen } from '../chartView';
 import { createFigureLabeler } from './figureLabels';
 import { listVisibleFigures } from './figures';
 import { beginLabelFrame, type LabelFrame } from './labelFrame';
 import {
   addObjectLabel,
   type Annotation,
-  computeSymbolRadius,
+  createRing,
   listAnnotations,
   listVisibleAnnotations,
 } from './objectLabels';
-import type { ChartRing, ChartScene, ChartSceneFigure, ChartSceneRequest, MeasureLabel } from './types';
+import type { ChartScene, ChartSceneFigure, ChartSceneRequest, MeasureLabel } from './types';
 
 export type BuildChartScene = (request: ChartSceneRequest) => ChartScene;
 
@@ -53,13 +52,13 @@ export function createChartSceneBuilder(overlay: ChartOverlay, measureLabel: Mea
       if (figure.isSelected) addFigureLabel(frame, figure, figures);
     }
     for (const annotation of annotations) {
-      if (annotation.role === 'object') addObjectLabel(frame, annotation);
+      if (annotation.role === 'object') addObjectLabel(frame, annotation, figures);
     }
     for (const figure of figures) {
       if (frame.request.showNames && !figure.isSelected) addFigureLabel(frame, figure, figures);
     }
     for (const annotation of annotations) {
-      if (annotation.role !== 'object') addObjectLabel(frame, annotation);
+      if (annotation.role !== 'object') addObjectLabel(frame, annotation, figures);
     }
   }
 
@@ -68,13 +67,10 @@ export function createChartSceneBuilder(overlay: ChartOverlay, measureLabel: Mea
     const frame = beginLabelFrame(layout, overlay, request, measureLabel);
     const figures = listVisibleFigures(overlay.figures, request);
     const annotations = listFrameAnnotations(frame);
-    const rings: ChartRing[] = [];
-    for (const annotation of annotations) {
-      const { chartObject, ringKind } = annotation;
-      const { x, y } = convertChartToScreen(view, chartObject);
-      const radius = computeSymbolRadius(annotation, view);
-      if (ringKind && ringKind !== 'deepSky') layout.reserveSymbol(x, y, radius);
-      if (ringKind) rings.push({ x, y, radius, kind: ringKind, coverage: chartObject.coverage });
+    const rings = annotations.map((annotation) => createRing(annotation, view));
+    for (const { x, y, radius, kind } of rings) {
+      // A deep-sky object's ring can be large enough to contain other labels.
+      if (kind !== 'deepSky') layout.reserveSymbol(x, y, radius);
     }
     addLabels(frame, annotations, figures);
     return {

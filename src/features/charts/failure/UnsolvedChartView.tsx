@@ -35,8 +35,8 @@ const FAILURE_ADVICE: Record<SolveFailureCause, { message: string; tipIds: Photo
     tipIds: ['clearSky', 'exposure', 'steadiness'],
   },
   noMatch: {
-    message: 'The points of light in this photo don’t fit any part of the sky.',
-    tipIds: ['width', 'steadiness', 'original'],
+    message: 'No star pattern stands out. Clouds, lights or blur may be hiding it.',
+    tipIds: ['clearSky', 'steadiness', 'width', 'original'],
   },
 };
 

@@ -33,8 +33,14 @@ export function SwipeableChartRow({ chart, onRequestDelete }: Props) {
   const navigation = useNavigation();
   const palette = usePalette();
   const swipeable = useRef<SwipeableMethods>(null);
+  // The touch that drags a row can still end as a press.
+  const wasDragged = useRef(false);
   const isSolving = useAppStore('chartJob', ({ job }) => job?.chartId === chart.id);
   const requestDelete = () => onRequestDelete(chart.id);
+
+  function openChart() {
+    if (!wasDragged.current) navigation.navigate('Chart', { chartId: chart.id });
+  }
 
   function handleSwipe() {
     swipeable.current?.close();
@@ -46,16 +52,13 @@ export function SwipeableChartRow({ chart, onRequestDelete }: Props) {
       ref={swipeable}
       enabled={!isSolving}
       renderRightActions={renderDeleteHint}
+      onSwipeableOpenStartDrag={() => (wasDragged.current = true)}
+      onSwipeableClose={() => (wasDragged.current = false)}
       onSwipeableWillOpen={handleSwipe}
       containerStyle={styles.container}
       childrenContainerStyle={[styles.row, { backgroundColor: palette.background }]}
     >
-      <ChartRow
-        chart={chart}
-        isSolving={isSolving}
-        onOpen={() => navigation.navigate('Chart', { chartId: chart.id })}
-        onDelete={requestDelete}
-      />
+      <ChartRow chart={chart} isSolving={isSolving} onOpen={openChart} onDelete={requestDelete} />
     </Swipeable>
   );
 }

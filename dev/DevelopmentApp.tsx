@@ -26,5 +26,5 @@ export function DevelopmentApp({ simulation, backendUrl, hasPanel }: Props) {
 
 const styles = StyleSheet.create({
   window: { flex: 1, alignItems: 'center', backgroundColor: 'black' },
-  phone: { flex: 1, width: '100%', maxWidth: MAX_PHONE_WIDTH, overflow: 'hidden' },
+  phone: { flex: 1, width: '100%', maxWidth: MAX_PHONE_WIDTH, overflow: 'hidden', userSelect: 'none' },
 });

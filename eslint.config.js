@@ -52,6 +52,12 @@ const releaseZone = {
   message: 'Release code must not import development, test, script or server code.',
 };
 
+const serverZone = {
+  target: './server',
+  from: ['./dev', './test', './scripts'],
+  message: 'A deployed server has no development, test or script code.',
+};
+
 const deviceAdapterZone = {
   target: ['./src/!(services)/**', './src/*', './src/services/!(device)/**', './src/services/*'],
   from: './src/services/device/**',
@@ -142,5 +148,6 @@ module.exports = defineConfig([
     },
   },
   { files: ['src/services/device/**'], rules: restrictImports(hermesPatterns) },
+  { files: ['server/**'], rules: { 'import/no-restricted-paths': ['error', { zones: [serverZone] }] } },
   { files: ['src/core/**'], rules: restrictImports([...hermesPatterns, frameworkPattern]) },
 ]);

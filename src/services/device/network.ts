@@ -4,6 +4,7 @@ import {
   type NetworkState,
   NetworkStateType,
 } from 'expo-network';
+import { shallow } from 'zustand/shallow';
 
 import type { ConnectionType, NetworkMonitor } from '@/services/network';
 
@@ -15,7 +16,13 @@ function classifyConnection({ isConnected, type }: NetworkState): ConnectionType
 export const deviceNetwork: NetworkMonitor = {
   getConnectionType: async () => classifyConnection(await getNetworkStateAsync()),
   subscribeToConnectionType(listener) {
-    const subscription = addNetworkStateListener((state) => listener(classifyConnection(state)));
+    let previousState: NetworkState | undefined;
+    // Android repeats the same state whenever the signal strength changes.
+    const subscription = addNetworkStateListener((state) => {
+      if (shallow(state, previousState)) return;
+      previousState = state;
+      listener(classifyConnection(state));
+    });
     return () => subscription.remove();
   },
 };

@@ -1,6 +1,6 @@
 import { getCalendars, getLocales } from 'expo-localization';
 import { NavigationBar } from 'expo-navigation-bar';
-import { getNetworkStateAsync, NetworkStateType } from 'expo-network';
+import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import { setStatusBarHidden } from 'expo-status-bar';
 import { AppState, type AppStateStatus, Platform } from 'react-native';
 
@@ -12,7 +12,11 @@ import { deviceNetwork } from '@/services/device/network';
 
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn(), getLocales: jest.fn() }));
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setHidden: jest.fn() } }));
-jest.mock('expo-network', () => ({ ...jest.requireActual('expo-network'), getNetworkStateAsync: jest.fn() }));
+jest.mock('expo-network', () => ({
+  ...jest.requireActual('expo-network'),
+  addNetworkStateListener: jest.fn(),
+  getNetworkStateAsync: jest.fn(),
+}));
 jest.mock('expo-status-bar', () => ({ setStatusBarHidden: jest.fn() }));
 
 afterEach(() => {
@@ -70,6 +74,17 @@ describe('deviceNetwork', () => {
     jest.mocked(getNetworkStateAsync).mockResolvedValue({ type, isConnected });
 
     expect(await deviceNetwork.getConnectionType()).toBe(expectedType);
+  });
+
+  it('ignores a repeated state', () => {
+    const listener = jest.fn();
+    deviceNetwork.subscribeToConnectionType(listener);
+    const [handleState] = jest.mocked(addNetworkStateListener).mock.calls[0];
+
+    handleState({ type: NetworkStateType.WIFI, isConnected: true });
+    handleState({ type: NetworkStateType.WIFI, isConnected: true });
+
+    expect(listener.mock.calls).toEqual([['wifi']]);
   });
 });
 

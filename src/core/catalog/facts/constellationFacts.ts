@@ -8,7 +8,7 @@ export const CONSTELLATION_FACTS: Record<string, string> = {
   Ara: 'The altar where the Greek gods swore their alliance against the Titans. It lies in the Milky Way just south of the Scorpion’s tail.',
   Ari: 'The ram whose Golden Fleece was sought by Jason and the Argonauts. Look for a short, bent line of three stars west of the Pleiades.',
   Aur: 'A big pentagon of stars in the Milky Way, led by golden Capella. The slim triangle beside Capella is known as the Kids, the charioteer’s young goats.',
-  Boo: 'The Herdsman looks like a kite, with orange Arcturus where the tail would be tied. The curve of the Big Dipper’s handle leads straight to it.',
+  Boo: 'The Herdsman looks like a kite, with orange Arcturus where the tail would be tied. The curve of the Big Dipper’s handle leads you to it.',
   Cae: 'One of the smallest and faintest constellations. Lacaille drew it in the 1750s as an engraver’s chisel.',
   Cam: 'A large but very faint giraffe that fills the empty-looking stretch between Polaris and Capella. You need a dark sky to trace it.',
   Cnc: 'A faint zodiac figure between Gemini and Leo. On a dark night the misty Beehive Cluster at its heart can be easier to spot than its stars.',
@@ -17,7 +17,7 @@ export const CONSTELLATION_FACTS: Record<string, string> = {
   CMi: 'Orion’s smaller dog is drawn with just two stars. The brighter, Procyon, makes a great triangle with Sirius and Betelgeuse.',
   Cap: 'A goat with the tail of a fish, pictured this way since Babylonian times. Its modest stars trace a wide triangle, like a smile.',
   Car: 'The keel of the ship Argo, a huge ancient constellation that was later split in three. It holds Canopus and some of the richest Milky Way for binoculars.',
-  Cas: 'Five bright stars make a W, or an M, depending on the hour. The queen circles Polaris on the opposite side from the Big Dipper.',
+  Cas: 'Five bright stars make a W, or an M, depending on the hour and season. The queen circles Polaris on the opposite side from the Big Dipper.',
   Cen: 'A large, bright figure that wraps around the Southern Cross. It holds Alpha Centauri, the nearest star system to the Sun.',
   Cep: 'Cassiopeia’s husband looks like a child’s drawing of a house. His star Delta Cephei gave its name to the pulsing stars used to measure distances to galaxies.',
   Cet: 'The monster sent to devour Andromeda, often called the Whale. Its star Mira swells into view and fades away again about every 11 months.',
@@ -103,7 +103,7 @@ export const CONSTELLATION_FACTS: Record<string, string> = {
   GreatSquare:
     'Four stars of similar brightness frame an almost empty patch of sky, wider than your fist at arm’s length.',
   Teapot:
-    'Eight stars make a teapot, complete with lid, handle and spout. The center of our galaxy lies just off the tip of the spout.',
+    'Eight stars make a teapot, complete with lid, handle and spout. The center of our galaxy lies half a fist’s width beyond the spout.',
   NorthernCross:
     'The brightest stars of the Swan form a long cross in the Milky Way, with Deneb at the top and Albireo at the foot.',
   Sickle: 'A backward question mark outlines the Lion’s head and mane. Regulus is the dot.',

@@ -103,7 +103,7 @@ export const DEEP_SKY_FACTS: Record<string, { subtitle: string; facts: string }>
   NGC104: {
     subtitle: 'Second-brightest globular cluster',
     facts:
-      'It looks like a fuzzy star, but holds hundreds of thousands of them. It only seems to sit beside the Small Magellanic Cloud, which is over ten times farther.',
+      'What looks like one fuzzy star is hundreds of thousands of stars. It only seems to sit beside the Small Magellanic Cloud, which is over ten times farther.',
   },
   NGC5139: {
     subtitle: 'Brightest globular cluster',

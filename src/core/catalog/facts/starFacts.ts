@@ -29,7 +29,7 @@ export const STAR_FACTS: Partial<Record<number, StarFacts>> = {
   91262: {
     kind: 'Blue-white star',
     facts:
-      'Only 25 light-years away, Vega is the brightest corner of the Summer Triangle. Earth’s slow wobble will make it our pole star in about 12,000 years.',
+      'Only 25 light-years away, Vega is the brightest corner of the Summer Triangle. Earth’s slow wobble will bring it near the north pole of the sky in about 12,000 years.',
   },
   24608: {
     kind: 'Pair of yellow giant stars',
@@ -39,7 +39,7 @@ export const STAR_FACTS: Partial<Record<number, StarFacts>> = {
   24436: {
     kind: 'Blue supergiant star',
     facts:
-      'Orion’s foot shines tens of thousands of times as brightly as the Sun. Compare its icy color with orange Betelgeuse, across the Belt.',
+      'Orion’s foot gives off tens of thousands of times as much light as the Sun. Compare its icy color with orange Betelgeuse, across the Belt.',
   },
   37279: {
     kind: 'Yellow-white star',
@@ -119,7 +119,7 @@ export const STAR_FACTS: Partial<Record<number, StarFacts>> = {
   33579: {
     kind: 'Blue giant star',
     facts:
-      'Adhara marks the Great Dog’s hind leg. It is far more luminous than nearby Sirius, but about 50 times farther away.',
+      'Adhara marks the Great Dog’s hind leg. It is far more luminous than Sirius, but about 50 times farther away.',
   },
   36850: {
     kind: 'White multiple star',
@@ -159,7 +159,7 @@ export const STAR_FACTS: Partial<Record<number, StarFacts>> = {
   109268: {
     kind: 'Blue-white star',
     facts:
-      'The Crane’s leading star is about 100 light-years away. Its name comes from the Arabic for “the bright one”.',
+      'The Crane’s brightest star is about 100 light-years away. Its name comes from the Arabic for “the bright one”.',
   },
   26727: {
     kind: 'Blue supergiant star',
@@ -224,7 +224,7 @@ export const STAR_FACTS: Partial<Record<number, StarFacts>> = {
   31681: {
     kind: 'White star',
     facts:
-      'Alhena marks the foot of the twin Pollux. Look for it about halfway between Pollux and Betelgeuse.',
+      'Alhena marks the foot of the twin Pollux. Look for it a little more than halfway from Pollux to Betelgeuse.',
   },
   42913: {
     kind: 'White multiple star',
@@ -239,7 +239,7 @@ export const STAR_FACTS: Partial<Record<number, StarFacts>> = {
   11767: {
     kind: 'Yellow supergiant star',
     facts:
-      'The whole northern sky turns around Polaris, so it always shows you north. Its height above the horizon matches your latitude.',
+      'The whole northern sky seems to turn around Polaris, so it always shows you north. Its height above the horizon nearly matches your latitude.',
   },
   30324: {
     kind: 'Blue giant star',

@@ -42,7 +42,7 @@ export const EQUATORIAL_TOURS: readonly Tour[] = [
       {
         target: TOUR_STARS.betelgeuse,
         origin: TOUR_STARS.alnilam,
-        instruction: 'Look one fist at arm’s length from the Belt for his reddish shoulder.',
+        instruction: 'Look one fist at arm’s length from the Belt for Orion’s reddish shoulder.',
       },
       {
         target: TOUR_STARS.rigel,
@@ -52,7 +52,8 @@ export const EQUATORIAL_TOURS: readonly Tour[] = [
       {
         target: { kind: 'deepSky', id: 'M42' },
         origin: TOUR_STARS.alnilam,
-        instruction: 'A short, faint sword hangs from the Belt. Find the fuzzy spot in its middle.',
+        instruction:
+          'A short, faint sword points away from the Belt, on Rigel’s side. Find the fuzzy spot in its middle.',
       },
     ],
   },
@@ -94,7 +95,7 @@ export const EQUATORIAL_TOURS: readonly Tour[] = [
         target: { kind: 'constellation', id: 'Teapot' },
         origin: TOUR_STARS.shaula,
         instruction:
-          'A little over a fist at arm’s length past the sting, find eight stars shaped like a teapot.',
+          'A fist and a half at arm’s length past the sting, find eight stars shaped like a teapot.',
       },
     ],
   },
@@ -112,7 +113,7 @@ export const EQUATORIAL_TOURS: readonly Tour[] = [
       {
         target: TOUR_STARS.vega,
         origin: TOUR_STARS.alphecca,
-        instruction: 'Keep going twice as far again, to brilliant blue-white Vega.',
+        instruction: 'Keep going for twice that distance, to brilliant blue-white Vega.',
       },
     ],
   },

@@ -5,7 +5,7 @@ export const NORTHERN_TOURS: readonly Tour[] = [
   {
     id: 'dipperToPolaris',
     title: 'Big Dipper to Polaris',
-    summary: 'Find north on any clear night.',
+    summary: 'Let two stars show you north.',
     steps: [
       {
         target: { kind: 'constellation', id: 'BigDipper' },
@@ -15,7 +15,7 @@ export const NORTHERN_TOURS: readonly Tour[] = [
       {
         target: TOUR_STARS.merak,
         origin: null,
-        instruction: 'Go to the bottom corner of the bowl, farthest from the handle.',
+        instruction: 'Go to the base of the bowl, at the corner farthest from the handle.',
       },
       {
         target: TOUR_STARS.dubhe,
@@ -111,7 +111,7 @@ export const NORTHERN_TOURS: readonly Tour[] = [
         target: TOUR_STARS.regulus,
         origin: TOUR_STARS.phecda,
         instruction:
-          'Follow the handle side of the bowl out through its base, nearly five fists at arm’s length.',
+          'Follow the handle side of the bowl out through its base, four and a half fists at arm’s length.',
       },
       {
         target: { kind: 'constellation', id: 'Sickle' },

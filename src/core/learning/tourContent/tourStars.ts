@@ -34,7 +34,6 @@ export const TOUR_STARS = {
   phecda: { kind: 'star', id: 58001 },
   polaris: { kind: 'star', id: 11767 },
   pollux: { kind: 'star', id: 37826 },
-  procyon: { kind: 'star', id: 37279 },
   regulus: { kind: 'star', id: 49669 },
   rigel: { kind: 'star', id: 24436 },
   rigilKentaurus: { kind: 'star', id: 71683 },

@@ -35,6 +35,8 @@ export type LocationStatus = LocationResult['status'];
 export interface LocationState {
   /** The device fix or the place that the user confirmed as theirs. */
   readonly ownPlace: Place | null;
+  /** True if `ownPlace` is a device fix that cannot be refreshed, because permission or location services are off. */
+  readonly isFixStale: boolean;
   /** The place that Calendar shows instead of `ownPlace`. It never feeds reminders or widgets. */
   readonly browsedPlace: Place | null;
   /** The places last chosen or browsed, newest first. Device fixes are not recorded. */
@@ -72,6 +74,7 @@ export async function createLocationStore(
 
   const store = createStore<LocationState>((set, get) => ({
     ownPlace: null,
+    isFixStale: false,
     browsedPlace: null,
     recentPlaces: [],
     browsePlace(place) {
@@ -82,6 +85,7 @@ export async function createLocationStore(
       fixController = new AbortController();
       set({
         ownPlace: { ...place, source: 'manual' },
+        isFixStale: false,
         recentPlaces: addRecentPlace(get().recentPlaces, place),
       });
     },
@@ -98,10 +102,12 @@ export async function createLocationStore(
 
   async function updateFromDevice(abortSignal: AbortSignal): Promise<LocationStatus> {
     const status = await applyResult(location.getLastKnownLocation(), abortSignal);
-    if (status === 'denied' || status === 'disabled') return status;
+    const isUnavailable = status === 'denied' || status === 'disabled';
+    store.setState(({ ownPlace }) => ({ isFixStale: isUnavailable && ownPlace?.source === 'gps' }));
+    if (isUnavailable) return status;
 
-    const currentStatus = applyResult(location.getCurrentLocation(), abortSignal);
-    return status === 'located' ? status : currentStatus;
+    const pendingStatus = applyResult(location.getCurrentLocation(), abortSignal);
+    return status === 'located' ? status : pendingStatus;
   }
 
   async function applyResult(

@@ -170,6 +170,30 @@ describe('startLocationUpdates', () => {
     expect(store.getState().ownPlace).toBe(restoredPlace);
   });
 
+  it.each([
+    ['a fix', 'denied', true, LONDON_FIX],
+    ['a fix', 'disabled', true, LONDON_FIX],
+    ['a fix', 'noFix', false, LONDON_FIX],
+    ['a chosen place', 'denied', false, CHOSEN_SYDNEY],
+  ] as const)('for %s and the status %s, sets isFixStale to %s', async (_, status, isFixStale, ownPlace) => {
+    const { services, store, environment } = await setUpStore(ownPlace);
+    services.location.setResult({ status });
+
+    startLocationUpdates(store, environment);
+    await yieldToEventLoop();
+
+    expect(store.getState().isFixStale).toBe(isFixStale);
+  });
+
+  it('clears isFixStale when permission returns at the same position', async () => {
+    const { services, store } = await launchStore(LONDON_FIX);
+
+    services.location.setResult({ status: 'located', observer: LONDON });
+    await store.getState().refreshOwnPlace();
+
+    expect(store.getState().isFixStale).toBe(false);
+  });
+
   it('applies the zone of the phone to a stored fix at launch', async () => {
     const { store } = await launchStore({ ...MOAB, source: 'gps' });
 

@@ -66,7 +66,6 @@ const styles = StyleSheet.create({
   content: {
     gap: SPACING.md,
     paddingHorizontal: SPACING.screen,
-
     paddingBottom: SPACING.md,
   },
   footer: { paddingHorizontal: SPACING.screen, paddingTop: SPACING.sm },

@@ -2,19 +2,20 @@ import { ActivityIndicator } from 'react-native';
 
 import { Icon } from '@/components/Icon';
 import { Row } from '@/components/Row';
-import { useAppStore } from '@/hooks/useApp';
+import type { Place } from '@/core/places/place';
 import { usePalette } from '@/hooks/usePalette';
 
 interface Props {
+  /** The own place, if it follows the device. */
+  trackedPlace: Place | null;
   isLocating: boolean;
   onPress(): void;
 }
 
-export function DeviceLocationRow({ isLocating, onPress }: Props) {
+export function DeviceLocationRow({ trackedPlace, isLocating, onPress }: Props) {
   const palette = usePalette();
-  const ownPlace = useAppStore('location', (location) => location.ownPlace);
-  const isSelected = ownPlace?.source === 'gps';
-  const subtitle = isSelected ? `${ownPlace.label} · updates as you travel` : 'Updates as you travel';
+  const isSelected = trackedPlace !== null;
+  const subtitle = isSelected ? `${trackedPlace.label} · updates as you travel` : 'Updates as you travel';
   const checkmark = isSelected ? <Icon name="checkmark" /> : null;
 
   return (

@@ -24,12 +24,16 @@ interface Props {
 export function PlaceShortcuts({ purpose, initialFailure, onEnterCoordinates }: Props) {
   const navigation = useNavigation();
   const locationStore = useApp().stores.location;
-  const { ownPlace, browsedPlace, browsePlace, chooseOwnPlace } = useAppStore('location', (state) => state);
+  const { ownPlace, isFixStale, browsedPlace, browsePlace, chooseOwnPlace } = useAppStore(
+    'location',
+    (state) => state,
+  );
   const [failure, setFailure] = useState(initialFailure);
   const [isLocating, locateDevice] = useDeviceLocation((status) =>
     status === 'located' ? returnToOwnPlace() : setFailure(status),
   );
   const isBrowsing = purpose === 'browse';
+  const trackedPlace = ownPlace?.source === 'gps' && !isFixStale ? ownPlace : null;
 
   // A refresh on resume can succeed while the picker is open.
   useEffect(
@@ -46,7 +50,7 @@ export function PlaceShortcuts({ purpose, initialFailure, onEnterCoordinates }: 
   }
 
   function keepOwnPlace(place: Place) {
-    // Choosing the place again discards a pending fix.
+    // Choosing the place discards a pending fix, and turns a stale fix into a manual place.
     if (!isBrowsing) chooseOwnPlace(place);
     returnToOwnPlace();
   }
@@ -55,16 +59,18 @@ export function PlaceShortcuts({ purpose, initialFailure, onEnterCoordinates }: 
     <>
       {failure && !isLocating && <LocationFailureBanner failure={failure} onRetry={locateDevice} />}
       <RowGroup>
-        {ownPlace && (isBrowsing || ownPlace.source !== 'gps') && (
+        {ownPlace && (isBrowsing || !trackedPlace) && (
           <PlaceRow
             place={ownPlace}
-            icon={ownPlace.source === 'gps' ? 'navigate-outline' : 'home-outline'}
-            subtitle="My location"
+            icon={trackedPlace ? 'navigate-outline' : 'home-outline'}
+            subtitle={isFixStale ? 'Last known location' : 'My location'}
             isSelected={!isBrowsing || browsedPlace === null}
             onPress={() => keepOwnPlace(ownPlace)}
           />
         )}
-        {(!ownPlace || !isBrowsing) && <DeviceLocationRow isLocating={isLocating} onPress={locateDevice} />}
+        {(!ownPlace || !isBrowsing) && (
+          <DeviceLocationRow trackedPlace={trackedPlace} isLocating={isLocating} onPress={locateDevice} />
+        )}
         <Row
           icon="globe-outline"
           title="Enter coordinates"

@@ -7,7 +7,7 @@ import {
 } from '@/core/places/darkPlaces';
 import { describeLocation, type LocationDescription } from '@/core/places/locationDescription';
 import type { Place } from '@/core/places/place';
-import { searchPlaces } from '@/core/places/placeSearch';
+import { searchPlaces, type SearchTables, suggestPlaces } from '@/core/places/placeSearch';
 
 import type { ReadAssetBytes } from './assets';
 import { loadDarkPlaceSearchIndex, loadDarkPlaceTable } from './darkPlaces';
@@ -23,6 +23,8 @@ export interface Gazetteer {
   describeLocation(observer: Observer): Promise<LocationDescription>;
   /** Returns up to 20 places, best first. Empty `text` returns none, but still loads the search tables. */
   searchPlaces(text: string): Promise<Place[]>;
+  /** Returns up to 5 approximate matches, for `text` that `searchPlaces` does not match. */
+  suggestPlaces(text: string): Promise<Place[]>;
   /** Returns the nearest dark places, nearest first. */
   findNearestDarkPlaces(observer: Observer, options?: DarkPlaceOptions): Promise<NearbyDarkPlace[]>;
 }
@@ -31,9 +33,19 @@ export interface Gazetteer {
 export function createGazetteer(readAssetBytes: ReadAssetBytes): Gazetteer {
   const getGrid = memoizeLoad(() => loadLightPollutionGrid(readAssetBytes));
   const getDarkPlaces = memoizeLoad(() => loadDarkPlaceTable(readAssetBytes));
-  const getDarkPlaceIndex = memoizeLoad(() => loadDarkPlaceSearchIndex(readAssetBytes));
   const getSettlements = memoizeLoad(() => loadSettlementTable(readAssetBytes));
-  const getSettlementIndex = memoizeLoad(() => loadSettlementSearchIndex(readAssetBytes));
+  const getSearchTables = memoizeLoad(async (): Promise<SearchTables> => {
+    const [settlements, settlementIndex, darkPlaces, darkPlaceIndex] = await Promise.all([
+      getSettlements(),
+      loadSettlementSearchIndex(readAssetBytes),
+      getDarkPlaces(),
+      loadDarkPlaceSearchIndex(readAssetBytes),
+    ]);
+    return {
+      settlements: { table: settlements, searchIndex: settlementIndex },
+      darkPlaces: { table: darkPlaces, searchIndex: darkPlaceIndex },
+    };
+  });
 
   return {
     async getBortleClass(observer) {
@@ -44,17 +56,10 @@ export function createGazetteer(readAssetBytes: ReadAssetBytes): Gazetteer {
       return describeLocation(await getSettlements(), observer);
     },
     async searchPlaces(text) {
-      const [settlements, settlementIndex, darkPlaces, darkPlaceIndex] = await Promise.all([
-        getSettlements(),
-        getSettlementIndex(),
-        getDarkPlaces(),
-        getDarkPlaceIndex(),
-      ]);
-      return searchPlaces(
-        { table: settlements, searchIndex: settlementIndex },
-        { table: darkPlaces, searchIndex: darkPlaceIndex },
-        text,
-      );
+      return searchPlaces(await getSearchTables(), text);
+    },
+    async suggestPlaces(text) {
+      return suggestPlaces(await getSearchTables(), text);
     },
     async findNearestDarkPlaces(observer, options) {
       return findNearestDarkPlaces(await getDarkPlaces(), observer, options);

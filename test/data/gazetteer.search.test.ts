@@ -6,7 +6,7 @@ import { createGazetteer } from '@/data/gazetteer';
 import { loadSettlementTable } from '@/data/settlements';
 import { readAssetFile } from '@scripts/support/assetFiles';
 
-const { searchPlaces, getBortleClass } = createGazetteer(readAssetFile);
+const { searchPlaces, suggestPlaces, getBortleClass } = createGazetteer(readAssetFile);
 
 async function expectFirstResult(
   text: string,
@@ -139,6 +139,60 @@ describe('searchPlaces', () => {
 
         expect(ids).toEqual([...new Set(ids)].slice(0, 20));
       }),
+    );
+  });
+});
+
+describe('suggestPlaces', () => {
+  async function expectFirstSuggestion(text: string, expectedName: string): Promise<void> {
+    const [{ label, region }] = await suggestPlaces(text);
+
+    expect(`${label}, ${region}`).toContain(expectedName);
+  }
+
+  it.each([
+    ['olso', 'Oslo, Oslo'],
+    ['tuscon', 'Tucson, Arizona'],
+    ['chicgo', 'Chicago, Illinois'],
+    ['cincinatti', 'Cincinnati, Ohio'],
+    ['edinborough', 'Edinburgh, Scotland'],
+    ['los angelos', 'Los Angeles, California'],
+    ['melborne, fl', 'Melbourne, Florida'],
+    ['yosemitee', 'Yosemite National Park'],
+  ])('corrects the spelling of %j', expectFirstSuggestion);
+
+  it.each([
+    ['75001 Paris, France', 'Paris, Île-de-France'],
+    ['London SW1A 1AA', 'London, England'],
+    ['123 Main St, Springfield, IL 62701', 'Springfield, Illinois'],
+    ['Canterbury, Kent', 'Canterbury, England'],
+    ['Portland, Cumberland County, Maine', 'Portland, Maine'],
+    ['reading berkshire', 'Reading, England'],
+    ['the lake district', 'Lake District National Park'],
+    ['yosemite park', 'Yosemite National Park'],
+  ])('ignores the words of %j that the index lacks', expectFirstSuggestion);
+
+  it.each(['', '90210', 'the', 'qqqzzz', 'san qqqzzz', `paris ${'a'.repeat(200)}`])(
+    'returns nothing for %j',
+    async (text) => {
+      expect(await suggestPlaces(text)).toEqual([]);
+    },
+  );
+
+  it('corrects the substitution of any letter after the first', async () => {
+    await fc.assert(
+      fc.asyncProperty(
+        fc.constantFrom('Johannesburg', 'Stockholm', 'Vancouver', 'Auckland'),
+        fc.integer({ min: 1, max: 7 }),
+        fc.constantFrom(...'abcdefghijklmnopqrstuvwxyz'),
+        async (name, letterIndex, letter) => {
+          const places = await suggestPlaces(
+            name.slice(0, letterIndex) + letter + name.slice(letterIndex + 1),
+          );
+
+          expect(places.map(({ label }) => label)).toContain(name);
+        },
+      ),
     );
   });
 });

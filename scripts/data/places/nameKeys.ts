@@ -1,5 +1,5 @@
-import { splitSearchWords } from '@/core/places/nameMatching';
 import type { NameKeyKind } from '@/core/places/searchIndex';
+import { splitSearchWords } from '@/core/places/searchWords';
 
 export interface PlaceNames {
   /** The displayed name. */

@@ -1,5 +1,4 @@
 import type { Observer } from '@/core/astronomy/coordinates';
-import { splitSearchWords } from '@/core/places/nameMatching';
 import { encodePackedList, encodePackedTexts } from '@/core/places/packedList';
 import {
   COORDINATE_UNITS_PER_DEGREE,
@@ -10,6 +9,7 @@ import {
   PROMINENCE_PER_DECADE,
 } from '@/core/places/placeTable';
 import { NAME_KEY_KINDS, SEARCH_INDEX_COLUMNS, type SearchIndex } from '@/core/places/searchIndex';
+import { splitSearchWords } from '@/core/places/searchWords';
 import { writeAssetFile } from '@scripts/support/assetFiles';
 
 import { buildNameKeys, type PlaceNames } from './nameKeys';

@@ -45,6 +45,13 @@ function createInvalidResult(message: string): InvalidResult {
   return { status: 'invalid', message };
 }
 
+/** Returns the error for `text` that has no valid form. "O" is "Ost" in German, but "Ouest" in French. */
+function createSyntaxError(text: string, defaultMessage: string): InvalidResult {
+  return createInvalidResult(
+    /(^|[^a-z])o(?![a-z])/i.test(text) ? 'O can mean east or west. Use E or W instead.' : defaultMessage,
+  );
+}
+
 function evaluateCoordinate(
   { sign, components, hemisphere }: CoordinateParts,
   axis: CoordinateAxis,
@@ -81,7 +88,8 @@ export function parseCoordinate(text: string, axis: CoordinateAxis): CoordinateR
 
   const parts = matchCoordinate(normalizeCoordinateText(text));
   if (!parts) {
-    return createInvalidResult(`${AXES[axis].title} must be a number, like ${AXES[axis].examples}.`);
+    const message = `${AXES[axis].title} must be a number, like ${AXES[axis].examples}.`;
+    return axis === 'longitude' ? createSyntaxError(text, message) : createInvalidResult(message);
   }
   return evaluateCoordinate(parts, axis);
 }
@@ -113,15 +121,26 @@ export function hasCoordinatePairForm(text: string): boolean {
   return isLink(text) || (text.length <= MAX_PAIR_LENGTH && findPairReadings(text).length > 0);
 }
 
+/** Also true for an incomplete or malformed pair: text with a degree sign or a decimal number, as no name has. */
+export function resemblesCoordinates(text: string): boolean {
+  return /\d°|\d[.,]\d/.test(text) || hasCoordinatePairForm(text);
+}
+
+/** Returns true if the first axis label precedes the first number and names the longitude. */
+function isLongitudeLabelFirst(text: string): boolean {
+  const firstLabel = /^\D*?\b(lat|lon|lng)/.exec(text.toLowerCase())?.[1];
+  return firstLabel === 'lon' || firstLabel === 'lng';
+}
+
 function parsePairText(text: string): CoordinatePairResult {
   if (text.length > MAX_PAIR_LENGTH) return createInvalidResult('This is too long to be coordinates.');
 
   const pairs = findPairReadings(text);
   if (pairs.length === 0) {
-    return createInvalidResult(`Enter a latitude and a longitude, like ${PAIR_EXAMPLE}.`);
+    return createSyntaxError(text, `Enter a latitude and a longitude, like ${PAIR_EXAMPLE}.`);
   }
 
-  const results = pairs.map((pair) => evaluatePair(pair, /^\W*(lon|lng)/i.test(text)));
+  const results = pairs.map((pair) => evaluatePair(pair, isLongitudeLabelFirst(text)));
   const validResults = results.filter((result) => result.status === 'valid');
   if (new Set(validResults.map(({ observer }) => JSON.stringify(observer))).size > 1) {
     return createInvalidResult(

@@ -11,20 +11,27 @@ export interface CoordinateParts {
 /** Applied in order to lowercase text. */
 const REPLACEMENTS: readonly [RegExp, string][] = [
   [/[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g, ''],
-  [/[()[\]]/g, ' '],
+  // The label stays before a GeoJSON array, whose order is longitude first, so that the text is rejected.
+  [/\b(coordinates|coords|gps)\b:?(?!.*\[)/g, ' '],
+  [/[()[\]{}@]/g, ' '],
+  [/\*/g, '°'],
   [/[\u2010-\u2015\u2212]/g, '-'],
   [/[‘’‛′ʹʼ`]/g, "'"],
   [/[“”„‟ʺ]|''/g, '"'],
   [/\u066b/g, '.'],
   [/[\u060c\u3001]/g, ','],
-  [/\b(latitude|longitude|lat|long|lon|lng)\b\.?\s*[:=]?/g, ' '],
+  [/[|&]|\band\b/g, ';'],
+  [/"?\b(latitude|longitude|lat|long|lon|lng)\b[".]?\s*[:=]?/g, ' '],
+  [/^\s*"(.*)"\s*$/, '$1'],
   [/(n)orth|(s)outh|(e)ast|(w)est/g, '$1$2$3$4'],
   [/(\d)d(\s*\d+)m(\s*[\d.,]+)s/g, '$1°$2\'$3"'],
   [/(\d)\s*(degrees?|deg|d)/g, '$1°'],
   [/(\d)\s*(minutes?|min|m)/g, "$1'"],
   [/(\d)\s*(seconds?|sec)/g, '$1"'],
   [/\s+/g, ' '],
-  [/^ | ?[,;]? ?$/g, ''],
+  [/^ | ?[,;/]? ?$/g, ''],
+  // The full stop of a sentence.
+  [/(\.\d+|[nsew])\.$/, '$1'],
 ];
 
 const NUMBER = '(\\d+(?:[.,]\\d+|\\.)?|[.,]\\d+)';
@@ -33,21 +40,22 @@ const MINUTES_AND_SECONDS = `(?:(?: ?[°:] ?| )${NUMBER}${SECONDS}| ?°)?`;
 const COORDINATE_PATTERN = new RegExp(`^([nsew])? ?([+-])? ?${NUMBER}${MINUTES_AND_SECONDS} ?([nsew])?$`);
 
 const LINK_NUMBER = '(-?\\d+(?:\\.\\d+)?)';
+const LINK_PAIR = `${LINK_NUMBER}(?:,|%2c|~|%7e)(?:\\+|%20)?${LINK_NUMBER}`;
 
 /** A link may hold both a pin and the centre of the map. The patterns of pins come first. */
 const LINK_PATTERNS = [
   `!3d${LINK_NUMBER}!4d${LINK_NUMBER}`,
-  `mlat=${LINK_NUMBER}&mlon=${LINK_NUMBER}`,
-  `(?:[?&](?:q|query|ll|coordinate|destination)=|/(?:place|search)/)${LINK_NUMBER}(?:,|%2c)(?:\\+|%20)?${LINK_NUMBER}`,
-  `(?:geo:(?!0,0\\?q=)|/@)${LINK_NUMBER},${LINK_NUMBER}`,
-  `#map=\\d+/${LINK_NUMBER}/${LINK_NUMBER}`,
+  `lat(?:itude)?=${LINK_NUMBER}&m?(?:lon|lng|longitude)=${LINK_NUMBER}`,
+  `(?:[?&](?:q|query|ll|coordinate|destination)=|/(?:place|search)/)${LINK_PAIR}`,
+  `(?:geo:(?!0,0\\?q=)|/@|[?&](?:center|cp)=)${LINK_PAIR}`,
+  `#map=[\\d.]+/${LINK_NUMBER}/${LINK_NUMBER}`,
 ].map((source) => new RegExp(source, 'i'));
 
 export function isLink(text: string): boolean {
-  return /https?:\/\/|geo:/i.test(text);
+  return /https?:\/\/|geo:|\.(com|org|gl)\//i.test(text);
 }
 
-/** Returns "latitude; longitude" from a `geo:`, Google Maps, Apple Maps or OpenStreetMap link, or null. */
+/** Returns "latitude; longitude" from a `geo:` URL or the link of a maps service, or null. */
 export function extractLinkCoordinates(link: string): string | null {
   const match = LINK_PATTERNS.map((pattern) => pattern.exec(link)).find(Boolean);
   return match ? `${match[1]}; ${match[2]}` : null;

@@ -1,12 +1,19 @@
-import { normalizeSearchText } from '@/core/text/normalizeSearchText';
-
 import { findLowerBound } from './lowerBound';
 import { type PlaceTable, PROMINENCE_PER_DECADE } from './placeTable';
 import { findKeyRange, NAME_KEY_KINDS, type NameKeyKind, type SearchIndex } from './searchIndex';
+import type { SearchSegments } from './searchWords';
+import { findSimilarKeys } from './similarKeys';
 
 export interface SearchableTable {
   readonly table: PlaceTable;
   readonly searchIndex: SearchIndex;
+}
+
+export interface PlaceQuery {
+  /** A name, optionally followed by a region or country. */
+  readonly segments: SearchSegments;
+  /** `prefix` matches the start of a name, and `approximate` a whole name within a few edits. */
+  readonly nameMatching: 'prefix' | 'approximate';
 }
 
 interface RowMatch {
@@ -32,6 +39,7 @@ const EXACT_NAME_BONUSES = NAME_KEY_KINDS.map(
 const PREFIX_NAME_BONUSES = NAME_KEY_KINDS.map(
   (kind) => NAME_BONUS_DECADES[kind].prefix * PROMINENCE_PER_DECADE,
 );
+const BONUS_PER_EDIT = -1.5 * PROMINENCE_PER_DECADE;
 
 // These are negative so that "san fr" ranks San Francisco above the places in France that start with "san".
 const EXACT_REGION_BONUS = -0.5 * PROMINENCE_PER_DECADE;
@@ -56,7 +64,7 @@ function getThresholdScore(matches: readonly RowMatch[]): number {
 }
 
 /** Inserts the rows with a name that starts with `nameKey`. A `regionBonuses` of null allows every region. */
-function insertNameMatches(
+function insertPrefixMatches(
   matches: RowMatch[],
   { table, searchIndex }: SearchableTable,
   nameKey: string,
@@ -77,6 +85,21 @@ function insertNameMatches(
       insertMatch(matches, rowIndex, score);
       thresholdScore = getThresholdScore(matches);
     }
+  }
+}
+
+/** Inserts the rows with a name similar to `nameKey`. A `regionBonuses` of null allows every region. */
+function insertApproximateMatches(
+  matches: RowMatch[],
+  { table, searchIndex }: SearchableTable,
+  nameKey: string,
+  regionBonuses: RegionBonuses | null,
+): void {
+  for (const { keyIndex, editCount } of findSimilarKeys(searchIndex, nameKey)) {
+    const rowIndex = searchIndex.nameRowIndices[keyIndex];
+    const regionBonus = regionBonuses ? regionBonuses.get(table.regionIndices[rowIndex]) : 0;
+    if (regionBonus === undefined) continue;
+    insertMatch(matches, rowIndex, table.prominences[rowIndex] + editCount * BONUS_PER_EDIT + regionBonus);
   }
 }
 
@@ -112,23 +135,9 @@ function filterRegions(
   return filteredBonuses;
 }
 
-/** Returns the normalized words of `text`. A dotted abbreviation such as "D.C." is one word. */
-export function splitSearchWords(text: string): string[] {
-  const undottedText = text.replace(/(^|[\s,])((?:[a-z]\.)+[a-z])(?=[.,\s]|$)/gi, (match) =>
-    match.replace(/\./g, ''),
-  );
-  return normalizeSearchText(undottedText).split(' ').filter(Boolean);
-}
-
-/**
- * Returns the rows that best match `text`, best first. `text` is the start of a name, optionally followed by a
- * region or country. Every split between words is tried, up to the first comma.
- */
-export function matchRows(searchable: SearchableTable, text: string): RowMatch[] {
-  const segments = text
-    .split(',')
-    .map(splitSearchWords)
-    .filter((segment) => segment.length > 0);
+/** Returns the best rows, best first. Every split between name and region is tried, up to the first comma. */
+export function matchRows(searchable: SearchableTable, { segments, nameMatching }: PlaceQuery): RowMatch[] {
+  const insertNameMatches = nameMatching === 'prefix' ? insertPrefixMatches : insertApproximateMatches;
   const words = segments.flat();
   const matches: RowMatch[] = [];
   let regionBonuses: RegionBonuses | null = null;

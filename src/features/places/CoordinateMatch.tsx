@@ -12,17 +12,19 @@ interface Props {
   onSelect(place: Place): void;
 }
 
-/** The search result for `text` that has the form of a coordinate pair or a link. */
+/** The search result for `text` that resembles coordinates or is a link. */
 export function CoordinateMatch({ text, onSelect }: Props) {
   const pair = parseCoordinatePair(text);
-  if (pair.status === 'invalid')
-    {return <Banner icon="alert-circle-outline" tone="warning" message={pair.message} />;}
+  if (pair.status === 'invalid') {
+    return <Banner icon="alert-circle-outline" tone="warning" message={pair.message} />;
+  }
   return (
     <>
       <RowGroup isAccented>
         <Row icon="globe-outline" title={formatCoordinates(pair.observer)} subtitle="Coordinates" />
       </RowGroup>
-      <CoordinateConfirmation validateInput={() => pair.observer} onSelect={onSelect} />
+      {/* An edit changes the key, which discards a lookup for the previous text. */}
+      <CoordinateConfirmation key={text} validateInput={() => pair.observer} onSelect={onSelect} />
     </>
   );
 }

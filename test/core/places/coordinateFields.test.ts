@@ -5,7 +5,6 @@ import {
   editCoordinateField,
   parseCoordinateFields,
 } from '@/core/places/coordinateFields';
-import { hasCoordinatePairForm } from '@/core/places/coordinateParser';
 import { observerArbitrary } from '@test/support/observerArbitrary';
 
 const EMPTY_FIELDS: CoordinateFields = { latitude: '', longitude: '' };
@@ -92,15 +91,5 @@ describe('parseCoordinateFields', () => {
         }
       }),
     );
-  });
-});
-
-describe('hasCoordinatePairForm', () => {
-  it.each(['-33.87, 151.21', '91.5, 200.5', 'https://maps.example/short'])('is true for "%s"', (text) => {
-    expect(hasCoordinatePairForm(text)).toBe(true);
-  });
-
-  it.each(['', 'portland, me', '29 palms', 'paris 13', '33,87', 'n e'])('is false for "%s"', (text) => {
-    expect(hasCoordinatePairForm(text)).toBe(false);
   });
 });

@@ -1,6 +1,11 @@
 import fc from 'fast-check';
 
-import { parseCoordinate, parseCoordinatePair } from '@/core/places/coordinateParser';
+import {
+  hasCoordinatePairForm,
+  parseCoordinate,
+  parseCoordinatePair,
+  resemblesCoordinates,
+} from '@/core/places/coordinateParser';
 import { formatCoordinates } from '@/core/places/placeText';
 import { observerArbitrary } from '@test/support/observerArbitrary';
 
@@ -69,6 +74,7 @@ describe('parseCoordinate', () => {
     ['33 E', 'latitude', 'Latitude uses N or S, not E.'],
     ['33 N', 'longitude', 'Longitude uses E or W, not N.'],
     ['-33 N', 'latitude', 'The - sign and N point opposite ways. Use only one.'],
+    ['11,58 O', 'longitude', 'O can mean east or west. Use E or W instead.'],
     ['33°60′', 'latitude', 'Minutes and seconds must be less than 60.'],
   ] as const)('rejects %j as a %s and names the cause', (text, axis, message) => {
     expect(parseCoordinate(text, axis)).toEqual({ status: 'invalid', message });
@@ -120,6 +126,21 @@ describe('parseCoordinatePair', () => {
     '-33 52 12 151 12 36',
     'Latitude: -33.87 Longitude: 151.21',
     'lng=151.21, lat=-33.87',
+    'GPS: lon 151.21 lat -33.87',
+    'Coordinates: -33.87, 151.21',
+    '{"lng": 151.21, "lat": -33.87}',
+    'lat=-33.87&lon=151.21',
+    '"-33.87, 151.21"',
+    '@-33.87,151.21',
+    '-33.87 | 151.21',
+    '-33.87, 151.21.',
+    '-33.87+151.21/',
+    '33.87*S and 151.21*E',
+    'maps.google.com/?q=-33.87,151.21',
+    'https://www.bing.com/maps?cp=-33.87~151.21',
+    'https://maps.apple.com/frame?center=-33.87%2C151.21',
+    'https://maps.example/#zoom=9&lat=-33.87&lon=151.21',
+    'https://www.openstreetmap.org/?mlat=-33.87&mlon=151.21#map=9/-33.5/150.9',
     'geo:-33.87,151.21?z=10',
     'geo:0,0?q=-33.87,151.21(Sydney)',
     'https://www.google.com/maps/@-33.87,151.21,15z',
@@ -149,6 +170,8 @@ describe('parseCoordinatePair', () => {
     ['151.21, -33.87', 'Latitude must be between'],
     ['10, 181', 'Longitude must be between'],
     ['10 N, 20 S', 'Longitude uses E or W'],
+    ['48° 8′ N, 11° 35′ O', 'O can mean east or west'],
+    ['coordinates: [-0.12, 51.5]', 'Enter a latitude and a longitude'],
     ['48,1,11', 'Put a comma and a space'],
     ['https://maps.app.goo.gl/abc123', 'This link has no coordinates'],
     ['geo:0,0?q=Sydney', 'This link has no coordinates'],
@@ -229,5 +252,25 @@ describe('parseCoordinatePair', () => {
       status: 'invalid',
       message: 'This is too long to be coordinates.',
     });
+  });
+});
+
+describe('hasCoordinatePairForm', () => {
+  it.each(['-33.87, 151.21', '91.5, 200.5', 'https://maps.example/short'])('is true for "%s"', (text) => {
+    expect(hasCoordinatePairForm(text)).toBe(true);
+  });
+
+  it.each(['', 'portland, me', '29 palms', 'paris 13', '33,87', 'n e'])('is false for "%s"', (text) => {
+    expect(hasCoordinatePairForm(text)).toBe(false);
+  });
+});
+
+describe('resemblesCoordinates', () => {
+  it.each(['90, 0', '0,0', '-33.87', '48° N 11° O'])('is true for "%s"', (text) => {
+    expect(resemblesCoordinates(text)).toBe(true);
+  });
+
+  it.each(['29 palms', '90210', 'New York, NY 10001'])('is false for "%s"', (text) => {
+    expect(resemblesCoordinates(text)).toBe(false);
   });
 });

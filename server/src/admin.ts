@@ -2,9 +2,8 @@ import { copyFile, mkdir } from 'node:fs/promises';
 import path from 'node:path';
 
 import { MS_PER_MINUTE } from '@/core/time/intervals';
-import { printJsonLine, runCommand } from '@scripts/support/commandLine';
 
-import { HttpError, rethrowWithContext } from './errors';
+import { HttpError, reportFatalError, rethrowWithContext } from './errors';
 import { parseSettings, storageSettingsSchema } from './settings';
 import { createDatabase, type Database } from './storage/database';
 import { checkPhotoDirectory } from './storage/photoFiles';
@@ -28,7 +27,7 @@ async function exportPhotos(
     const filePath = path.join(outputDirectory, photo.id + path.extname(fileName));
     try {
       await copyFile(path.join(photoDirectory, fileName), filePath);
-      printJsonLine({ filePath, ...photo });
+      console.log(JSON.stringify({ filePath, ...photo }));
     } catch (error) {
       console.error(`Cannot copy photo ${photo.id} from PHOTO_DIRECTORY: ${error}`);
       process.exitCode = 1;
@@ -37,13 +36,13 @@ async function exportPhotos(
 }
 
 async function printUsageCounts(database: Database): Promise<void> {
-  for (const usageCount of await countUsageByFeature(database)) printJsonLine(usageCount);
+  for (const usageCount of await countUsageByFeature(database)) console.log(JSON.stringify(usageCount));
 }
 
 async function enforceRetention(database: Database, photoDirectory: string): Promise<void> {
   // With the wrong directory, the rows would be deleted and their files kept.
   await checkPhotoDirectory(photoDirectory).catch(rethrowWithContext('Cannot use PHOTO_DIRECTORY'));
-  printJsonLine(await deleteExpiredData(database, photoDirectory));
+  console.log(JSON.stringify(await deleteExpiredData(database, photoDirectory)));
 }
 
 function parseCommand([name, ...operands]: string[]): Command {
@@ -55,7 +54,7 @@ function parseCommand([name, ...operands]: string[]): Command {
   throw new Error(USAGE);
 }
 
-runCommand(async (commandArguments) => {
+async function runAdminCommand(commandArguments: string[]): Promise<void> {
   const executeCommand = parseCommand(commandArguments);
   const settings = parseSettings(storageSettingsSchema, process.env);
   const database = createDatabase(settings.DATABASE_URL, {
@@ -72,4 +71,6 @@ runCommand(async (commandArguments) => {
   } finally {
     await database.close();
   }
-});
+}
+
+runAdminCommand(process.argv.slice(2)).catch(reportFatalError);

@@ -17,3 +17,9 @@ export function rethrowWithContext(context: string): (cause: NodeJS.ErrnoExcepti
     throw new Error(`${context}: ${cause.message || cause.code}`, { cause });
   };
 }
+
+/** Prints the message of the error that ended the process, without its stack, and sets the exit code to 1. */
+export function reportFatalError(error: Error): void {
+  console.error(error.message);
+  process.exitCode = 1;
+}

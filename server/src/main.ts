@@ -1,8 +1,7 @@
 import { MS_PER_SECOND } from '@/core/time/intervals';
-import { runCommand } from '@scripts/support/commandLine';
 
 import { scheduleCleanup } from './cleanup';
-import { rethrowWithContext } from './errors';
+import { reportFatalError, rethrowWithContext } from './errors';
 import { closeApp, createApp, startListening } from './http/app';
 import { parseSettings, serverSettingsSchema } from './settings';
 import { createDatabase } from './storage/database';
@@ -19,7 +18,7 @@ function waitForShutdownSignal(): Promise<NodeJS.Signals> {
   });
 }
 
-runCommand(async () => {
+async function runServer(): Promise<void> {
   const settings = parseSettings(serverSettingsSchema, process.env);
   const photoDirectory = settings.PHOTO_DIRECTORY;
   const migrationNames = await applyMigrations(settings.DATABASE_URL);
@@ -39,4 +38,6 @@ runCommand(async () => {
   app.log.info({ signal: await shutdownSignal }, 'Shutting down');
   await Promise.all([closeApp(app), stopCleanup()]);
   await database.close();
-});
+}
+
+runServer().catch(reportFatalError);

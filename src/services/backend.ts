@@ -22,7 +22,7 @@ export type UploadResult =
 export interface Backend {
   /** Idempotent: the server stores one photo for each `chartId`. */
   uploadChartPhoto(upload: ChartPhotoUpload, abortSignal?: AbortSignal): Promise<UploadResult>;
-  /** Drops the event if the request fails. */
+  /** Drops the event if the request fails. Rejects if `event` does not match `usageEventSchema`. */
   sendUsageEvent(event: UsageEvent): Promise<void>;
   /** Sends `observer` rounded to 0.01°. Returns an IANA zone that the phone knows, or null after 5 s or any failure. */
   lookUpTimeZone(observer: Observer): Promise<string | null>;

@@ -3,6 +3,8 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 
+import axios from 'axios';
+
 import type { Backend } from '@/services/backend';
 import { createBackendClient } from '@/services/backend/client';
 import { type StandInServer, startStandInServer } from '@dev/standInServer/server';
@@ -147,9 +149,18 @@ describe('sendUsageEvent', () => {
     expect(standIn.requests).toEqual(['POST /v1/events']);
   });
 
-  it('does not send an event that has an unknown field', async () => {
+  it('does not send an unknown field', async () => {
+    const sendRequest = jest.spyOn(axios, 'request');
+
     await createClient(standIn.url).sendUsageEvent({ ...SAMPLE_USAGE_EVENT, ...OSLO });
 
+    expect(sendRequest).toHaveBeenLastCalledWith(expect.objectContaining({ data: SAMPLE_USAGE_EVENT }));
+  });
+
+  it('rejects an invalid event without sending it', async () => {
+    const event = { ...SAMPLE_USAGE_EVENT, deviceId: randomUUID() };
+
+    await expect(createClient(standIn.url).sendUsageEvent(event)).rejects.toThrow('deviceId');
     expect(standIn.requests).toEqual([]);
   });
 });

@@ -23,6 +23,10 @@ import {
 
 const fixture = setUpSharedServer();
 
+function createPartsWithHeader(fileHeader: string): Part[] {
+  return createUploadParts({ photo: Buffer.from(fileHeader.padEnd(1000, '\0'), 'latin1') });
+}
+
 async function expectOneStoredPhoto(expectedBytes: Buffer): Promise<void> {
   const filePaths = await fixture.storage.listFilePaths();
   expect(filePaths).toHaveLength(1);
@@ -46,6 +50,16 @@ describe('a valid upload', () => {
       { id: body.id, chart_id: chartId, app_version: '2.0.0', size_bytes: PHOTO_BYTES.length },
     ]);
     await expectOneStoredPhoto(PHOTO_BYTES);
+  });
+
+  it.each([
+    ['.png', '\x89PNG\r\n\x1a\n'],
+    ['.webp', 'RIFF\0\0\0\0WEBP'],
+    ['.heic', '\0\0\0\x18ftypmif1\0\0\0\0mif1heic'],
+  ])('is stored as %s according to its signature', async (expectedExtension, header) => {
+    await postPhoto(fixture.url, createPartsWithHeader(header));
+
+    expect((await fixture.storage.listFilePaths()).map(path.extname)).toEqual([expectedExtension]);
   });
 
   it('may have its fields after the file', async () => {
@@ -124,12 +138,10 @@ describe('an invalid upload', () => {
     ['an empty photo', 400, 'empty', createUploadParts({ photo: Buffer.alloc(0) })],
     ['a misnamed file part', 400, 'photo', createUploadParts({ photo: undefined, image: PHOTO_BYTES })],
     ['two photos', 400, 'one file', [...createUploadParts(), ['photo', PHOTO_BYTES]]],
-    [
-      'a file that is not an image',
-      415,
-      'signature',
-      createUploadParts({ photo: Buffer.from('<html></html>') }),
-    ],
+    ['a file that is not an image', 415, 'signature', createPartsWithHeader('<html></html>')],
+    ['an MP4 video', 415, 'signature', createPartsWithHeader('\0\0\0\x18ftypmp42')],
+    ['a format that the solver cannot read', 415, 'signature', createPartsWithHeader('II*\0')],
+    ['only a JPEG signature', 415, 'signature', createUploadParts({ photo: PHOTO_BYTES.subarray(0, 3) })],
     [
       'one byte too many',
       413,

@@ -6,31 +6,43 @@ import { postBody, postJson } from './support/requests';
 const fixture = setUpSharedServer();
 const { device } = SAMPLE_USAGE_EVENT;
 
+const SAMPLE_ROW = {
+  id: expect.any(String),
+  feature: 'sky.open',
+  device_id: SAMPLE_USAGE_EVENT.deviceId,
+  platform: 'ios',
+  os_major_version: 26,
+  form_factor: 'phone',
+  app_version: '2.0.0',
+  received_at: expect.anything(),
+};
+
 describe('POST /v1/events', () => {
-  it('stores the event and its time, and nothing else', async () => {
-    const { status } = await postJson(`${fixture.url}/v1/events`, SAMPLE_USAGE_EVENT);
+  it.each([
+    ['the event and its time, and nothing else', {}, {}],
+    ['an unknown feature as other', { feature: 'search.moab' }, { feature: 'other' }],
+    [
+      'an unknown form factor as other',
+      { device: { ...device, formFactor: 'watch' } },
+      { form_factor: 'other' },
+    ],
+    ['no unknown field', { latitude: 52.52 }, {}],
+    ['no unknown device field', { device: { ...device, deviceName: "Ada's iPhone" } }, {}],
+    ['no version suffix', { device: { ...device, appVersion: '2.0.0-beta.52.52' } }, {}],
+  ])('stores %s', async (_description, overrides, expectedColumns) => {
+    const { status } = await postJson(`${fixture.url}/v1/events`, { ...SAMPLE_USAGE_EVENT, ...overrides });
 
     expect(status).toBe(204);
     expect(await fixture.storage.queryRows('TABLE usage_events')).toEqual([
-      {
-        id: expect.any(String),
-        feature: 'sky.open',
-        device_id: SAMPLE_USAGE_EVENT.deviceId,
-        platform: 'ios',
-        os_major_version: 26,
-        form_factor: 'phone',
-        app_version: '2.0.0',
-        received_at: expect.anything(),
-      },
+      { ...SAMPLE_ROW, ...expectedColumns },
     ]);
   });
 
   it.each([
     ['feature', { feature: 'searched for Moab' }],
+    ['feature', { feature: '52.52' }],
     ['deviceId', { deviceId: 'a3bb189e-8bf9-3888-9912-ace4e6543002' }],
     ['device', { device: undefined }],
-    ['latitude', { latitude: 52.52 }],
-    ['deviceName', { device: { ...device, deviceName: "Ada's iPhone" } }],
     ['device.osMajorVersion', { device: { ...device, osMajorVersion: 52.52 } }],
     ['device.appVersion', { device: { ...device, appVersion: '52.52,13.40' } }],
   ])('returns 400 and names an invalid %s', async (fieldName, overrides) => {

@@ -9,19 +9,32 @@ import {
   MAX_PHOTO_SIZE_MB,
   PHOTO_PART_NAME,
 } from '@/core/backend/chartPhotos';
+import { detectPhotoFormat } from '@/core/photos/photoFile';
 import { HttpError } from '@server/errors';
 import type { PhotoMetadata, Upload, WritePhoto } from '@server/storage/storage';
 import { parseRequestInput } from '@server/validation';
-
-import { detectImageExtension, IMAGE_EXTENSIONS, SIGNATURE_LENGTH_BYTES } from './imageSignatures';
 
 const MULTIPART_LIMITS = { fileSize: MAX_PHOTO_SIZE_BYTES, fieldSize: 256, parts: 16 };
 
 /** An upper bound on the boundaries, part headers and text fields of a valid body. */
 const MAX_MULTIPART_OVERHEAD_BYTES = 64 * 1024;
 
+/** A shorter file cannot hold a complete header of any supported format. */
+const MIN_HEADER_LENGTH_BYTES = 12;
+/** Includes the brand list of a HEIC file. */
+const MAX_HEADER_LENGTH_BYTES = 256;
+
 const TOO_LARGE_MESSAGE = `${PHOTO_PART_NAME}: must be at most ${MAX_PHOTO_SIZE_MB} MB (${MAX_PHOTO_SIZE_BYTES} bytes)`;
 const FILE_COUNT_MESSAGE = `The body must have exactly one file part, named ${PHOTO_PART_NAME}`;
+
+/** Throws a 415 error unless `leadingBytes` have the signature of a format that the solver can read. */
+function detectExtension(leadingBytes: Buffer): string {
+  const format = leadingBytes.length < MIN_HEADER_LENGTH_BYTES ? null : detectPhotoFormat(leadingBytes);
+  if (format === null) {
+    throw new HttpError(415, `${PHOTO_PART_NAME}: the file signature must be JPEG, HEIC, PNG or WebP`);
+  }
+  return format === 'jpeg' ? 'jpg' : format;
+}
 
 async function receivePhoto({ file }: MultipartFile, writePhoto: WritePhoto): Promise<PhotoMetadata> {
   const hash = createHash('sha256');
@@ -31,7 +44,7 @@ async function receivePhoto({ file }: MultipartFile, writePhoto: WritePhoto): Pr
   async function* inspectChunks(): AsyncGenerator<Buffer> {
     for await (const chunk of file as AsyncIterable<Buffer>) {
       if (file.truncated) return;
-      if (sizeBytes < SIGNATURE_LENGTH_BYTES) leadingChunks.push(chunk);
+      if (sizeBytes < MAX_HEADER_LENGTH_BYTES) leadingChunks.push(chunk);
       sizeBytes += chunk.length;
       hash.update(chunk);
       yield chunk;
@@ -42,12 +55,7 @@ async function receivePhoto({ file }: MultipartFile, writePhoto: WritePhoto): Pr
   if (file.truncated) throw new HttpError(413, TOO_LARGE_MESSAGE);
   if (sizeBytes === 0) throw new HttpError(400, `${PHOTO_PART_NAME}: must not be empty`);
 
-  const extension = detectImageExtension(Buffer.concat(leadingChunks));
-  if (extension === null) {
-    const formats = IMAGE_EXTENSIONS.join(', ');
-    throw new HttpError(415, `${PHOTO_PART_NAME}: the file signature must be one of ${formats}`);
-  }
-  return { extension, sizeBytes, sha256: hash.digest('hex') };
+  return { extension: detectExtension(Buffer.concat(leadingChunks)), sizeBytes, sha256: hash.digest('hex') };
 }
 
 async function receiveParts(request: FastifyRequest, writePhoto: WritePhoto): Promise<Upload> {

@@ -1,4 +1,4 @@
-/** The feature names that a usage event may hold. Deploy the server before an app that sends a new name. */
+/** The feature names that a usage event may hold. A server that predates a name counts it as `other`. */
 export const USAGE_FEATURES = [
   'app.open',
   'sky.open',

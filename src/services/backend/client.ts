@@ -76,10 +76,9 @@ export function createBackendClient(
     },
 
     async sendUsageEvent(event) {
-      // Validating here keeps an unexpected field on the device.
-      if (!usageEventSchema.safeParse(event).success) return;
-
-      const request = { method: 'POST', baseURL: baseUrl, url: USAGE_EVENTS_PATH, data: event };
+      // Parsing removes any field outside the schema before it leaves the device.
+      const data = usageEventSchema.parse(event);
+      const request = { method: 'POST', baseURL: baseUrl, url: USAGE_EVENTS_PATH, data };
       await sendRequest(request, USAGE_EVENT_TIMEOUT_MS);
     },
 

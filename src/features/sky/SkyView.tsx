@@ -56,6 +56,7 @@ export function SkyView({ place, tables, resources, viewport }: Props) {
   const loop = useFrameLoop(resources, sky, viewport);
   const view = useMemo(() => ({ loop, sky, viewport }), [loop, sky, viewport]);
 
+  useBackButton(() => backAction?.(), isFocused && backAction !== null);
   usePointing(loop, isActive);
   useEffect(() => {
     if (!isActive) return;
@@ -70,15 +71,9 @@ export function SkyView({ place, tables, resources, viewport }: Props) {
   return (
     <SkyViewContext value={view}>
       {isFocused && isLightSky && <StatusBar barStyle="dark-content" />}
-      {isFocused && backAction && <BackButtonListener onPress={backAction} />}
       <SkyLayers />
     </SkyViewContext>
   );
-}
-
-function BackButtonListener({ onPress }: { onPress(): void }) {
-  useBackButton(onPress);
-  return null;
 }
 
 function SkyLayers() {

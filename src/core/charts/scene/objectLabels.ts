@@ -58,8 +58,9 @@ function annotateStar(catalog: Catalog, star: ChartObject): Annotation[] {
 function annotateObject(catalog: Catalog, chartObject: ChartObject): Annotation[] {
   const { object, name, coverage } = chartObject;
   if (object.kind !== 'body' && coverage < MIN_LABEL_COVERAGE) return [];
-  if (name === null || (object.kind !== 'body' && object.kind !== 'deepSky'))
+  if (name === null || (object.kind !== 'body' && object.kind !== 'deepSky')) {
     return annotateStar(catalog, chartObject);
+  }
   const minDetailLevel = computeMinDetailLevel(chartObject, LIMIT_MAGNITUDES[object.kind]);
   const role = object.kind === 'body' ? 'object' : 'deepSky';
   return [{ chartObject, text: name, role, ringKind: object.kind, minDetailLevel }];

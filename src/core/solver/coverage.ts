@@ -26,7 +26,8 @@ interface Sample extends PhotoPoint {
 function computeFoundShare(samples: readonly Sample[], center: PhotoPoint, squaredRadius: number): number {
   let foundWeight = 0;
   let totalWeight = 0;
-  for (const { xPx, yPx, isFound } of samples) {
+  for (let index = 0; index < samples.length; index++) {
+    const { xPx, yPx, isFound } = samples[index];
     const deltaX = xPx - center.xPx;
     const deltaY = yPx - center.yPx;
     const falloff = squaredRadius / (squaredRadius + deltaX * deltaX + deltaY * deltaY);

@@ -19,7 +19,7 @@ export interface SolverIndex extends SolverTables {
 }
 
 export const SIZE_UNITS_PER_CHORD = 32_000;
-export const RATIO_BIN_COUNT = 240;
+const RATIO_BIN_COUNT = 240;
 export const BUCKET_COUNT = RATIO_BIN_COUNT * RATIO_BIN_COUNT;
 
 const CELLS_PER_AXIS = 48;

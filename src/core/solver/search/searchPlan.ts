@@ -45,10 +45,10 @@ const STRETCHED_FAMILY: LensFamily = { minFovDeg: 9, maxFovDeg: 30, toleranceFac
 /** The likeliest and cheapest passes come first. The first one solves nearly every unedited photo. */
 export const SEARCH_PASSES: readonly SearchPass[] = [
   { lensFamilies: [STANDARD_FAMILY], clutterExponent: 0, maxInterloperCount: 0, workBudget: 400_000 },
-  { lensFamilies: [STANDARD_FAMILY], clutterExponent: 1.5, maxInterloperCount: 0, workBudget: 500_000 },
-  { lensFamilies: [STANDARD_FAMILY], clutterExponent: 0.5, maxInterloperCount: 3, workBudget: 900_000 },
-  { lensFamilies: BARREL_FAMILIES, clutterExponent: 1, maxInterloperCount: 0, workBudget: 400_000 },
-  { lensFamilies: CROP_FAMILIES, clutterExponent: 0.5, maxInterloperCount: 0, workBudget: 600_000 },
-  { lensFamilies: [STANDARD_FAMILY], clutterExponent: 0.75, maxInterloperCount: 1, workBudget: 600_000 },
-  { lensFamilies: [STRETCHED_FAMILY], clutterExponent: 0.5, maxInterloperCount: 0, workBudget: 600_000 },
+  { lensFamilies: [STANDARD_FAMILY], clutterExponent: 1.5, maxInterloperCount: 0, workBudget: 450_000 },
+  { lensFamilies: [STANDARD_FAMILY], clutterExponent: 0.5, maxInterloperCount: 3, workBudget: 750_000 },
+  { lensFamilies: BARREL_FAMILIES, clutterExponent: 1, maxInterloperCount: 0, workBudget: 350_000 },
+  { lensFamilies: CROP_FAMILIES, clutterExponent: 0.5, maxInterloperCount: 0, workBudget: 500_000 },
+  { lensFamilies: [STANDARD_FAMILY], clutterExponent: 0.75, maxInterloperCount: 1, workBudget: 450_000 },
+  { lensFamilies: [STRETCHED_FAMILY], clutterExponent: 0.5, maxInterloperCount: 0, workBudget: 450_000 },
 ];

@@ -1,4 +1,4 @@
-import { MS_PER_HOUR, MS_PER_SECOND } from './intervals';
+import { MS_PER_DAY, MS_PER_HOUR, MS_PER_SECOND } from './intervals';
 
 /** Returns local time minus UTC at `timeMs`. */
 export type GetUtcOffsetMs = (timeMs: number) => number;
@@ -48,12 +48,32 @@ function computeUtcOffsetMs(zoneFormat: Intl.DateTimeFormat, timeMs: number): nu
   return Date.UTC(year, month - 1, day, hour % 24, minute, second) - wholeSecondMs;
 }
 
+/**
+ * Caches the offset at each UTC midnight, because `format` is a native call on Hermes. No zone changes its offset twice
+ * in a day, so only an instant between two different offsets needs a call of its own.
+ */
+function createUtcOffsetLookup(zoneFormat: Intl.DateTimeFormat): GetUtcOffsetMs {
+  const midnightOffsetsMs = new Map<number, number>();
+
+  function getMidnightOffsetMs(epochDay: number): number {
+    const offsetMs = midnightOffsetsMs.get(epochDay) ?? computeUtcOffsetMs(zoneFormat, epochDay * MS_PER_DAY);
+    midnightOffsetsMs.set(epochDay, offsetMs);
+    return offsetMs;
+  }
+
+  return (timeMs) => {
+    const epochDay = Math.floor(timeMs / MS_PER_DAY);
+    const offsetMs = getMidnightOffsetMs(epochDay);
+    return offsetMs === getMidnightOffsetMs(epochDay + 1) ? offsetMs : computeUtcOffsetMs(zoneFormat, timeMs);
+  };
+}
+
 /** Returns the offset function of an IANA zone, or null if the operating system knows neither it nor an alias. */
 export function findUtcOffsetLookup(timeZone: string): GetUtcOffsetMs | null {
   if (!lookupCache.has(timeZone)) {
     const alias = ZONE_ALIASES.get(timeZone);
     const zoneFormat = createZoneFormat(timeZone) ?? (alias ? createZoneFormat(alias) : null);
-    lookupCache.set(timeZone, zoneFormat && ((timeMs) => computeUtcOffsetMs(zoneFormat, timeMs)));
+    lookupCache.set(timeZone, zoneFormat && createUtcOffsetLookup(zoneFormat));
   }
   return lookupCache.get(timeZone) ?? null;
 }

@@ -1,4 +1,3 @@
-import type { StoreApi } from 'zustand';
 import { shallow } from 'zustand/shallow';
 
 import type { SkyEvent } from '@/core/events/skyEvent';
@@ -10,20 +9,10 @@ import { getPlanWindow, type PlannedReminder, planReminders } from '@/core/remin
 import { getUtcDate } from '@/core/time/localDates';
 import { getUtcOffsetLookup } from '@/core/time/timeZones';
 
-import type { LocationState } from './locationStore';
-import type { ReminderServices, ReminderState } from './reminderStore';
-import { type EventSearchContext, findEventsInSlices, yieldInForeground } from './slicedEventSearch';
+import type { AppModel } from './appModel';
+import { findEventsInSlices, yieldInForeground } from './slicedEventSearch';
 
 const REMINDERS_PER_SLICE = 10;
-
-/** The part of `AppModel` that reminders use. */
-export type ReminderContext = EventSearchContext & {
-  readonly services: ReminderServices;
-  readonly stores: {
-    readonly location: StoreApi<LocationState>;
-    readonly reminders: StoreApi<ReminderState>;
-  };
-};
 
 interface EventSearch {
   readonly place: Place;
@@ -35,9 +24,9 @@ interface EventSearch {
  * Returns the routine that makes the system's pending notifications match the plan. Calls must not overlap. A call
  * rejects if a request to the system failed; one rejected reminder does not stop the others.
  */
-export function createReminderReconciler(context: ReminderContext, signal: AbortSignal): () => Promise<void> {
-  const { clock, notifier } = context.services;
-  const { environment, location, reminders: store } = context.stores;
+export function createReminderReconciler(appModel: AppModel, signal: AbortSignal): () => Promise<void> {
+  const { clock, notifier } = appModel.services;
+  const { environment, location, reminders: store } = appModel.stores;
   /** Empty at launch, so everything is registered again: Android still lists alarms that a force-stop has cleared. */
   const registeredNotifications = new Map<string, ReminderNotification>();
   let lastSearch: EventSearch | null = null;
@@ -47,7 +36,7 @@ export function createReminderReconciler(context: ReminderContext, signal: Abort
     const nowMs = clock.getTimeMs();
     const utcDate = getUtcDate(nowMs);
     if (lastSearch?.utcDate === utcDate && isPlanPlaceCurrent(lastSearch.place, place)) return lastSearch;
-    const events = await findEventsInSlices(context, place, getPlanWindow(nowMs), signal);
+    const events = await findEventsInSlices(appModel, place, getPlanWindow(nowMs), signal);
     lastSearch = events && { place, utcDate, events };
     return lastSearch;
   }

@@ -20,8 +20,6 @@ import type { Services } from '@/services/services';
 
 import { type Persistence, persistStore, type RecordDefinition } from './persistence';
 
-export type ReminderServices = Pick<Services, 'clock' | 'logError' | 'notifier'>;
-
 interface StoredReminders {
   readonly preferences: ReminderPreferences;
   /** The fire times that were registered with the system. A past one prevents a second reminder of its event. */
@@ -75,7 +73,7 @@ export function selectIsBusy({ updateStatus, isRequestingPermission }: ReminderS
 /** Holds the user's choices. `startReminderUpdates` turns them into notifications. */
 export function createReminderStore(
   persistence: Persistence,
-  { clock, logError, notifier }: ReminderServices,
+  { clock, logError, notifier }: Services,
 ): Promise<StoreApi<ReminderState>> {
   const store = createStore<ReminderState>((set, get) => ({
     preferences: DEFAULT_REMINDER_PREFERENCES,

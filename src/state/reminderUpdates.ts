@@ -3,8 +3,9 @@ import { hasFired } from '@/core/reminders/reminderPlan';
 import { getUtcDate } from '@/core/time/localDates';
 import { combineSubscriptions, type Unsubscribe } from '@/services/subscriptions';
 
+import type { AppModel } from './appModel';
 import type { EnvironmentState } from './environmentStore';
-import { createReminderReconciler, type ReminderContext } from './reminderReconciler';
+import { createReminderReconciler } from './reminderReconciler';
 import type { ReminderState } from './reminderStore';
 import { yieldInForeground } from './slicedEventSearch';
 
@@ -26,11 +27,11 @@ function hasEnvironmentChanged(state: EnvironmentState, previous: EnvironmentSta
 }
 
 /** Reconciles the reminders after the first frame and whenever an input of the plan changes, one run at a time. */
-export function startReminderUpdates(context: ReminderContext): Unsubscribe {
-  const { clock, logError } = context.services;
-  const { environment, location, reminders: store } = context.stores;
+export function startReminderUpdates(appModel: AppModel): Unsubscribe {
+  const { clock, logError } = appModel.services;
+  const { environment, location, reminders: store } = appModel.stores;
   const abortController = new AbortController();
-  const reconcileReminders = createReminderReconciler(context, abortController.signal);
+  const reconcileReminders = createReminderReconciler(appModel, abortController.signal);
   let isRunning = false;
   let isUpdateRequested = false;
 

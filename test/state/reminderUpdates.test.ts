@@ -71,9 +71,9 @@ function advanceClockTo(timeUtc: string): Promise<void> {
   return waitForUpdate();
 }
 
-const listPending = () => services.notifier.listPendingNotifications();
-const listPendingIds = () => listPending().map(({ eventId }) => eventId);
-const getReminders = () => stores.reminders.getState();
+const listNotifications = () => services.notifier.listPendingNotifications();
+const listPendingIds = () => listNotifications().map(({ eventId }) => eventId);
+const getReminderState = () => stores.reminders.getState();
 
 beforeEach(() => {
   services = createFakeServices();
@@ -120,10 +120,10 @@ describe('at launch', () => {
   it('finishes a cancellation that the last run did not reach', async () => {
     await launchWithPreferences(FULL_MOONS);
 
-    await getReminders().setKindEnabled('fullMoon', false);
+    await getReminderState().setKindEnabled('fullMoon', false);
     await relaunchApp();
 
-    expect(listPending()).toEqual([]);
+    expect(listNotifications()).toEqual([]);
   });
 });
 
@@ -131,7 +131,7 @@ describe('preference changes', () => {
   it('schedules only the added reminders', async () => {
     await launchWithPreferences(FULL_MOONS);
 
-    await getReminders().setEventEnabled({ id: 'newMoon-2027-02-06', kind: 'newMoon' }, true);
+    await getReminderState().setEventEnabled({ id: 'newMoon-2027-02-06', kind: 'newMoon' }, true);
     await waitForUpdate();
 
     expect(services.notifier.scheduleReminder.mock.calls).toMatchObject([
@@ -154,16 +154,16 @@ describe('preference changes', () => {
     await fc.assert(
       fc.asyncProperty(fc.array(toggleArbitrary, { minLength: 6 }), async (toggles) => {
         for (const { kind, isEnabled, turnCount } of toggles) {
-          void getReminders().setKindEnabled(kind, isEnabled);
+          void getReminderState().setKindEnabled(kind, isEnabled);
           for (let turn = 0; turn < turnCount; turn++) await yieldToEventLoop();
         }
         await waitForUpdate();
-        const pendingAfterToggles = listPending();
+        const pendingAfterToggles = listNotifications();
 
         services.notifier.pendingNotifications.clear();
         await relaunchApp();
 
-        expect(pendingAfterToggles).toEqual(listPending());
+        expect(pendingAfterToggles).toEqual(listNotifications());
       }),
       { numRuns: 6 },
     );
@@ -185,7 +185,7 @@ describe('place changes', () => {
     await moveToPlace(createFixNorthOfLondon(30));
     await moveToPlace({ ...createFixNorthOfLondon(51), label: 'Baldock' });
 
-    expect(listPending()[0].body).toMatch(/\nBaldock$/);
+    expect(listNotifications()[0].body).toMatch(/\nBaldock$/);
   });
 
   it('follows a chosen own place at any distance', async () => {
@@ -193,7 +193,7 @@ describe('place changes', () => {
 
     await moveToPlace({ ...createFixNorthOfLondon(16), label: 'Enfield', source: 'manual' });
 
-    expect(listPending()[0].body).toMatch(/\nEnfield$/);
+    expect(listNotifications()[0].body).toMatch(/\nEnfield$/);
   });
 
   it('cancels an event that is not visible from the new place', async () => {
@@ -211,7 +211,7 @@ describe('phone settings', () => {
 
     await moveToPlace({ ...createFixNorthOfLondon(0), timeZone: 'Europe/Paris' });
 
-    expect(listPending()[0].body).toContain('Visible from 18:19.');
+    expect(listNotifications()[0].body).toContain('Visible from 18:19.');
   });
 
   it("names the zone of the place when the phone's differs", async () => {
@@ -220,7 +220,7 @@ describe('phone settings', () => {
     services.clock.setTimeZone('Asia/Tokyo');
     await waitForUpdate();
 
-    expect(listPending()[0].body).toContain('London time');
+    expect(listNotifications()[0].body).toContain('London time');
   });
 
   it('rewrites the times for a 12-hour clock', async () => {
@@ -229,7 +229,7 @@ describe('phone settings', () => {
     services.deviceInfo.getFormatPreferences.mockReturnValue({ uses24HourClock: false, usesMiles: false });
     await resumeApp();
 
-    expect(listPending()[0].body).toMatch(/Visible from 5:19\sPM\./);
+    expect(listNotifications()[0].body).toMatch(/Visible from 5:19\sPM\./);
   });
 });
 
@@ -237,12 +237,12 @@ describe('permission', () => {
   it('schedules once it is granted in system settings', async () => {
     services.notifier.setPermission('denied');
     await launchWithPreferences(FULL_MOONS);
-    expect(listPending()).toEqual([]);
+    expect(listNotifications()).toEqual([]);
 
     services.notifier.setPermission('granted');
     await resumeApp();
 
-    expect(listPending()).toHaveLength(FULL_MOON_COUNT);
+    expect(listNotifications()).toHaveLength(FULL_MOON_COUNT);
   });
 
   it('lists nothing once it is revoked, but leaves the notifications for a later grant', async () => {
@@ -251,18 +251,18 @@ describe('permission', () => {
     services.notifier.setPermission('denied');
     await resumeApp();
 
-    expect(getReminders().schedule?.reminders).toEqual([]);
-    expect(listPending()).toHaveLength(FULL_MOON_COUNT);
+    expect(getReminderState().schedule?.reminders).toEqual([]);
+    expect(listNotifications()).toHaveLength(FULL_MOON_COUNT);
   });
 
   it('cancels outdated notifications while it is revoked', async () => {
     await launchWithPreferences(FULL_MOONS);
     services.notifier.setPermission('denied');
 
-    getReminders().setLeadMinutes(1440);
+    getReminderState().setLeadMinutes(1440);
     await waitForUpdate();
 
-    expect(listPending()).toEqual([]);
+    expect(listNotifications()).toEqual([]);
   });
 });
 
@@ -281,7 +281,7 @@ describe('as time passes', () => {
 
     await advanceClockTo('2027-01-22T11:17Z');
 
-    expect(getReminders().schedule?.reminders[0].event.id).toBe('fullMoon-2027-02-20');
+    expect(getReminderState().schedule?.reminders[0].event.id).toBe('fullMoon-2027-02-20');
   });
 
   it('leaves an overdue notification for Android to deliver late', async () => {
@@ -306,10 +306,10 @@ describe('as time passes', () => {
     await launchWithPreferences({ ...FULL_MOONS, leadMinutes: 1440 });
     await advanceClockTo('2027-01-21T13:00Z');
 
-    await getReminders().setEventEnabled({ id: NEXT_FULL_MOON_ID, kind: 'fullMoon' }, true);
+    await getReminderState().setEventEnabled({ id: NEXT_FULL_MOON_ID, kind: 'fullMoon' }, true);
     await waitForUpdate();
 
-    expect(listPending()[0].fireAtMs).toBe(Date.parse('2027-01-22T11:17Z'));
+    expect(listNotifications()[0].fireAtMs).toBe(Date.parse('2027-01-22T11:17Z'));
   });
 
   it('prunes the override and fire time of a past event', async () => {
@@ -317,8 +317,8 @@ describe('as time passes', () => {
 
     await advanceClockTo('2027-02-01');
 
-    expect(getReminders().preferences.eventOverrides).toEqual({});
-    expect(getReminders().fireTimesMs).toEqual({});
+    expect(getReminderState().preferences.eventOverrides).toEqual({});
+    expect(getReminderState().fireTimesMs).toEqual({});
   });
 });
 
@@ -328,29 +328,29 @@ describe('failures', () => {
 
     await launchWithPreferences(FULL_MOONS);
 
-    expect(getReminders().updateStatus).toBe('failed');
-    expect(getReminders().schedule?.reminders).toHaveLength(FULL_MOON_COUNT - 1);
+    expect(getReminderState().updateStatus).toBe('failed');
+    expect(getReminderState().schedule?.reminders).toHaveLength(FULL_MOON_COUNT - 1);
   });
 
   it('searches again on resume after the ephemeris failed to load', async () => {
     services.readAssetBytes.mockRejectedValueOnce(new Error('Simulated failure'));
     await launchWithPreferences(FULL_MOONS);
-    expect(getReminders().updateStatus).toBe('failed');
+    expect(getReminderState().updateStatus).toBe('failed');
 
     await resumeApp();
 
-    expect(listPending()).toHaveLength(FULL_MOON_COUNT);
+    expect(listNotifications()).toHaveLength(FULL_MOON_COUNT);
   });
 
   it('repeats a failed cancellation on retry', async () => {
     await launchWithPreferences(FULL_MOONS);
     services.notifier.cancelReminder.mockRejectedValueOnce(new Error('Simulated failure'));
-    await getReminders().setKindEnabled('fullMoon', false);
+    await getReminderState().setKindEnabled('fullMoon', false);
     await waitForUpdate();
 
-    getReminders().retryUpdate();
+    getReminderState().retryUpdate();
     await waitForUpdate();
 
-    expect(listPending()).toEqual([]);
+    expect(listNotifications()).toEqual([]);
   });
 });

@@ -2,7 +2,7 @@ import type { SkyEvent } from '@/core/events/skyEvent';
 import { formatDayAndTime, type TimeFormat } from '@/core/time/timeText';
 
 import { applyEventToggle, filterByEventId } from './preferences';
-import { findFireTimeMs, findReminder, hasFired, planReminders, type PlanRequest } from './reminderPlan';
+import { findReminder, hasFired, isTooLateToRemind, planReminders, type PlanRequest } from './reminderPlan';
 
 export interface EventReminderStatus {
   /** `unavailable` means that turning the reminder on would schedule nothing. */
@@ -21,15 +21,12 @@ function createUnavailableStatus(text: string, title = 'No reminder'): EventRemi
 
 export const NO_PLACE_STATUS = createUnavailableStatus('Set your own location to get reminders.');
 
-function explainUnavailability(
-  event: SkyEvent,
-  { preferences, fireTimesMs, nowMs }: PlanRequest,
-): EventReminderStatus {
-  if (findFireTimeMs(event, preferences.leadMinutes, nowMs) !== null) {
+function explainUnavailability(event: SkyEvent, { fireTimesMs, nowMs }: PlanRequest): EventReminderStatus {
+  if (!isTooLateToRemind(event, nowMs)) {
     return createUnavailableStatus('It came with your reminder for the eclipse.', SENT_TITLE);
   }
   const title = hasFired(fireTimesMs[event.id], nowMs) ? SENT_TITLE : 'Too late for a reminder';
-  if (event.endMs <= nowMs) return createUnavailableStatus('This event is over.', title);
+  if (event.viewingWindow.endMs <= nowMs) return createUnavailableStatus('This event is over.', title);
   const hasBegun = event.viewingWindow.startMs <= nowMs;
   return createUnavailableStatus(hasBegun ? 'This event has begun.' : 'This event is almost here.', title);
 }

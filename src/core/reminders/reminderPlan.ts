@@ -12,6 +12,7 @@ import {
 /** iOS keeps 64 pending notifications. */
 export const MAX_PENDING_COUNT = 60;
 
+const SHORTEST_LEAD_MINUTES = LEAD_MINUTES_OPTIONS[0];
 const PLAN_DURATION_MS = 365 * MS_PER_DAY;
 /** Longer than any event, so that the search includes those in progress. */
 const LOOKBACK_MS = 2 * MS_PER_DAY;
@@ -36,7 +37,7 @@ export interface PlanRequest {
   readonly nowMs: number;
 }
 
-export interface ReminderPlan {
+interface ReminderPlan {
   /** In order of `fireAtMs`, all in the future. */
   readonly reminders: readonly PlannedReminder[];
   /** Enabled events whose notification has fired or is about to. Android can deliver it late, so it is not cancelled. */
@@ -47,16 +48,30 @@ export function getPlanWindow(nowMs: number): TimeInterval {
   return { startMs: nowMs - LOOKBACK_MS, endMs: nowMs + PLAN_DURATION_MS };
 }
 
+function subtractLeadTime(timeMs: number, leadMinutes: LeadMinutes): number {
+  return (Math.floor(timeMs / MS_PER_MINUTE) - leadMinutes) * MS_PER_MINUTE;
+}
+
+function getLatestFireTimeMs(event: SkyEvent): number {
+  return subtractLeadTime(event.viewingWindow.startMs, SHORTEST_LEAD_MINUTES);
+}
+
+/** Returns true if `event` can no longer get a reminder, whatever the lead time. */
+export function isTooLateToRemind(event: SkyEvent, nowMs: number): boolean {
+  return hasFired(getLatestFireTimeMs(event), nowMs);
+}
+
 /**
- * Returns the whole minute that is `leadMinutes` before the start of `event`. If that has passed, it uses the longest
- * shorter lead time that has not, and returns null if there is none.
+ * Returns the whole minute that is `leadMinutes` before the start of `event`. If that has passed, it falls back to the
+ * shortest lead time before the start, then before the viewing window, and last to null.
  */
-export function findFireTimeMs(event: SkyEvent, leadMinutes: LeadMinutes, nowMs: number): number | null {
-  const startMinute = Math.floor(event.startMs / MS_PER_MINUTE);
-  const fireTimesMs = LEAD_MINUTES_OPTIONS.filter((option) => option <= leadMinutes)
-    .map((option) => (startMinute - option) * MS_PER_MINUTE)
-    .filter((fireAtMs) => !hasFired(fireAtMs, nowMs));
-  return fireTimesMs.length > 0 ? Math.min(...fireTimesMs) : null;
+function findFireTimeMs(event: SkyEvent, leadMinutes: LeadMinutes, nowMs: number): number | null {
+  const candidatesMs = [
+    subtractLeadTime(event.startMs, leadMinutes),
+    subtractLeadTime(event.startMs, SHORTEST_LEAD_MINUTES),
+    getLatestFireTimeMs(event),
+  ];
+  return candidatesMs.find((fireAtMs) => !hasFired(fireAtMs, nowMs)) ?? null;
 }
 
 /** Returns true if `fireAtMs` is defined, and is past or too near to schedule. */

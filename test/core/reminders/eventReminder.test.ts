@@ -8,7 +8,8 @@ const FULL_MOON_ID = 'fullMoon-2027-01-22';
 it.each([
   ['2027-01-08T21:00Z', 'off', 'Get a notification Jan 21 at 12:17'],
   ['2027-01-21T20:00Z', 'off', 'Get a notification tomorrow at 11:17'],
-  ['2027-01-22T14:00Z', 'unavailable', 'This event is almost here.'],
+  ['2027-01-22T14:00Z', 'off', 'Get a notification today at 16:19'],
+  ['2027-01-22T17:00Z', 'unavailable', 'This event is almost here.'],
   ['2027-01-22T20:00Z', 'unavailable', 'This event has begun.'],
   ['2027-01-23T12:00Z', 'unavailable', 'This event is over.'],
 ])('at %s a disabled event is %s: "%s"', async (timeUtc, state, text) => {
@@ -19,7 +20,7 @@ it.each([
 
 it.each([
   ['2027-01-21T20:00Z', { state: 'off', text: 'Already sent. Get another tomorrow at 11:17' }],
-  ['2027-01-22T14:00Z', { state: 'unavailable', title: 'Reminder sent' }],
+  ['2027-01-22T17:00Z', { state: 'unavailable', title: 'Reminder sent' }],
 ])('reports a fired reminder at %s', async (timeUtc, expectedStatus) => {
   const request = await createPlanRequest(timeUtc, { enabledKinds: ['fullMoon'], leadMinutes: 1440 });
   const fireTimesMs = { [FULL_MOON_ID]: Date.parse('2027-01-21T12:17Z') };

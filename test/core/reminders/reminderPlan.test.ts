@@ -55,7 +55,16 @@ describe('fire time', () => {
     expect(getFireTimeUtc(request, JANUARY_FULL_MOON)).toBe('2027-01-22T11:17');
   });
 
-  it.each(['2027-01-22T11:16:58Z', '2027-01-22T11:30Z'])(
+  it.each(['2027-01-22T11:16:58Z', '2027-01-22T14:00Z'])(
+    'is 1 hour before the viewing window at %s, too late for the exact instant',
+    async (timeUtc) => {
+      const request = await createPlanRequest(timeUtc, { enabledKinds: ['fullMoon'] });
+
+      expect(getFireTimeUtc(request, JANUARY_FULL_MOON)).toBe('2027-01-22T16:19');
+    },
+  );
+
+  it.each(['2027-01-22T16:18:58Z', '2027-01-22T16:30Z'])(
     'does not exist at %s, too late to schedule',
     async (timeUtc) => {
       const request = await createPlanRequest(timeUtc, { enabledKinds: ['fullMoon'] });
@@ -137,8 +146,8 @@ describe('replanning', () => {
   });
 
   it('keeps an imminent reminder whose time a short move has put in the past', async () => {
-    const request = await createPlanRequest('2027-01-22T11:18Z', { enabledKinds: ['fullMoon'] });
-    const fireTimesMs = { [JANUARY_FULL_MOON]: Date.parse('2027-01-22T11:19Z') };
+    const request = await createPlanRequest('2027-01-22T16:20Z', { enabledKinds: ['fullMoon'] });
+    const fireTimesMs = { [JANUARY_FULL_MOON]: Date.parse('2027-01-22T16:21Z') };
 
     expect(planReminders({ ...request, fireTimesMs }).dueEventIds).toEqual([JANUARY_FULL_MOON]);
   });

@@ -29,15 +29,13 @@ export function EventDetailScreen({ route: { params } }: EventDetailScreenProps)
       </StatusScreen>
     );
   }
-  return (
-    <PlaceEvent key={params.eventId} eventId={params.eventId} place={place} isOwnPlace={!params.place} />
-  );
+  return <PlaceEvent key={params.eventId} eventId={params.eventId} place={place} />;
 }
 
-function PlaceEvent({ eventId, place, isOwnPlace }: { eventId: string; place: Place; isOwnPlace: boolean }) {
+function PlaceEvent({ eventId, place }: { eventId: string; place: Place }) {
   const lookup = useEventLookup(eventId, place);
   const openCalendarAction = useOpenCalendarAction();
-  if (lookup.value?.outcome === 'found') return <EventDetail {...lookup.value} isOwnPlace={isOwnPlace} />;
+  if (lookup.value?.outcome === 'found') return <EventDetail {...lookup.value} />;
   return (
     <StatusScreen>
       {lookup.status === 'loading' && <LoadingState message="Finding the event…" />}

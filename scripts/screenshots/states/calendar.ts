@@ -65,6 +65,7 @@ function defineEventState(name: string, eventId: string, ownPlace: Place, text =
 export const SCREEN_STATES: ScreenState[] = [
   defineTabState('tonight', {}),
   defineTabState('london-january', { ownPlace: LONDON, timeUtc: '2027-01-23T19:30:00Z', locale: 'en-GB' }),
+  defineTabState('eclipse-tonight', { ownPlace: LONDON, timeUtc: '2027-02-20T19:00:00Z', locale: 'en-GB' }),
   defineTabState('sydney-july', { ownPlace: SYDNEY, timeUtc: '2027-07-09T05:00:00Z' }),
   defineTabState('tromso-june', { ownPlace: TROMSO, timeUtc: '2027-06-15T21:00:00Z', locale: 'en-GB' }),
   defineTabState('tromso-december', { ownPlace: TROMSO, timeUtc: '2027-12-22T15:00:00Z', locale: 'en-GB' }),

@@ -22,7 +22,7 @@ const MARGIN_BEFORE_MS = 45 * MS_PER_DAY;
 const MARGIN_AFTER_MS = 400 * MS_PER_DAY;
 
 /** Extends `interval` by the range that a search starting inside it can reach, a year of events included. */
-export function addSearchMargins({ startMs, endMs }: TimeInterval): TimeInterval {
+function addSearchMargins({ startMs, endMs }: TimeInterval): TimeInterval {
   return { startMs: startMs - MARGIN_BEFORE_MS, endMs: endMs + MARGIN_AFTER_MS };
 }
 

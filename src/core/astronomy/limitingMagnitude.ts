@@ -3,7 +3,7 @@ import { clampValue, interpolateLinear } from '@/core/math/scalars';
 
 import { FULL_MOON_MAGNITUDE } from './moonPhase';
 
-export interface SkyConditions {
+interface SkyConditions {
   /** An integer from 1 to 9. */
   readonly bortle: number;
   readonly sunAltitudeDeg: number;

@@ -13,12 +13,10 @@ const INTERMEDIATE_PHASE_NAMES = [
   'Waning crescent',
 ] as const;
 
-export type MoonPhaseName = (typeof PRINCIPAL_PHASE_NAMES | typeof INTERMEDIATE_PHASE_NAMES)[number];
+type MoonPhaseName = (typeof PRINCIPAL_PHASE_NAMES | typeof INTERMEDIATE_PHASE_NAMES)[number];
 
 /** The geocentric phase of the Moon. */
 export interface MoonPhase {
-  /** The Sun-Moon-Earth angle in [0, 180]: 0 at full Moon. */
-  readonly phaseAngleDeg: number;
   /** The lit fraction of the disc, in [0, 1]. */
   readonly illuminatedFraction: number;
   readonly isWaxing: boolean;
@@ -31,6 +29,7 @@ const MEAN_MOON_DISTANCE_AU = 0.00257;
 
 export const FULL_MOON_MAGNITUDE = -12.73;
 
+/** Returns the Sun-Moon-Earth angle in [0, 180]: 0 at full Moon. */
 function computePhaseAngleDeg(ephemeris: Ephemeris, timeMs: number): number {
   const moon = ephemeris.getGeocentricJ2000('moon', timeMs);
   return computeSeparationDeg(moon, subtractVectors(moon, ephemeris.getGeocentricJ2000('sun', timeMs)));
@@ -48,7 +47,6 @@ export function computeMoonPhase(ephemeris: Ephemeris, timeMs: number): MoonPhas
   const phaseAngleDeg = computePhaseAngleDeg(ephemeris, timeMs);
   const longitudeFromSunDeg = computeLongitudeDifferenceDeg(ephemeris, 'moon', 'sun', timeMs);
   return {
-    phaseAngleDeg,
     illuminatedFraction: (1 + Math.cos(phaseAngleDeg * RADIANS_PER_DEGREE)) / 2,
     isWaxing: longitudeFromSunDeg < 180,
     name: getPhaseName(longitudeFromSunDeg),

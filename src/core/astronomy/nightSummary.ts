@@ -6,32 +6,23 @@ import {
   type TimeInterval,
 } from '@/core/time/intervals';
 import { addDays, convertLocalTimeToMs, type LocalDate } from '@/core/time/localDates';
-import { findPositiveIntervals, listSampleTimes } from '@/core/time/timeSearch';
+import { listSampleTimes } from '@/core/time/timeSearch';
 
 import type { Ephemeris } from './ephemeris';
 import { computeMoonPhase, type MoonPhase } from './moonPhase';
 import { findNight, FULL_DARKNESS_ALTITUDE_DEG, type Night } from './nights';
 import type { ObservingSite } from './observingSite';
 import { findNextSunCrossing } from './riseSet';
-import {
-  ALTITUDE_STEP_MS,
-  createSkyTrack,
-  findLowestMoment,
-  findUpIntervals,
-  getSkyMoment,
-  type SkyMoment,
-} from './skyTrack';
+import { createSkyTrack, findUpIntervals, getSkyMoment, type SkyMoment } from './skyTrack';
 
 /** For how much of a night's window a condition holds. */
-export type NightCoverage = 'none' | 'window' | 'continuous';
+type NightCoverage = 'none' | 'window' | 'continuous';
 
 export interface NightSummary extends Night {
   /** The Sun is below -18°. `continuous` is dark all day. */
   readonly darkness: NightCoverage;
   /** The Sun is below the horizon. `none` is the midnight sun and `continuous` the polar night. */
   readonly sunDown: NightCoverage;
-  /** The Sun at its lowest. */
-  readonly darkestMoment: SkyMoment;
   /** The evening of the next night with full darkness. Null unless `darkness` is `none`. */
   readonly darknessReturnDate: LocalDate | null;
   /** The phase at midnight on the local clock. */
@@ -42,8 +33,6 @@ export interface NightSummary extends Night {
   readonly sunSamples: readonly SkyMoment[];
   /** Clipped to `timelineInterval`. */
   readonly moonUpIntervals: readonly TimeInterval[];
-  /** The parts of `darkInterval` with the Moon down. */
-  readonly moonlessDarkIntervals: readonly TimeInterval[];
 }
 
 const TIMELINE_MARGIN_MS = MS_PER_HOUR;
@@ -80,7 +69,6 @@ function createSummary(
     ...night,
     darkness: getCoverage(night.darkInterval, night.window),
     sunDown: getCoverage(night.sunDownInterval, night.window),
-    darkestMoment: findLowestMoment(sunTrack, night.window),
     darknessReturnDate,
     moonPhase: computeMoonPhase(ephemeris, midnightMs),
     timelineInterval,
@@ -88,11 +76,6 @@ function createSummary(
       getSkyMoment(sunTrack, timeMs),
     ),
     moonUpIntervals: findUpIntervals(moonTrack, [timelineInterval]),
-    moonlessDarkIntervals: findPositiveIntervals(
-      (timeMs) => -moonTrack.getHorizonClearanceDeg(timeMs),
-      night.darkInterval ? [night.darkInterval] : [],
-      ALTITUDE_STEP_MS,
-    ),
   };
 }
 

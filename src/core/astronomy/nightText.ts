@@ -10,7 +10,7 @@ import {
 
 import type { NightSummary } from './nightSummary';
 
-export interface DarknessText {
+interface DarknessText {
   /** Such as "18:12 – 06:01", "Dark all day" or "Not fully dark tonight". */
   readonly headline: string;
   /** Short statements, without full stops, on the duration and on polar conditions. */
@@ -19,11 +19,12 @@ export interface DarknessText {
 
 const SUN_NOTES = { none: ['The Sun does not set'], window: [], continuous: ['The Sun does not rise'] };
 
-function getDarknessHeadline({ darkInterval, duskMs, dawnMs }: NightSummary, timeFormat: TimeFormat): string {
-  if (!darkInterval) return 'Not fully dark tonight';
-  if (duskMs !== null && dawnMs !== null) return formatTimeRange(darkInterval, timeFormat);
+function getDarknessHeadline({ darkness, duskMs, dawnMs }: NightSummary, timeFormat: TimeFormat): string {
+  if (duskMs !== null && dawnMs !== null)
+    {return formatTimeRange({ startMs: duskMs, endMs: dawnMs }, timeFormat);}
   if (duskMs !== null) return `From ${formatClockTime(duskMs, timeFormat)}`;
-  return dawnMs === null ? 'Dark all day' : `Until ${formatClockTime(dawnMs, timeFormat)}`;
+  if (dawnMs !== null) return `Until ${formatClockTime(dawnMs, timeFormat)}`;
+  return darkness === 'none' ? 'Not fully dark tonight' : 'Dark all day';
 }
 
 export function describeDarkness(summary: NightSummary, timeFormat: TimeFormat): DarknessText {

@@ -24,12 +24,15 @@ export const MIN_VISIBLE_ALTITUDE_DEG = 5;
 const MIN_VISIBLE_MOON_FRACTION = 0.05;
 const MAX_SOLAR_GLARE_SEPARATION_DEG = 30;
 
+/** A fainter planet is hard to find until the Sun is below -12°. */
+const MAX_TWILIGHT_MAGNITUDE = 0;
+
 export type OpticalAid = 'none' | 'binoculars' | 'telescope';
 
 export type InvisibilityReason = 'windowEnded' | 'nearSun' | 'brightSky' | 'lowAltitude';
 
 /** Whether a body can be seen between now and the end of tonight. */
-export type TonightVisibility =
+type TonightVisibility =
   | {
       readonly isVisible: true;
       /** The period of visibility around `bestMoment`. It may have begun already. */
@@ -80,13 +83,19 @@ function planViewing(
   return { isVisible: true, viewingWindow: findNearestInterval(intervals, bestMoment.timeMs), bestMoment };
 }
 
-function explainInvisibility({ ephemeris, night }: VisibilityContext, bodyId: BodyId): TonightVisibility {
-  if (bodyId !== 'moon' && !night.civilNightInterval) return { isVisible: false, reason: 'brightSky' };
+function getInvisibilityReason({ ephemeris, night }: VisibilityContext, bodyId: BodyId): InvisibilityReason {
+  if (bodyId !== 'moon' && !night.civilNightInterval) return 'brightSky';
   const isNearSun = [night.window.startMs, night.window.endMs].some(
     (timeMs) =>
       computeGeocentricSeparationDeg(ephemeris, bodyId, 'sun', timeMs) < MAX_SOLAR_GLARE_SEPARATION_DEG,
   );
-  return { isVisible: false, reason: isNearSun ? 'nearSun' : 'lowAltitude' };
+  return isNearSun ? 'nearSun' : 'lowAltitude';
+}
+
+/** Returns the part of `night` that is dark enough to see a planet well, or null if any part will do. */
+function getPreferredInterval(night: Night, { bodyId, magnitude }: BodyPosition): TimeInterval | null {
+  if (getOpticalAid(bodyId) !== 'none') return night.darkInterval ?? night.nauticalNightInterval;
+  return magnitude > MAX_TWILIGHT_MAGNITUDE ? night.nauticalNightInterval : null;
 }
 
 function getMoonVisibility(context: VisibilityContext): BodyVisibility {
@@ -103,7 +112,7 @@ function getMoonVisibility(context: VisibilityContext): BodyVisibility {
     tonight:
       intervals.length > 0
         ? planViewing(track, intervals, night.civilNightInterval, nowMs)
-        : explainInvisibility(context, 'moon'),
+        : { isVisible: false, reason: getInvisibilityReason(context, 'moon') },
     opticalAid: 'none',
   };
 }
@@ -112,14 +121,11 @@ function getPlanetVisibility(context: VisibilityContext, planetId: PlanetId): Bo
   const { ephemeris, observer, night, nowMs, positions } = context;
   const track = createSkyTrack(ephemeris, planetId, observer);
   const position = positions[planetId];
-  const opticalAid = getOpticalAid(planetId);
   const intervals = night.civilNightInterval
     ? findIntervalsAbove(track, MIN_VISIBLE_ALTITUDE_DEG, [night.civilNightInterval]).map(
         roundStartUpToMinute,
       )
     : [];
-  const preferredInterval =
-    opticalAid === 'none' ? null : (night.darkInterval ?? night.nauticalNightInterval);
   return {
     bodyId: planetId,
     position,
@@ -127,9 +133,9 @@ function getPlanetVisibility(context: VisibilityContext, planetId: PlanetId): Bo
       position.altitudeDeg > MIN_VISIBLE_ALTITUDE_DEG && positions.sun.altitudeDeg < CIVIL_DUSK_ALTITUDE_DEG,
     tonight:
       intervals.length > 0
-        ? planViewing(track, intervals, preferredInterval, nowMs)
-        : explainInvisibility(context, planetId),
-    opticalAid,
+        ? planViewing(track, intervals, getPreferredInterval(night, position), nowMs)
+        : { isVisible: false, reason: getInvisibilityReason(context, planetId) },
+    opticalAid: getOpticalAid(planetId),
   };
 }
 

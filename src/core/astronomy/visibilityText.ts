@@ -21,7 +21,7 @@ const INVISIBILITY_TEXTS: Record<InvisibilityReason, string> = {
 /** A best moment this near to the present reads as "now". */
 const BEST_NOW_TOLERANCE_MS = 5 * MS_PER_MINUTE;
 
-export interface BodyVisibilityText {
+interface BodyVisibilityText {
   /** "Up now", "Later", or why the body cannot be seen tonight. */
   readonly status: string;
   /** The position of a body that is up, the viewing window of one that is visible later, or else null. */

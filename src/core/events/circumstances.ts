@@ -59,7 +59,7 @@ export function findViewingIntervals(
   return findIntervalsIn(findNightWindow(ephemeris, site, clampValue(peakMs, startMs, endMs)));
 }
 
-interface Viewing {
+interface ViewingPlan {
   readonly track: SkyTrack;
   readonly peakMs: number;
   readonly bestMs: number;
@@ -69,7 +69,7 @@ interface Viewing {
 export function createCircumstances(
   ephemeris: Ephemeris,
   site: ObservingSite,
-  { track, peakMs, bestMs, viewingWindow }: Viewing,
+  { track, peakMs, bestMs, viewingWindow }: ViewingPlan,
 ): EventCircumstances {
   // A polar viewing window can end exactly at noon, which belongs to the next night.
   const nightWindow = findNightWindow(ephemeris, site, Math.min(bestMs, viewingWindow.endMs - 1));

@@ -9,7 +9,7 @@ import { getEnclosingInterval, MS_PER_HOUR, type TimeInterval } from '@/core/tim
 import { findPeakTime, findPositiveIntervals } from '@/core/time/timeSearch';
 
 /** Two discs on the sky, of which the cover (the Moon or the Earth's shadow) passes over the target. */
-export interface DiscPair {
+interface DiscPair {
   readonly separationDeg: number;
   readonly coverRadiusDeg: number;
   readonly targetRadiusDeg: number;

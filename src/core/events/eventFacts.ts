@@ -10,21 +10,27 @@ import {
   type TimeFormat,
 } from '@/core/time/timeText';
 
-import type { NewMoonEvent, SkyEvent } from './skyEvent';
+import type { EventKind, NewMoonEvent, SkyEvent } from './skyEvent';
 
-export interface EventFact {
+interface EventFact {
   readonly label: string;
   readonly value: string;
   readonly caption: string;
 }
 
 /** When and where to look, as the detail of an event shows it. */
-export interface EventFacts {
+interface EventFacts {
   readonly headlineLabel: string;
   /** The hours in which to look, if there are any. */
   readonly headline: string;
   readonly facts: readonly EventFact[];
 }
+
+const PEAK_LABELS: Partial<Record<EventKind, string>> = {
+  meteorShower: 'Predicted peak',
+  opposition: 'Exact opposition',
+  fullMoon: 'Exact full Moon',
+};
 
 function describeInstant(label: string, timeMs: number, timeFormat: TimeFormat): EventFact {
   return {
@@ -73,4 +79,12 @@ export function describeEventFacts(event: SkyEvent, timeFormat: TimeFormat): Eve
       },
     ],
   };
+}
+
+/** Returns, for example, "Exact full Moon: Fri, Jan 22 at 12:17", or null for a kind whose facts include its peak. */
+export function describeEventPeak({ kind, peakMs }: SkyEvent, timeFormat: TimeFormat): string | null {
+  const label = PEAK_LABELS[kind];
+  if (!label) return null;
+  const { value, caption } = describeInstant(label, peakMs, timeFormat);
+  return `${label}: ${caption} at ${value}`;
 }

@@ -15,7 +15,7 @@ export interface CurrentDates {
 export interface EventGroup {
   /** Unique, and ascending in time. */
   readonly key: string;
-  /** "Today", "Tonight", "Monday, August 2" or "Night of August 12–13". */
+  /** "Last night", "Today", "Tonight", "Monday, August 2" or "Night of August 12–13". */
   readonly heading: string;
   /** In order of their best moments. */
   readonly events: readonly SkyEvent[];
@@ -30,39 +30,27 @@ export function isWithinTonight(event: SkyEvent, { todayDate, tonightDate }: Cur
   return event.localDate <= tonightDate || (isSolarEclipse(event) && event.localDate === todayDate);
 }
 
-function formatNight(eveningDate: LocalDate): string {
-  return `Night of ${formatDateRange(eveningDate, addDays(eveningDate, 1))}`;
-}
-
 /** Returns "Night of August 12–13" or, for a solar eclipse, "Monday, August 2". */
 export function formatEventDate(event: SkyEvent): string {
-  return isSolarEclipse(event) ? formatDate(event.localDate, 'long') : formatNight(event.localDate);
-}
-
-function describeDay(localDate: LocalDate, { todayDate }: CurrentDates): Omit<EventGroup, 'events'> {
-  return {
-    key: `${localDate}-day`,
-    heading: localDate === todayDate ? 'Today' : formatDate(localDate, 'long'),
-  };
-}
-
-function describeGroup(event: SkyEvent, dates: CurrentDates): Omit<EventGroup, 'events'> {
   const { localDate } = event;
-  if (isSolarEclipse(event)) return describeDay(localDate, dates);
-  // Its night is over, but its exact instant is later today.
-  if (localDate < dates.tonightDate) return describeDay(dates.todayDate, dates);
-  return {
-    key: `${localDate}-night`,
-    heading: localDate === dates.tonightDate ? 'Tonight' : formatNight(localDate),
-  };
+  if (isSolarEclipse(event)) return formatDate(localDate, 'long');
+  return `Night of ${formatDateRange(localDate, addDays(localDate, 1))}`;
+}
+
+function getGroupHeading(event: SkyEvent, { todayDate, tonightDate }: CurrentDates): string {
+  if (isSolarEclipse(event)) return event.localDate === todayDate ? 'Today' : formatEventDate(event);
+  // An event stays listed until its exact instant, which can be after the sunrise that ends its night.
+  if (event.localDate < tonightDate) return 'Last night';
+  return event.localDate === tonightDate ? 'Tonight' : formatEventDate(event);
 }
 
 /** Groups upcoming events by the night or day on which to look, in chronological order. */
 export function groupEvents(events: readonly SkyEvent[], dates: CurrentDates): EventGroup[] {
   const groups = new Map<string, EventGroup>();
   for (const event of [...events].sort((a, b) => a.bestMoment.timeMs - b.bestMoment.timeMs)) {
-    const { key, heading } = describeGroup(event, dates);
-    groups.set(key, { key, heading, events: [...(groups.get(key)?.events ?? []), event] });
+    const key = `${event.localDate}-${isSolarEclipse(event) ? 'day' : 'night'}`;
+    const earlierEvents = groups.get(key)?.events ?? [];
+    groups.set(key, { key, heading: getGroupHeading(event, dates), events: [...earlierEvents, event] });
   }
   return Array.from(groups.values()).sort((a, b) => (a.key < b.key ? -1 : 1));
 }

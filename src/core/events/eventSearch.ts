@@ -28,15 +28,15 @@ const EVENT_FINDERS: readonly EventFinder[] = [
 ];
 
 /** An event is seen in the night of its geocentric instant or an adjacent one, each at most 25 hours long. */
-const MAX_EVENT_REACH_MS = 50 * MS_PER_HOUR;
+const SEARCH_MARGIN_MS = 50 * MS_PER_HOUR;
 
 /** Returns a superset of the events that overlap `window`, in order of `startMs`. */
 function findEventsNear(ephemeris: Ephemeris, site: ObservingSite, window: TimeInterval): SkyEvent[] {
   const searchWindow = {
-    startMs: window.startMs - MAX_EVENT_REACH_MS,
-    endMs: window.endMs + MAX_EVENT_REACH_MS,
+    startMs: window.startMs - SEARCH_MARGIN_MS,
+    endMs: window.endMs + SEARCH_MARGIN_MS,
   };
-  return EVENT_FINDERS.flatMap((findKind) => findKind(ephemeris, site, searchWindow)).sort(
+  return EVENT_FINDERS.flatMap((findEventsOfKind) => findEventsOfKind(ephemeris, site, searchWindow)).sort(
     (a, b) => a.startMs - b.startMs,
   );
 }

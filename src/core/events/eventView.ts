@@ -15,7 +15,7 @@ import { MS_PER_MINUTE } from '@/core/time/intervals';
 import { type EventKind, isSolarEclipse, type SkyEvent } from './skyEvent';
 
 /** A `thumbnail` is an unlabelled close-up; an `overview` shows the surroundings with their names. */
-export type EventFraming = 'thumbnail' | 'overview';
+type EventFraming = 'thumbnail' | 'overview';
 
 const FOV_DEG: Record<EventKind | 'solarEclipse', Record<EventFraming, number>> = {
   meteorShower: { thumbnail: 30, overview: 80 },

@@ -100,7 +100,6 @@ function createShowerEvent(
     kind: 'meteorShower',
     title: `${shower.name} peak`,
     bodyIds: [],
-    shower,
     bestHours,
     meteorsPerHour,
     moonlight: classifyMoonlight(ephemeris, site, bestHours, bestMs),

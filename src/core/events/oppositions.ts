@@ -26,7 +26,6 @@ export function findOppositions(
         title: `${BODY_NAMES[planetId]} at opposition`,
         bodyIds: [planetId],
         planetId,
-        magnitude: ephemeris.getPlanetMagnitude(planetId, peakMs),
       };
     }),
   );

@@ -3,8 +3,6 @@ import type { SkyMoment } from '@/core/astronomy/skyTrack';
 import type { TimeInterval } from '@/core/time/intervals';
 import type { LocalDate } from '@/core/time/localDates';
 
-import type { MeteorShower } from './meteorShowerTable';
-
 export const EVENT_KINDS = [
   'meteorShower',
   'eclipse',
@@ -45,7 +43,6 @@ interface BaseEvent<Kind extends EventKind> extends EventCircumstances {
 }
 
 export interface MeteorShowerEvent extends BaseEvent<'meteorShower'> {
-  readonly shower: MeteorShower;
   /** The part of `viewingWindow` with rates near the highest. */
   readonly bestHours: TimeInterval;
   /** The expected count for one observer at `bestMoment`, not rounded. */
@@ -81,7 +78,6 @@ export type EclipseEvent = SolarEclipseEvent | LunarEclipseEvent;
 
 export interface OppositionEvent extends BaseEvent<'opposition'> {
   readonly planetId: PlanetId;
-  readonly magnitude: number;
 }
 
 export interface ConjunctionEvent extends BaseEvent<'conjunction'> {

@@ -1,4 +1,4 @@
-export type ScalarFunction = (x: number) => number;
+type ScalarFunction = (x: number) => number;
 
 const GOLDEN_SECTION = (Math.sqrt(5) - 1) / 2;
 const MAX_ROOT_ITERATION_COUNT = 60;

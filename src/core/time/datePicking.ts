@@ -15,7 +15,7 @@ export const WEEKDAY_INITIALS = ['S', 'M', 'T', 'W', 'T', 'F', 'S'];
 /** The most that a month spans. A constant count keeps the picker's buttons in place. */
 const WEEK_COUNT = 6;
 
-export interface MonthGrid {
+interface MonthGrid {
   readonly year: number;
   readonly monthName: string;
   /** Six weeks from Sunday to Saturday. Days of other months are null. */

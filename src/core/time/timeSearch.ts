@@ -14,12 +14,16 @@ interface Sample {
 const ROOT_TOLERANCE_MS = 200;
 const EXTREMUM_TOLERANCE_MS = MS_PER_SECOND;
 
-/** Returns the extremum near `sample` if it may have the opposite sign, otherwise `sample`. */
+/**
+ * Returns the extremum between `previous` and `next` if its sign may differ from that of `sample`, otherwise `sample`.
+ * That requires `sample` to be nearer to zero than both, by at least its own absolute value for one of them.
+ */
 function refineExtremum(evaluate: TimeFunction, previous: Sample, sample: Sample, next: Sample): Sample {
   const directionToZero = sample.value > 0 ? -1 : 1;
-  const approach = directionToZero * (sample.value - previous.value);
-  const retreat = directionToZero * (sample.value - next.value);
-  if (approach < 0 || retreat < 0 || Math.abs(sample.value) > Math.max(approach, retreat)) return sample;
+  const previousDifference = directionToZero * (sample.value - previous.value);
+  const nextDifference = directionToZero * (sample.value - next.value);
+  const isExtremum = previousDifference >= 0 && nextDifference >= 0;
+  if (!isExtremum || Math.abs(sample.value) > Math.max(previousDifference, nextDifference)) return sample;
 
   const timeMs = findMaximum(
     (x) => directionToZero * evaluate(x),
@@ -90,8 +94,7 @@ export function findPositiveIntervalAround(
     let innerMs = positiveMs;
     while (innerMs !== limitMs) {
       const outerMs = clampValue(limitMs, innerMs - stepMs, innerMs + stepMs);
-      if (!(evaluate(outerMs) > 0))
-        return Math.round(findRoot(evaluate, innerMs, outerMs, ROOT_TOLERANCE_MS));
+      if (evaluate(outerMs) <= 0) return Math.round(findRoot(evaluate, innerMs, outerMs, ROOT_TOLERANCE_MS));
       innerMs = outerMs;
     }
     return limitMs;

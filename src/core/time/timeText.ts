@@ -37,10 +37,12 @@ export function formatClockTime(timeMs: number, { getUtcOffsetMs, uses24HourCloc
   return dayjs.utc(timeMs + getUtcOffsetMs(timeMs)).format(uses24HourClock ? 'HH:mm' : 'h:mm\u00A0A');
 }
 
-/** Returns, for example, "18:12 – 06:01", or "all day" for a polar interval from noon to noon. */
+/** Returns "18:12 – 06:01", "18:12" within a single minute, or "all day" for a polar interval from noon to noon. */
 export function formatTimeRange(interval: TimeInterval, timeFormat: TimeFormat): string {
   if (lastsAllDay(interval)) return 'all day';
-  return `${formatClockTime(interval.startMs, timeFormat)} – ${formatClockTime(interval.endMs, timeFormat)}`;
+  const startText = formatClockTime(interval.startMs, timeFormat);
+  const endText = formatClockTime(interval.endMs, timeFormat);
+  return startText === endText ? startText : `${startText} – ${endText}`;
 }
 
 /** Returns "Jan 9", "Sat", "Sat, Jan 9" (the default), "Saturday, January 9" or "Jan 9, 2027". */

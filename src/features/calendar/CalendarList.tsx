@@ -1,10 +1,12 @@
-import { FlashList } from '@shopify/flash-list';
-import { memo } from 'react';
+import { useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { memo, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { useContentPadding } from '@/components/Screen';
 import { explainEventList } from '@/core/events/calendar';
+import type { EventGroup } from '@/core/events/eventGroups';
 import type { Place } from '@/core/places/place';
 import type { SkyTables } from '@/data/bundledData';
 import { ConnectReminderBanner } from '@/features/paywall/ConnectReminderBanner';
@@ -30,8 +32,12 @@ export const CalendarList = memo(function CalendarList({ tables, ...placeProps }
   const access = useFeatureAccess('fullCalendar');
   const contentPadding = useContentPadding();
   const laterEventCount = calendar.laterGroups.flatMap((group) => group.events).length;
+  const list = useRef<FlashListRef<EventGroup>>(null);
+  useScrollToTop(list);
+
   return (
     <FlashList
+      ref={list}
       data={access === 'granted' ? calendar.laterGroups : []}
       keyExtractor={(group) => group.key}
       renderItem={({ item }) => (
@@ -48,7 +54,7 @@ export const CalendarList = memo(function CalendarList({ tables, ...placeProps }
             <TodayCard calendar={calendar} {...placeProps} />
           </View>
           {calendar.tonightGroups.map((group) => (
-            <EventGroupSection key={group.key} group={group} {...placeProps} />
+            <EventGroupSection key={group.key} group={group} isTonight {...placeProps} />
           ))}
           <MoonAndPlanets calendar={calendar} {...placeProps} />
         </View>

@@ -16,28 +16,26 @@ import type { Place } from '@/core/places/place';
 import { EstimatedTimeZoneBanner } from '@/features/places/EstimatedTimeZoneBanner';
 import { EventReminderRow } from '@/features/reminders/EventReminderRow';
 import { useShowInSky } from '@/features/sky/useShowInSky';
-import { useStartAim } from '@/features/sky/useStartAim';
 import { useAppStore } from '@/hooks/useApp';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { RADII, SPACING } from '@/theme/tokens';
 
 import { EventFactsCard } from './EventFactsCard';
 import { EventImage } from './EventImage';
+import { MoonAimButton } from './MoonAimButton';
 import { useOpenCalendarAction } from './useOpenCalendarAction';
 
 interface Props {
   ephemeris: Ephemeris;
   event: SkyEvent;
   place: Place;
-  isOwnPlace: boolean;
 }
 
-export function EventDetail({ ephemeris, event, place, isOwnPlace }: Props) {
+export function EventDetail({ ephemeris, event, place }: Props) {
   const timeFormat = useTimeFormat(place);
   const hasEnded = useAppStore('environment', ({ nowMs }) => nowMs >= event.endMs);
   const openCalendarAction = useOpenCalendarAction();
   const showInSky = useShowInSky();
-  const startAim = useStartAim();
   const safetyWarning = getSafetyWarning(event);
 
   function previewEvent() {
@@ -71,18 +69,9 @@ export function EventDetail({ ephemeris, event, place, isOwnPlace }: Props) {
         <EstimatedTimeZoneBanner place={place} />
         <View style={styles.actions}>
           <Button label="Show in sky" icon="sparkles" onPress={previewEvent} style={styles.action} />
-          {offersMoonAim(event) && !hasEnded && (
-            <Button
-              label="Aim"
-              aria-label="Aim at the Moon"
-              icon="navigate-outline"
-              variant="secondary"
-              onPress={() => startAim({ kind: 'body', id: 'moon' })}
-              style={styles.action}
-            />
-          )}
+          {offersMoonAim(event) && !hasEnded && <MoonAimButton variant="secondary" style={styles.action} />}
         </View>
-        {!hasEnded && <EventReminder event={event} isOwnPlace={isOwnPlace} />}
+        {!hasEnded && <EventReminderRow event={event} />}
       </View>
       {!hasEnded && (
         <Section title="How to watch">
@@ -96,15 +85,6 @@ export function EventDetail({ ephemeris, event, place, isOwnPlace }: Props) {
         </Section>
       )}
     </Screen>
-  );
-}
-
-function EventReminder({ event, isOwnPlace }: Pick<Props, 'event' | 'isOwnPlace'>) {
-  if (isOwnPlace) return <EventReminderRow event={event} />;
-  return (
-    <AppText variant="secondary" tone="muted" isCentered>
-      Reminders are only for events at your own location.
-    </AppText>
   );
 }
 

@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Card } from '@/components/Card';
 import { Divider } from '@/components/Divider';
 import { FigureRow } from '@/components/FigureRow';
-import { describeEventFacts } from '@/core/events/eventFacts';
+import { describeEventFacts, describeEventPeak } from '@/core/events/eventFacts';
 import type { SkyEvent } from '@/core/events/skyEvent';
 import type { Place } from '@/core/places/place';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
@@ -12,7 +12,9 @@ import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { TimeZoneNote } from './TimeZoneNote';
 
 export function EventFactsCard({ event, place }: { event: SkyEvent; place: Place }) {
-  const { headlineLabel, headline, facts } = describeEventFacts(event, useTimeFormat(place));
+  const timeFormat = useTimeFormat(place);
+  const { headlineLabel, headline, facts } = describeEventFacts(event, timeFormat);
+  const peakText = describeEventPeak(event, timeFormat);
   return (
     <Card isAccented style={styles.card}>
       <View accessible style={styles.lines}>
@@ -20,6 +22,11 @@ export function EventFactsCard({ event, place }: { event: SkyEvent; place: Place
           {headlineLabel}
         </AppText>
         <AppText variant="figure">{headline}</AppText>
+        {peakText !== null && (
+          <AppText variant="secondary" tone="secondary">
+            {peakText}
+          </AppText>
+        )}
         <TimeZoneNote place={place} interval={event} />
       </View>
       <Divider />

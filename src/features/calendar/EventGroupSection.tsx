@@ -7,13 +7,14 @@ import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import type { EventGroup } from '@/core/events/eventGroups';
 import { getEventCardNote, summarizeEvent } from '@/core/events/eventText';
-import { isSolarEclipse, type SkyEvent } from '@/core/events/skyEvent';
+import { isSolarEclipse, offersMoonAim, type SkyEvent } from '@/core/events/skyEvent';
 import type { Place } from '@/core/places/place';
 import { EventReminderButton } from '@/features/reminders/EventReminderButton';
 import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { RADII, SPACING } from '@/theme/tokens';
 
 import { EventImage } from './EventImage';
+import { MoonAimButton } from './MoonAimButton';
 
 const THUMBNAIL_SIZE = 58;
 
@@ -22,14 +23,22 @@ interface PlaceProps {
   isOwnPlace: boolean;
 }
 
+interface Props extends PlaceProps {
+  group: EventGroup;
+  /** Aim guides to the Moon as it is now at the own place, so only an event of that place's current night offers it. */
+  isTonight?: boolean;
+}
+
 /** The events of one night or day. */
-export function EventGroupSection({ group, ...placeProps }: PlaceProps & { group: EventGroup }) {
+export function EventGroupSection({ group, isTonight = false, ...placeProps }: Props) {
+  const offersAim = isTonight && placeProps.isOwnPlace && group.events.some(offersMoonAim);
   return (
     <Section title={group.heading}>
       <RowGroup>
         {group.events.map((event) => (
           <EventRow key={event.id} event={event} {...placeProps} />
         ))}
+        {offersAim && <MoonAimButton variant="plain" />}
       </RowGroup>
     </Section>
   );
@@ -40,7 +49,7 @@ function EventRow({ event, place, isOwnPlace }: PlaceProps & { event: SkyEvent }
   const timeFormat = useTimeFormat(place);
   const note = getEventCardNote(event);
   return (
-    <View style={[styles.event, isOwnPlace && styles.eventWithBell]}>
+    <View style={[styles.event, isOwnPlace && styles.eventWithReminderButton]}>
       <View style={styles.summary}>
         <Row
           title={event.title}
@@ -70,7 +79,7 @@ function EventRow({ event, place, isOwnPlace }: PlaceProps & { event: SkyEvent }
 
 const styles = StyleSheet.create({
   event: { flexDirection: 'row', alignItems: 'center' },
-  eventWithBell: { marginRight: -10 },
+  eventWithReminderButton: { marginRight: -10 },
   summary: { flex: 1 },
   thumbnail: {
     width: THUMBNAIL_SIZE,

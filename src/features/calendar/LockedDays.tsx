@@ -36,7 +36,7 @@ interface Props {
   eventCount: number;
 }
 
-/** Stands in for the days after tonight. It receives only their event count, so it can reveal nothing else. */
+/** Replaces the days after tonight. It receives only their event count, so it can reveal nothing else. */
 export function LockedDays({ access, eventCount }: Props) {
   const navigation = useNavigation();
   const palette = usePalette();

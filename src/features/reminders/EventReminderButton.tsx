@@ -7,20 +7,20 @@ import { Touchable } from '@/components/Touchable';
 import type { SkyEvent } from '@/core/events/skyEvent';
 import type { EventReminderStatus } from '@/core/reminders/eventReminder';
 import { isReminderEnabled } from '@/core/reminders/preferences';
-import { findReminder } from '@/core/reminders/reminderPlan';
+import { findReminder, isTooLateToRemind } from '@/core/reminders/reminderPlan';
 import { useApp, useAppStore } from '@/hooks/useApp';
 import { selectIsBusy } from '@/state/reminderStore';
 
 import { useDeliveryProblem } from './useDeliveryProblem';
 import { useEventReminder } from './useEventReminder';
 
-/** The bell beside an event. It is filled while a reminder is scheduled, and a dialog says why a press set none. */
-export function EventReminderButton({ event }: { event: SkyEvent }) {
-  // The key resets the state when a list recycles the row.
-  return <ReminderBell key={event.id} event={event} />;
-}
+const ICON_SIZE = 22;
 
-function ReminderBell({ event }: { event: SkyEvent }) {
+/**
+ * An event's reminder toggle as an icon. It is on while a reminder is scheduled, and a dialog says why a press set none.
+ * Its state belongs to one event, so a list must key it by the event's ID.
+ */
+export function EventReminderButton({ event }: { event: SkyEvent }) {
   const { logError } = useApp().services;
   const { loadOwnEvents, getStatus, setEnabled } = useEventReminder(event);
   const problem = useDeliveryProblem();
@@ -28,17 +28,19 @@ function ReminderBell({ event }: { event: SkyEvent }) {
   const isScheduled = useAppStore('reminders', ({ schedule }) =>
     Boolean(schedule && findReminder(schedule.reminders, event.id)),
   );
+  const isTooLate = useAppStore('environment', ({ nowMs }) => isTooLateToRemind(event, nowMs));
   const isBusy = useAppStore('reminders', selectIsBusy);
   const isRequestingPermission = useAppStore('reminders', (reminders) => reminders.isRequestingPermission);
+  // True from an enabling press until its update has succeeded or the user has closed the dialog of its failure.
   const [isRequested, setIsRequested] = useState(false);
-  const [refusal, setRefusal] = useState<EventReminderStatus | null>(null);
+  const [unavailableStatus, setUnavailableStatus] = useState<EventReminderStatus | null>(null);
   const isOn = isEnabled && (isScheduled || (isRequested && isBusy));
   if (isRequested && !isBusy && !problem) setIsRequested(false);
 
   async function toggleReminder() {
     if (isOn) return setEnabled(false);
     const status = getStatus(await loadOwnEvents());
-    if (status.state === 'unavailable') return setRefusal(status);
+    if (status.state === 'unavailable') return setUnavailableStatus(status);
     setIsRequested(true);
     await setEnabled(true);
   }
@@ -52,14 +54,18 @@ function ReminderBell({ event }: { event: SkyEvent }) {
         onPress={() => void toggleReminder().catch((error) => logError('Toggling a reminder', error))}
         style={styles.button}
       >
-        <Icon name={isOn ? 'notifications' : 'notifications-outline'} size={22} />
+        {isTooLate ? (
+          <Icon name="notifications-off-outline" size={ICON_SIZE} tone="muted" />
+        ) : (
+          <Icon name={isOn ? 'notifications' : 'notifications-outline'} size={ICON_SIZE} />
+        )}
       </Touchable>
-      {refusal && (
+      {unavailableStatus && (
         <Dialog
-          title={refusal.title}
-          message={refusal.text}
+          title={unavailableStatus.title}
+          message={unavailableStatus.text}
           closeLabel="OK"
-          onClose={() => setRefusal(null)}
+          onClose={() => setUnavailableStatus(null)}
         />
       )}
       {isRequested && !isRequestingPermission && problem && (

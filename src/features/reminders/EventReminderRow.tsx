@@ -17,10 +17,12 @@ import { useEventReminder } from './useEventReminder';
 export function EventReminderRow({ event }: { event: SkyEvent }) {
   const navigation = useNavigation();
   const { loadOwnEvents, getStatus, setEnabled } = useEventReminder(event);
-  const status = getStatus(useAsyncValue(loadOwnEvents).value ?? [event]);
+  const ownEvents = useAsyncValue(loadOwnEvents).value;
   const problem = useDeliveryProblem();
   const chooseOwnPlace = () => navigation.navigate('PlacePicker', { purpose: 'own' });
 
+  if (!ownEvents) return null;
+  const status = getStatus(ownEvents);
   return (
     <View style={styles.container}>
       <RowGroup>

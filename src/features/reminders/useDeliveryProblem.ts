@@ -3,7 +3,7 @@ import type { IconName } from '@/components/Icon';
 import { hasEnabledReminders } from '@/core/reminders/preferences';
 import { useApp, useAppStore } from '@/hooks/useApp';
 
-export interface DeliveryProblem {
+interface DeliveryProblem {
   readonly icon: IconName;
   readonly title: string;
   readonly message: string;

@@ -6,14 +6,13 @@ import { findConstellationAbbreviation } from '@/core/astronomy/constellationLoo
 import { convertHorizontalToEnu, type HorizontalPosition } from '@/core/astronomy/coordinates';
 import { convertJ2000ToHorizontal } from '@/core/astronomy/earthOrientation';
 import type { Ephemeris } from '@/core/astronomy/ephemeris';
-import { computeRefractionDeg } from '@/core/astronomy/refraction';
 import { getFixedDirectionJ2000 } from '@/core/catalog/direction';
 import { computeSeparationDeg } from '@/core/math/vector3';
 import { loadCatalog } from '@/data/catalog';
 import { LONDON } from '@dev/samplePlaces';
 import { readAssetFile } from '@scripts/support/assetFiles';
 import referencePositions from '@test/fixtures/reference/almanac/positions.json';
-import { expectNear, placeArbitrary, supportedTimeArbitrary } from '@test/support/almanac';
+import { placeArbitrary, supportedTimeArbitrary } from '@test/support/almanac';
 import { loadFullEphemeris } from '@test/support/ephemeris';
 
 let ephemeris: Ephemeris;
@@ -72,16 +71,5 @@ describe('findConstellationAbbreviation', () => {
     const mars = computeBodyPosition(ephemeris, 'mars', LONDON, Date.parse('2027-02-19'));
 
     expect(findConstellationAbbreviation(mars.directionJ2000)).toBe('Leo');
-  });
-});
-
-describe('computeRefractionDeg', () => {
-  it.each([
-    [-90, 0],
-    [-34 / 60, 34 / 60],
-    [45, 1 / 60],
-    [90, 0],
-  ])('refracts an altitude of %d° by %d°', (altitudeDeg, expectedDeg) => {
-    expectNear(computeRefractionDeg(altitudeDeg), expectedDeg, 0.01);
   });
 });

@@ -6,7 +6,7 @@ import { findTonight } from '@/core/astronomy/nights';
 import { type BodyVisibility, listBodyVisibilities } from '@/core/astronomy/visibility';
 import { describeBodyVisibility, OPTICAL_AID_TEXTS } from '@/core/astronomy/visibilityText';
 import type { Place } from '@/core/places/place';
-import { LONDON, TROMSO } from '@dev/samplePlaces';
+import { LONDON, MOAB, TROMSO } from '@dev/samplePlaces';
 import {
   create24HourFormat,
   createSite,
@@ -94,6 +94,13 @@ describe('listBodyVisibilities', () => {
       status: 'Later',
       statusDetail: '17:30 – 17:59',
       notes: ['Best at 17:30 · southwest'],
+    });
+  });
+
+  it('puts the best time of a faint morning planet before the bright twilight', () => {
+    expect(getVisibilityText('saturn', '2027-08-06T04:40Z', MOAB)).toMatchObject({
+      statusDetail: '00:07 – 05:55',
+      notes: ['Best at 05:19 · south'],
     });
   });
 

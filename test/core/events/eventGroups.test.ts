@@ -12,7 +12,7 @@ beforeAll(async () => {
   ephemeris = await loadFullEphemeris();
 });
 
-function openCalendar(time: string) {
+function getCalendarTitles(time: string) {
   const site = createSite(LONDON);
   const nowMs = Date.parse(time);
   const dates = getCurrentDates(findTonight(ephemeris, site, nowMs), nowMs, site.getUtcOffsetMs);
@@ -28,28 +28,28 @@ function openCalendar(time: string) {
 
 describe('groupEvents', () => {
   it('lists a solar eclipse under its day, before that night', () => {
-    expect(openCalendar('2027-08-01T15:00+01:00').groups.slice(0, 2)).toEqual([
+    expect(getCalendarTitles('2027-08-01T15:00+01:00').groups.slice(0, 2)).toEqual([
       ['Monday, August 2', 'Partial solar eclipse'],
       ['Night of August 2–3', 'New Moon'],
     ]);
   });
 
   it('lists a morning peak under the night that precedes it', () => {
-    expect(openCalendar('2027-08-05T15:00+01:00').groups).toContainEqual([
+    expect(getCalendarTitles('2027-08-05T15:00+01:00').groups).toContainEqual([
       'Night of August 12–13',
       'Perseids peak',
     ]);
   });
 
   it('heads the current day and night "Today" and "Tonight"', () => {
-    expect(openCalendar('2027-08-02T10:30+01:00').groups.slice(0, 2)).toEqual([
+    expect(getCalendarTitles('2027-08-02T10:30+01:00').groups.slice(0, 2)).toEqual([
       ['Today', 'Partial solar eclipse'],
       ['Tonight', 'New Moon'],
     ]);
   });
 
-  it('lists a peak that follows its night under "Today"', () => {
-    expect(openCalendar('2027-08-13T08:00+01:00').groups[0]).toEqual(['Today', 'Perseids peak']);
+  it('lists a peak that follows its night under "Last night"', () => {
+    expect(getCalendarTitles('2027-08-13T08:00+01:00').groups[0]).toEqual(['Last night', 'Perseids peak']);
   });
 });
 
@@ -68,6 +68,6 @@ describe('isWithinTonight', () => {
     ],
     ['includes the night in progress', '2027-08-13T02:00+01:00', ['Perseids peak']],
   ])('%s', (_, time, expectedTitles) => {
-    expect(openCalendar(time).freeTitles).toEqual(expectedTitles);
+    expect(getCalendarTitles(time).freeTitles).toEqual(expectedTitles);
   });
 });

@@ -7,8 +7,8 @@ import { findEventById, findEvents, findUpcomingEvents } from '@/core/events/eve
 import { listViewingAdvice, summarizeEvent } from '@/core/events/eventText';
 import type { MeteorShowerEvent, SkyEvent } from '@/core/events/skyEvent';
 import type { Place } from '@/core/places/place';
-import { MS_PER_DAY } from '@/core/time/intervals';
-import { CAPE_TOWN, LONDON, MOAB, SYDNEY, TROMSO } from '@dev/samplePlaces';
+import { getDurationMs, MS_PER_DAY, MS_PER_MINUTE } from '@/core/time/intervals';
+import { CAPE_TOWN, createPlace, LONDON, MOAB, SYDNEY, TROMSO } from '@dev/samplePlaces';
 import {
   create24HourFormat,
   createSite,
@@ -25,12 +25,12 @@ beforeAll(async () => {
   ephemeris = await loadFullEphemeris();
 });
 
-function listUpcoming(place: Place, time: string): SkyEvent[] {
+function listUpcomingEvents(place: Place, time: string): SkyEvent[] {
   return findUpcomingEvents(ephemeris, createSite(place), Date.parse(time));
 }
 
 function listTitles(place: Place, time: string): string[] {
-  return listUpcoming(place, time).map(({ title }) => title);
+  return listUpcomingEvents(place, time).map(({ title }) => title);
 }
 
 function findEvent(place: Place, eventId: string): SkyEvent | null {
@@ -74,6 +74,15 @@ describe('meteor showers', () => {
   ])('gives under half of the zenithal rate with %s', (_, place, eventId) => {
     expect(getRate(place, eventId)).toBeLessThan(75);
   });
+
+  it.each([
+    ['meteorShower-NTA-2027-11-13', 17, { latitudeDeg: 23, longitudeDeg: 162, bortle: 1 }],
+    ['meteorShower-STA-2033-11-05', 20, { latitudeDeg: 0, longitudeDeg: -78, bortle: 3 }],
+  ])('finds the best hours of %s although they last only %i minutes', (eventId, expectedMinutes, fields) => {
+    const { bestHours } = findEvent(createPlace(fields), eventId) as MeteorShowerEvent;
+
+    expectNear(getDurationMs(bestHours) / MS_PER_MINUTE, expectedMinutes, 1);
+  });
 });
 
 describe('Moon phases', () => {
@@ -89,7 +98,7 @@ describe('Moon phases', () => {
   });
 
   it('keeps a full Moon at midday listed through that night', () => {
-    const [event] = listUpcoming(LONDON, '2027-01-23T02:00Z');
+    const [event] = listUpcomingEvents(LONDON, '2027-01-23T02:00Z');
 
     expect(event).toMatchObject({
       id: 'fullMoon-2027-01-22',
@@ -98,8 +107,8 @@ describe('Moon phases', () => {
     });
   });
 
-  it('drops it the next morning', () => {
-    expect(listUpcoming(LONDON, '2027-01-23T09:00Z').map(({ id }) => id)).not.toContain(
+  it('drops a full Moon the morning after its night', () => {
+    expect(listUpcomingEvents(LONDON, '2027-01-23T09:00Z').map(({ id }) => id)).not.toContain(
       'fullMoon-2027-01-22',
     );
   });
@@ -114,7 +123,7 @@ describe('findEventById', () => {
   );
 
   it('finds every upcoming event again', () => {
-    const events = listUpcoming(CAPE_TOWN, '2027-07-25');
+    const events = listUpcomingEvents(CAPE_TOWN, '2027-07-25');
 
     expect(events.map(({ id }) => findEvent(CAPE_TOWN, id))).toEqual(events);
   });

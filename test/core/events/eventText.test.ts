@@ -1,6 +1,6 @@
 import type { Ephemeris } from '@/core/astronomy/ephemeris';
 import { formatCoveredFraction } from '@/core/events/eclipseText';
-import { describeEventFacts } from '@/core/events/eventFacts';
+import { describeEventFacts, describeEventPeak } from '@/core/events/eventFacts';
 import { findEventById } from '@/core/events/eventSearch';
 import {
   getEventCardNote,
@@ -114,5 +114,15 @@ describe('describeEventFacts', () => {
     const fullMoon = findEventById(ephemeris, northPole, 'fullMoon-2027-12-13')!;
 
     expect(describeEventFacts(fullMoon, TIME_FORMAT).headline).toBe('All day');
+  });
+});
+
+describe('describeEventPeak', () => {
+  it.each([
+    ['fullMoon-2027-01-22', 'Exact full Moon: Fri, Jan 22 at 12:17'],
+    ['opposition-jupiter-2027-02-11', 'Exact opposition: Thu, Feb 11 at 00:28'],
+    ['conjunction-jupiter-2027-01-23', null],
+  ])('returns the text of %s', (eventId, expectedText) => {
+    expect(describeEventPeak(getEvent(eventId), TIME_FORMAT)).toBe(expectedText);
   });
 });

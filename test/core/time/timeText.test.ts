@@ -6,6 +6,7 @@ import {
   formatDateRange,
   formatDayAndTime,
   formatDuration,
+  formatTimeRange,
   formatTimeZoneName,
 } from '@/core/time/timeText';
 import { LONDON, MOAB, SYDNEY } from '@dev/samplePlaces';
@@ -26,6 +27,10 @@ describe('clock times', () => {
 
   it('truncates the seconds', () => {
     expect(formatClockTime(NOON_MS + 45_000, LONDON_FORMAT)).toBe('12:00');
+  });
+
+  it('formats a range within one minute as a single time', () => {
+    expect(formatTimeRange({ startMs: NOON_MS, endMs: NOON_MS + 45_000 }, LONDON_FORMAT)).toBe('12:00');
   });
 
   it.each([

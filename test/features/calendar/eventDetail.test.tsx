@@ -2,8 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { getEventUrl } from '@/core/links/deepLinks';
 import { SYDNEY } from '@dev/samplePlaces';
-import { launchCalendar } from '@test/support/calendar';
-import { searchAndPickPlace } from '@test/support/placePicker';
+import { browseSydney, launchCalendar } from '@test/support/calendar';
 import { createUserServices, launchApp, pressButton, type UserSetup } from '@test/support/renderApp';
 import { layOutSky } from '@test/support/skyScreen';
 
@@ -40,8 +39,7 @@ describe('event detail', () => {
 
   it('previews the event of a browsed place on the Sky tab', async () => {
     await launchCalendar(createUserServices({ timeUtc: '2027-03-19T06:00:00Z' }));
-    await pressButton(/Change place/);
-    await searchAndPickPlace('sydney australia', /^Sydney$/);
+    await browseSydney();
     await pressButton(/^Moon covers Jupiter/);
 
     await pressButton('Show in sky');

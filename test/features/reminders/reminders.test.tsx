@@ -1,6 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
 import type { FakeServices } from '@test/fakes/fakeServices';
+import { browseSydney, FULL_MOON_MORNING, launchCalendar } from '@test/support/calendar';
 import { enableFullMoonReminders, openReminders } from '@test/support/reminders';
 import {
   createUserServices,
@@ -9,12 +10,10 @@ import {
   pressButton,
   pressControl,
   restartApp,
-  type UserSetup,
 } from '@test/support/renderApp';
 
 const FULL_MOON_ID = 'fullMoon-2027-01-22';
-const FULL_MOON_MORNING: UserSetup = { timeUtc: '2027-01-22T09:00Z' };
-const BELL_NAME = 'Remind me: Full Moon';
+const TOGGLE_NAME = 'Remind me: Full Moon';
 
 function waitForPendingIds({ notifier }: FakeServices, expectedIds: string[]): Promise<void> {
   return waitFor(() => expect([...notifier.pendingNotifications.keys()]).toEqual(expectedIds));
@@ -125,18 +124,29 @@ describe("an event's Remind switch", () => {
     expect(screen.getByText('Set for Jan 22 at 11:17 · London')).toBeOnTheScreen();
     await waitForPendingIds(services, [FULL_MOON_ID]);
   });
+
+  it('uses the own place on the detail of a browsed place', async () => {
+    const services = await launchCalendar(createUserServices(FULL_MOON_MORNING));
+    await browseSydney();
+    await pressButton(/^Full Moon/);
+
+    await pressControl('switch', /^Remind me/);
+    await waitForPendingIds(services, [FULL_MOON_ID]);
+
+    expect(services.notifier.listPendingNotifications()[0].body).toMatch(/^Visible from 17:19.*\nLondon$/);
+  });
 });
 
-describe("an event's bell", () => {
+describe("the reminder toggle of an event's card", () => {
   it('schedules and cancels its reminder', async () => {
     const services = await launchApp(createUserServices(FULL_MOON_MORNING));
     await openTab('Calendar');
 
-    await pressControl('switch', BELL_NAME);
+    await pressControl('switch', TOGGLE_NAME);
     await waitForPendingIds(services, [FULL_MOON_ID]);
-    expect(screen.getByRole('switch', { name: BELL_NAME })).toBeChecked();
+    expect(screen.getByRole('switch', { name: TOGGLE_NAME })).toBeChecked();
 
-    await pressControl('switch', BELL_NAME);
+    await pressControl('switch', TOGGLE_NAME);
     await waitForPendingIds(services, []);
   });
 
@@ -145,7 +155,7 @@ describe("an event's bell", () => {
     notifier.setPromptResult('denied');
     await openTab('Calendar');
 
-    await pressControl('switch', BELL_NAME);
+    await pressControl('switch', TOGGLE_NAME);
 
     expect(await screen.findByRole('heading', { name: 'Notifications are off' })).toBeOnTheScreen();
   });
@@ -154,7 +164,7 @@ describe("an event's bell", () => {
     const { notifier } = await launchApp(createUserServices({ timeUtc: '2027-01-22T20:00Z' }));
     await openTab('Calendar');
 
-    await pressControl('switch', BELL_NAME);
+    await pressControl('switch', TOGGLE_NAME);
 
     expect(await screen.findByText('This event has begun.')).toBeOnTheScreen();
     expect(notifier.requestPermission).not.toHaveBeenCalled();

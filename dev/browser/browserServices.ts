@@ -64,6 +64,7 @@ export function createBrowserServices(backendUrl: string): BaseServices {
     network: createSimulatedNetwork(),
     notifier: createMemoryNotifier(),
     readAssetBytes: fetchAssetBytes,
+    screenReader: { focusView: ignoreCall },
     storage: AsyncStorage,
     widgets: createRecordingWidgets(),
   };

@@ -15,6 +15,7 @@ import type { LocationProvider } from './location';
 import type { NetworkMonitor } from './network';
 import type { Notifier } from './notifier';
 import type { PhotoDecoder, PhotoFiles, PhotoPicker } from './photos';
+import type { ScreenReader } from './screenReader';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage } from './storage';
 import type { Widgets } from './widgets';
@@ -41,6 +42,7 @@ export interface Services {
   readonly photoFiles: PhotoFiles;
   readonly photoPicker: PhotoPicker;
   readonly readAssetBytes: ReadAssetBytes;
+  readonly screenReader: ScreenReader;
   readonly sharing: Sharing;
   readonly storage: KeyValueStorage;
   readonly widgets: Widgets;

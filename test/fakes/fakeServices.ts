@@ -68,6 +68,7 @@ export function createFakeServices() {
     network: createSimulatedNetwork(),
     notifier: createFakeNotifier(),
     readAssetBytes: jest.fn(readAssetFile),
+    screenReader: { focusView: jest.fn() },
     storage: createFakeStorage(),
     widgets: createRecordingWidgets(),
   } satisfies Services;

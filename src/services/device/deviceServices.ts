@@ -21,6 +21,7 @@ import { devicePhotoDecoder } from './photoDecoder';
 import { devicePhotoFiles } from './photoFiles';
 import { createFilePhotoPart } from './photoPart';
 import { devicePhotoPicker } from './photoPicker';
+import { deviceScreenReader } from './screenReader';
 import { deviceSharing } from './sharing';
 
 /** Returns the services that need no custom native code, and therefore also run in Expo Go. */
@@ -44,6 +45,7 @@ export function createDeviceServices(backendUrl: string): Omit<Services, 'billin
     photoFiles: devicePhotoFiles,
     photoPicker: devicePhotoPicker,
     readAssetBytes: async (assetPath) => readBundledAsset(getBundledAsset(assetPath)),
+    screenReader: deviceScreenReader,
     sharing: deviceSharing,
     storage: AsyncStorage,
   };

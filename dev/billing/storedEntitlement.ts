@@ -5,7 +5,13 @@ import { serializeRecord } from '@/state/persistence';
 
 /** Returns the storage of a user who has used the free chart. */
 export function buildStoredEntitlement(premiumCache: PremiumCache | null): Record<string, string> {
-  const entitlement = { premiumCache, chartsUsed: 1, installedVersion: '2.0.0' };
+  const entitlement = {
+    premiumCache,
+    chartsUsed: 1,
+    installedVersion: '2.0.0',
+    hasSubscribed: premiumCache !== null,
+    pendingPurchaseAtMs: null,
+  };
   return { [ENTITLEMENT_RECORD.key]: serializeRecord(ENTITLEMENT_RECORD, entitlement) };
 }
 

@@ -3,8 +3,8 @@ import { RowGroup } from '@/components/RowGroup';
 import { Screen } from '@/components/Screen';
 import { Section } from '@/components/Section';
 import { StackHeader } from '@/components/StackHeader';
-import { CreditRow } from '@/features/settings/CreditRow';
-import { CREDIT_SECTIONS } from '@/features/settings/credits';
+import { CreditRow } from '@/features/settings/credits/CreditRow';
+import { CREDIT_SECTIONS } from '@/features/settings/credits/creditSections';
 
 export function CreditsScreen() {
   return (

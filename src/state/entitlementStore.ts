@@ -32,6 +32,8 @@ export const ENTITLEMENT_RECORD: RecordDefinition<Entitlement> = {
       .nullable(),
     chartsUsed: z.int().nonnegative(),
     installedVersion: z.string(),
+    hasSubscribed: z.boolean().default(false),
+    pendingPurchaseAtMs: z.number().nullable().default(null),
   }),
 };
 
@@ -46,10 +48,12 @@ export interface EntitlementState extends Entitlement {
   readonly activeOperation: BillingOperation | null;
   /** The action that the open paywall interrupted. The paywall clears it when it closes. */
   readonly blockedAction: (() => void) | null;
-  /** Asks the store. Any status but `checked` keeps the cached entitlement. */
+  /** Queries the store. Any status but `checked` keeps the cached entitlement. */
   checkEntitlement(): Promise<EntitlementResult['status']>;
   /** Access is already granted when this resolves with `purchased`. */
   purchaseProduct(productId: string): Promise<PurchaseResult['status'] | 'busy'>;
+  /** Clears only the app's record. The store can still complete the purchase. */
+  clearPendingPurchase(): void;
   restorePurchases(): Promise<RestoreResult['status'] | 'busy'>;
   redeemOfferCode(typedCode?: string): Promise<RedeemResult['status']>;
   openSubscriptionManagement(): Promise<StorePageResult['status']>;
@@ -62,7 +66,7 @@ function createEntitlementState(
   set: StoreApi<EntitlementState>['setState'],
   get: () => EntitlementState,
 ): EntitlementState {
-  // Sequence numbers order the store's answers, so that an older one cannot overwrite a newer one.
+  // Sequence numbers order the store's responses, so that an older one cannot overwrite a newer one.
   let issuedSequence = 0;
   let appliedSequence = 0;
   let latestCheckSequence = 0;
@@ -89,6 +93,8 @@ function createEntitlementState(
     const result = await billing.purchaseProduct(productId);
     // A grant is numbered on arrival: it is newer than any check that started while the store's UI was open.
     if (result.status === 'purchased') applyEntitlement(result.entitlement, ++issuedSequence);
+    // An immediate approval can reach a check before the pending result arrives.
+    if (result.status === 'pending' && !get().premiumCache) set({ pendingPurchaseAtMs: clock.getTimeMs() });
     // The store can charge the user and still report an error.
     if (result.status === 'failed') void checkEntitlement();
     return result.status;
@@ -121,11 +127,14 @@ function createEntitlementState(
     premiumCache: null,
     chartsUsed: 0,
     installedVersion: deviceInfo.details.appVersion,
+    hasSubscribed: false,
+    pendingPurchaseAtMs: null,
     checkStatus: 'idle',
     activeOperation: null,
     blockedAction: null,
     checkEntitlement,
     purchaseProduct: (productId) => runExclusively('purchase', () => purchaseProduct(productId)),
+    clearPendingPurchase: () => set({ pendingPurchaseAtMs: null }),
     restorePurchases: () => runExclusively('restore', restorePurchases),
     redeemOfferCode: (typedCode) => checkAfterStorePage(billing.redeemOfferCode(typedCode)),
     openSubscriptionManagement: () => checkAfterStorePage(billing.openSubscriptionManagement()),
@@ -149,8 +158,9 @@ export async function createEntitlementStore(
   return store;
 }
 
-function selectEntitlement({ premiumCache, chartsUsed, installedVersion }: Entitlement): Entitlement {
-  return { premiumCache, chartsUsed, installedVersion };
+function selectEntitlement(state: Entitlement): Entitlement {
+  const { premiumCache, chartsUsed, installedVersion, hasSubscribed, pendingPurchaseAtMs } = state;
+  return { premiumCache, chartsUsed, installedVersion, hasSubscribed, pendingPurchaseAtMs };
 }
 
 /** Checks now without waiting, and then on resume, on reconnect, on a store update and at days 5 and 7. */

@@ -30,7 +30,7 @@ function configureOfflineSubscriber(ageDays: number): AppSetup {
   return { ...configureBilling({ storeStatus: 'offline' }), storedValues: buildStoredSubscription(ageDays) };
 }
 
-async function openRow(page: Page, name: string | RegExp, expectedText: string): Promise<void> {
+async function pressAndWaitForText(page: Page, name: string | RegExp, expectedText: string): Promise<void> {
   await pressButton(page, name);
   await waitForText(page, expectedText);
 }
@@ -48,21 +48,30 @@ export const SCREEN_STATES: ScreenState[] = [
   defineState('subscription', configureBilling({ entitlementSource: 'subscription' })),
   defineState('legacy-calendar', configureBilling({ entitlementSource: 'legacyCalendar' })),
   defineState('legacy-unlock', configureBilling({ entitlementSource: 'legacyUnlock' })),
+  defineState('purchase-pending', configureBilling({ purchaseOutcome: 'pending' }), async (page) => {
+    await pressButton(page, 'See plans');
+    await pressButton(page, 'Start my free week');
+    await pressAndWaitForText(page, 'Keep stargazing', 'See details');
+  }),
   defineState('connect-reminder', configureOfflineSubscriber(5)),
   defineState('connect-to-confirm', configureOfflineSubscriber(8)),
   defineState('restored', configureBilling({ restorableSource: 'subscription' }), (page) =>
-    openRow(page, 'Restore purchases', 'Premium restored'),
+    pressAndWaitForText(page, 'Restore purchases', 'Premium restored'),
   ),
   defineState('store-offline', configureBilling({ storeStatus: 'offline' }), (page) =>
-    openRow(page, 'Manage subscription', 'Can’t reach the store'),
+    pressAndWaitForText(page, 'Restore purchases', 'Can’t reach the store'),
   ),
   defineState('offer-code-invalid', {}, (page) => redeemCode(page, 'STARS?', 'doesn’t look like a code')),
   defineState('offer-code-redeemed', {}, (page) => redeemCode(page, 'STARS2027', 'Premium is unlocked')),
-  defineState('privacy', {}, (page) => openRow(page, 'Privacy', 'Location and motion')),
-  defineState('terms', {}, (page) => openRow(page, 'Terms', 'Free and Premium')),
-  defineState('credits', {}, (page) => openRow(page, 'Credits', 'd3-celestial')),
+  defineState('privacy', {}, (page) => pressAndWaitForText(page, 'Privacy', 'Location and motion')),
+  defineState('terms', {}, (page) => pressAndWaitForText(page, 'Terms', 'Free and Premium')),
+  defineState('credits', {}, (page) => pressAndWaitForText(page, 'Credits', 'd3-celestial')),
+  defineState('credits-software', {}, async (page) => {
+    await pressButton(page, 'Credits');
+    await scrollToText(page, /^ExifReader/);
+  }),
   defineState('credits-notice', {}, async (page) => {
     await pressButton(page, 'Credits');
-    await openRow(page, /^d3-celestial/, 'All rights reserved');
+    await pressAndWaitForText(page, /^d3-celestial/, 'All rights reserved');
   }),
 ];

@@ -1,10 +1,13 @@
-import { type BodyId, isPlanet } from '@/core/astronomy/bodies';
+import { MS_PER_DAY } from '@/core/time/intervals';
 
 import type { EntitlementSource, StoreEntitlement } from './entitlement';
 import { createPremiumCache, getCacheStatus, type PremiumCache } from './premiumCache';
 
 const FREE_CHART_COUNT = 1;
 const FIRST_SUBSCRIPTION_MAJOR_VERSION = 2;
+
+/** The App Store cancels an approval request after 24 hours, and neither store reports a declined one. */
+const PENDING_PURCHASE_TIMEOUT_MS = MS_PER_DAY;
 
 /** Everything that the access rules read. */
 export interface Entitlement {
@@ -14,6 +17,10 @@ export interface Entitlement {
   readonly chartsUsed: number;
   /** The first app version that the user installed, such as "1.9". */
   readonly installedVersion: string;
+  /** Stays true after the subscription ends. */
+  readonly hasSubscribed: boolean;
+  /** When a purchase last ended as pending, or null if none is unresolved. */
+  readonly pendingPurchaseAtMs: number | null;
 }
 
 export type PaidFeature = 'newChart' | 'fullCalendar' | 'planetAim';
@@ -37,9 +44,9 @@ export function getFeatureAccess(entitlement: Entitlement, feature: PaidFeature,
   return getPremiumAccess(entitlement, nowMs);
 }
 
-/** Only Aim to a planet is paid. */
-export function getAimAccess(entitlement: Entitlement, bodyId: BodyId, nowMs: number): Access {
-  return isPlanet(bodyId) ? getFeatureAccess(entitlement, 'planetAim', nowMs) : 'granted';
+/** `nowMs` may precede the purchase, because the clock can be set backwards. */
+export function isPurchasePending({ pendingPurchaseAtMs }: Entitlement, nowMs: number): boolean {
+  return pendingPurchaseAtMs !== null && Math.abs(nowMs - pendingPurchaseAtMs) < PENDING_PURCHASE_TIMEOUT_MS;
 }
 
 /** Returns the last known source, whether or not its cache has expired. */
@@ -58,5 +65,7 @@ export function applyStoreEntitlement(
     premiumCache: premium && createPremiumCache(premium, nowMs),
     chartsUsed: entitlement.chartsUsed,
     installedVersion: installedVersion ?? entitlement.installedVersion,
+    hasSubscribed: entitlement.hasSubscribed || (premium !== null && premium.source !== 'legacyUnlock'),
+    pendingPurchaseAtMs: premium ? null : entitlement.pendingPurchaseAtMs,
   };
 }

@@ -1,6 +1,6 @@
 import { MS_PER_DAY, MS_PER_HOUR } from '@/core/time/intervals';
 
-import { type Entitlement, getEntitlementSource } from './access';
+import { type Entitlement, getEntitlementSource, isPurchasePending } from './access';
 import type { PremiumGrant, PremiumSource } from './entitlement';
 import { getCacheStatus, getCacheTimeToLiveMs } from './premiumCache';
 
@@ -15,6 +15,12 @@ export const CONNECT_TO_CONFIRM_TEXT: PremiumStatusText = {
   title: 'Connect to confirm',
   detail: 'We haven’t reached the store for over a week. Go online for a moment to confirm your Premium.',
   actionLabel: 'Confirm now',
+};
+
+export const PENDING_PURCHASE_TEXT: PremiumStatusText = {
+  title: 'Waiting for approval',
+  detail: 'Premium unlocks by itself as soon as the store has the approval or payment.',
+  actionLabel: 'See details',
 };
 
 const FREE_TEXT: PremiumStatusText = {
@@ -58,6 +64,8 @@ export function describePremiumStatus(
   nowMs: number,
   formatDate: (timeMs: number) => string,
 ): PremiumStatusText {
+  if (isPurchasePending(entitlement, nowMs)) return PENDING_PURCHASE_TEXT;
+
   const { premiumCache } = entitlement;
   if (!premiumCache) {
     return getEntitlementSource(entitlement) === 'legacyCalendar' ? LEGACY_CALENDAR_TEXT : FREE_TEXT;
@@ -84,5 +92,6 @@ function describeDeadline(remainingMs: number): string {
 /** Returns the request to connect, from day 5 to day 7 without a successful check, and otherwise null. */
 export function describeConnectReminder({ premiumCache }: Entitlement, nowMs: number): string | null {
   if (!premiumCache || getCacheStatus(premiumCache, nowMs) !== 'expiring') return null;
-  return `Connect to the internet ${describeDeadline(getCacheTimeToLiveMs(premiumCache, nowMs))} to keep using Premium.`;
+  const deadline = describeDeadline(getCacheTimeToLiveMs(premiumCache, nowMs));
+  return `Connect to the internet ${deadline} to keep using Premium.`;
 }

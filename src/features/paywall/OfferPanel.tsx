@@ -1,9 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import { useReducer, useState } from 'react';
 import { View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
-import { Button } from '@/components/Button';
 import type { PaidFeature } from '@/core/entitlements/access';
 import { useApp } from '@/hooks/useApp';
 
@@ -30,7 +28,7 @@ const HEADLINES: Record<OfferReason, { title: string; message?: string }> = {
 /** The plans, and the outcome of a purchase that granted nothing. */
 export function OfferPanel({ reason }: { reason: OfferReason }) {
   const { services, stores, recordUsage } = useApp();
-  const [outcome, setOutcome] = useState<keyof typeof PURCHASE_OUTCOME_TEXT | 'pending' | null>(null);
+  const [outcome, setOutcome] = useState<keyof typeof PURCHASE_OUTCOME_TEXT | null>(null);
   const [reloadCount, reloadPlans] = useReducer((count: number) => count + 1, 0);
 
   async function purchaseProduct(productId: string) {
@@ -39,12 +37,11 @@ export function OfferPanel({ reason }: { reason: OfferReason }) {
     if (status === 'purchased') {
       services.haptics.playHaptic('success');
       recordUsage('paywall.purchase');
-    } else if (status !== 'busy') {
+    } else if (status !== 'busy' && status !== 'pending') {
       setOutcome(status);
     }
   }
 
-  if (outcome === 'pending') return <PendingPanel />;
   return (
     <PaywallPanel {...HEADLINES[reason]}>
       <BenefitList />
@@ -58,19 +55,6 @@ export function OfferPanel({ reason }: { reason: OfferReason }) {
         <PlanPicker key={reloadCount} onPurchase={purchaseProduct} onReload={reloadPlans} />
         <PaywallLinks />
       </View>
-    </PaywallPanel>
-  );
-}
-
-function PendingPanel() {
-  const navigation = useNavigation();
-  return (
-    <PaywallPanel
-      title="Waiting for approval"
-      message="Premium unlocks by itself as soon as the store has the approval or payment."
-    >
-      <BenefitList />
-      <Button label="Keep stargazing" variant="secondary" onPress={navigation.goBack} />
     </PaywallPanel>
   );
 }

@@ -7,16 +7,18 @@ import { Section } from '@/components/Section';
 import { OutcomeDialog } from '@/features/paywall/OutcomeDialog';
 import { type OutcomeText, STORE_FAILURE_TEXT } from '@/features/paywall/outcomeText';
 import { useRestorePurchases } from '@/features/paywall/useRestorePurchases';
-import { useApp } from '@/hooks/useApp';
+import { useApp, useAppStore } from '@/hooks/useApp';
 import { usePalette } from '@/hooks/usePalette';
 
 import { OfferCodeRow } from './OfferCodeRow';
 
 export function PurchasesSection() {
+  // A former subscriber keeps the row, because a failed payment is corrected on the store's page.
+  const hasSubscribed = useAppStore('entitlement', (entitlement) => entitlement.hasSubscribed);
   return (
     <Section title="Purchases">
       <RowGroup>
-        <ManageSubscriptionRow />
+        {hasSubscribed && <ManageSubscriptionRow />}
         <RestoreRow />
         <OfferCodeRow />
       </RowGroup>
@@ -24,7 +26,6 @@ export function PurchasesSection() {
   );
 }
 
-/** Shown without Premium too: a subscription whose payment failed is inactive, and is repaired on the store's page. */
 function ManageSubscriptionRow() {
   const { stores } = useApp();
   const [failure, setFailure] = useState<OutcomeText | null>(null);

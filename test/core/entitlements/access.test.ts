@@ -1,11 +1,10 @@
-import { PLANET_IDS } from '@/core/astronomy/bodies';
 import {
   applyStoreEntitlement,
   type Entitlement,
-  getAimAccess,
   getEntitlementSource,
   getFeatureAccess,
   getPremiumAccess,
+  isPurchasePending,
 } from '@/core/entitlements/access';
 import { PREMIUM_SOURCES } from '@/core/entitlements/entitlement';
 
@@ -14,9 +13,11 @@ import {
   createPremiumEntitlement,
   FREE_ENTITLEMENT,
   getDayTimeMs,
+  SUBSCRIPTION_GRANT,
 } from './entitlementFixtures';
 
 const NO_PURCHASE = { premium: null, installedVersion: null };
+const PENDING_ENTITLEMENT = { ...FREE_ENTITLEMENT, pendingPurchaseAtMs: CHECK_TIME_MS };
 
 function getAccessByFeature(entitlement: Entitlement, nowMs = CHECK_TIME_MS) {
   return {
@@ -78,13 +79,14 @@ describe('getFeatureAccess', () => {
   });
 });
 
-describe('getAimAccess', () => {
-  it('grants the Moon to a free user', () => {
-    expect(getAimAccess(FREE_ENTITLEMENT, 'moon', CHECK_TIME_MS)).toBe('granted');
-  });
-
-  it.each(PLANET_IDS)('locks %s for a free user', (planetId) => {
-    expect(getAimAccess(FREE_ENTITLEMENT, planetId, CHECK_TIME_MS)).toBe('locked');
+describe('isPurchasePending', () => {
+  it.each([
+    [-2, false],
+    [-0.001, true],
+    [0.99, true],
+    [1, false],
+  ])('%d days after the purchase is %s', (dayCount, expectedResult) => {
+    expect(isPurchasePending(PENDING_ENTITLEMENT, getDayTimeMs(dayCount))).toBe(expectedResult);
   });
 });
 
@@ -118,6 +120,26 @@ describe('applyStoreEntitlement', () => {
     const subscribed = createPremiumEntitlement({ expiresAtMs: getDayTimeMs(300) });
 
     expect(applyStoreEntitlement(subscribed, NO_PURCHASE, getDayTimeMs(1))).toEqual(FREE_ENTITLEMENT);
+  });
+
+  it.each([
+    ['subscription', true],
+    ['offerCode', true],
+    ['legacyUnlock', false],
+  ] as const)('for source %s sets hasSubscribed to %s', (source, hasSubscribed) => {
+    const storeEntitlement = { ...NO_PURCHASE, premium: { ...SUBSCRIPTION_GRANT, source } };
+
+    expect(applyStoreEntitlement(FREE_ENTITLEMENT, storeEntitlement, CHECK_TIME_MS)).toMatchObject({
+      hasSubscribed,
+    });
+  });
+
+  it('clears a pending purchase when it grants Premium', () => {
+    const storeEntitlement = { ...NO_PURCHASE, premium: SUBSCRIPTION_GRANT };
+
+    const subscribed = applyStoreEntitlement(PENDING_ENTITLEMENT, storeEntitlement, CHECK_TIME_MS);
+
+    expect(subscribed.pendingPurchaseAtMs).toBeNull();
   });
 
   it('keeps the legacy Calendar when a subscription lapses', () => {

@@ -12,7 +12,13 @@ export const SUBSCRIPTION_GRANT: PremiumGrant = {
 };
 
 /** A free user who has used the free chart. */
-export const FREE_ENTITLEMENT: Entitlement = { premiumCache: null, chartsUsed: 1, installedVersion: '2.0.0' };
+export const FREE_ENTITLEMENT: Entitlement = {
+  premiumCache: null,
+  chartsUsed: 1,
+  installedVersion: '2.0.0',
+  hasSubscribed: false,
+  pendingPurchaseAtMs: null,
+};
 
 /** Returns an entitlement that the store confirmed at `CHECK_TIME_MS`. */
 export function createPremiumEntitlement(grantFields: Partial<PremiumGrant> = {}): Entitlement {

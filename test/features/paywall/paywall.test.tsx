@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { SUBSCRIPTION_PRODUCT_IDS } from '@/core/entitlements/products';
-import { pressButton, pressControl } from '@test/support/renderApp';
+import { openTab, pressButton, pressControl, restartApp } from '@test/support/renderApp';
 
 import {
   advanceOfflineDays,
@@ -128,19 +128,35 @@ describe('purchase', () => {
     expect(screen.getByText(title)).toBeVisible();
     expect(screen.getByRole('button', { name: PURCHASE_BUTTON })).toBeEnabled();
   });
+});
 
-  it('offers no second purchase while one is pending', async () => {
-    await openPaywall({ purchaseOutcome: 'pending' });
-
+describe('pending purchase', () => {
+  async function startPendingPurchase() {
+    const services = await openPaywall({ purchaseOutcome: 'pending' });
     await pressButton(PURCHASE_BUTTON);
+    return services;
+  }
+
+  it('replaces the plans, also after a restart', async () => {
+    await restartApp(await startPendingPurchase());
+
+    await openTab('Settings');
+    await pressButton('See details');
 
     expect(screen.getByRole('heading', { name: 'Waiting for approval' })).toBeVisible();
     expect(screen.queryByRole('button', { name: PURCHASE_BUTTON })).toBeNull();
   });
 
-  it('activates Premium when a pending purchase is approved after the paywall closed', async () => {
-    const services = await openPaywall({ purchaseOutcome: 'pending' });
-    await pressButton(PURCHASE_BUTTON);
+  it('lets a user who was declined return to the plans', async () => {
+    await startPendingPurchase();
+
+    await pressButton('Declined? Choose a plan again');
+
+    expect(screen.getByRole('button', { name: PURCHASE_BUTTON })).toBeEnabled();
+  });
+
+  it('activates Premium when it is approved after the paywall closed', async () => {
+    const services = await startPendingPurchase();
     await pressButton('Keep stargazing');
 
     await updateStore(services, { entitlementSource: 'subscription' });

@@ -98,6 +98,20 @@ describe('preferences', () => {
 });
 
 describe('purchases', () => {
+  it('has no Manage subscription for a user who never subscribed', async () => {
+    await openSettings();
+
+    expect(screen.queryByText('Manage subscription')).toBeNull();
+  });
+
+  it('keeps Manage subscription after the subscription lapses', async () => {
+    const services = await openSettings({ entitlementSource: 'subscription' });
+
+    await updateStore(services, { entitlementSource: 'none' });
+
+    expect(screen.getByText('Manage subscription')).toBeVisible();
+  });
+
   it('opens the store’s subscription page', async () => {
     const { billing } = await openSettings({ entitlementSource: 'subscription' });
     const openPage = jest.spyOn(billing, 'openSubscriptionManagement');
@@ -121,7 +135,11 @@ describe('purchases', () => {
   it.each(['Manage subscription', 'Restore purchases', 'Redeem offer code'])(
     'reports an unreachable store for %s',
     async (name) => {
-      await openSettings({ storeStatus: 'offline', offerCodeEntry: 'systemSheet' });
+      const { billing } = await openSettings({
+        entitlementSource: 'subscription',
+        offerCodeEntry: 'systemSheet',
+      });
+      billing.updateConfiguration({ storeStatus: 'offline' });
 
       await pressButton(name);
 

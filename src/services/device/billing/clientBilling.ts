@@ -73,7 +73,7 @@ export function createClientBilling(
   async function checkEntitlement(): Promise<EntitlementResult> {
     let premium = selectPremiumGrant(await client.queryPurchases());
     if (!premium) {
-      // The on-device cache omits a subscription whose renewal it has not seen, so an empty answer counts only
+      // The on-device cache omits a subscription whose renewal it has not received, so an empty result counts only
       // after a request that needs the store's servers.
       const offeringsResult = await queryOfferings(client);
       if (offeringsResult.status !== 'loaded') return offeringsResult;

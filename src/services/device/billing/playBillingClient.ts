@@ -60,11 +60,16 @@ function convertPurchase({ productIds, isAutoRenewing }: PlayPurchase): OwnedPur
   }));
 }
 
+function isPending({ purchaseState }: PlayPurchase): boolean {
+  return purchaseState === PLAY_PURCHASE_STATES.pending;
+}
+
 /** Shows Google Play's purchase sheet and resolves with the outcome for `productId`. */
 async function runBillingFlow(play: PlayBillingModule, productId: string): Promise<PlayPurchasesUpdate> {
   const [offer] = (await play.querySubscriptionProducts([productId])).map(selectOffer);
-  if (!offer)
-    {throw createPlayError(PLAY_RESPONSE_CODES.itemUnavailable, `productId "${productId}" has no offer`);}
+  if (!offer) {
+    throw createPlayError(PLAY_RESPONSE_CODES.itemUnavailable, `productId "${productId}" has no offer`);
+  }
 
   let subscription: { remove(): void } | undefined;
   const flowUpdate = new Promise<PlayPurchasesUpdate>((resolve) => {
@@ -108,16 +113,19 @@ export function createPlayBillingClient(
 
   function completePurchase(purchases: readonly PlayPurchase[]): StorePurchaseOutcome {
     const ownedPurchases = acceptPurchases(purchases);
-    const isPending = purchases.some(({ purchaseState }) => purchaseState === PLAY_PURCHASE_STATES.pending);
-    if (isPending && ownedPurchases.length === 0) return { status: 'pending' };
+    if (ownedPurchases.length === 0 && purchases.some(isPending)) return { status: 'pending' };
     return { status: 'completed', purchases: ownedPurchases };
   }
 
   async function purchaseProduct(productId: string): Promise<StorePurchaseOutcome> {
+    // Google Play would sell the other plan too, and bill both once the pending payment completes.
+    if ((await play.queryPurchases('subs')).some(isPending)) return { status: 'pending' };
+
     const { responseCode, purchases } = await runBillingFlow(play, productId);
     if (responseCode === PLAY_RESPONSE_CODES.ok) return completePurchase(purchases);
-    if (responseCode === PLAY_RESPONSE_CODES.itemAlreadyOwned)
-      {return completePurchase(await queryAllPurchases());}
+    if (responseCode === PLAY_RESPONSE_CODES.itemAlreadyOwned) {
+      return completePurchase(await queryAllPurchases());
+    }
 
     const message = `The billing flow for productId "${productId}" ended with responseCode ${responseCode}`;
     // The product query has just succeeded, so here this code means a declined payment, not a missing store.

@@ -14,7 +14,7 @@ export interface StoreClient {
   /** Maps an error's `code` to a status. Any other error means `failed`. */
   readonly statusByErrorCode: ReadonlyMap<unknown, StoreErrorStatus>;
   queryProducts(productIds: readonly string[]): Promise<StoreProduct[]>;
-  /** Both stores answer from an on-device cache when their servers are unreachable. */
+  /** Both stores respond from an on-device cache when their servers are unreachable. */
   queryPurchases(): Promise<OwnedPurchase[]>;
   /** Returns when the user first installed the app, or null if the store has no trustworthy record. */
   queryFirstInstallTimeMs(): Promise<number | null>;

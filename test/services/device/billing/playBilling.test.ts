@@ -168,6 +168,13 @@ describe('purchaseProduct', () => {
     expect(play.launchBillingFlow).not.toHaveBeenCalled();
   });
 
+  it('does not sell a second plan while a payment is pending', async () => {
+    const { billing, play } = setUpPlayBilling({ subs: [PENDING_PURCHASE] });
+
+    expect(await billing.purchaseProduct(SUBSCRIPTION_PRODUCT_IDS.monthly)).toEqual({ status: 'pending' });
+    expect(play.launchBillingFlow).not.toHaveBeenCalled();
+  });
+
   it('returns pending for a delayed payment', async () => {
     const { billing } = setUpPlayBilling({ flowUpdate: { purchases: [PENDING_PURCHASE] } });
 

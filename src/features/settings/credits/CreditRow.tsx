@@ -4,7 +4,7 @@ import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
 import { Sheet } from '@/components/Sheet';
 
-import type { Credit } from './credits';
+import type { Credit } from './credit';
 
 /** A source with its licence. If the licence has a notice, the row opens it. */
 export function CreditRow({ source, usage, license, notice }: Credit) {

@@ -1,26 +1,18 @@
-import { BSD_3_CLAUSE_TERMS, MIT_TERMS, OPEN_FONT_TERMS, UNICODE_TERMS } from './licenseTerms';
-
-export interface Credit {
-  readonly source: string;
-  readonly usage: string;
-  readonly license: string;
-  /** The paragraphs that the licence requires the app to show. */
-  readonly notice?: readonly string[];
-}
+import { createBsdCredit, createMitCredit, createTypefaceCredit, type Credit } from './credit';
+import { UNICODE_TERMS } from './licenseTerms';
+import { SOFTWARE_CREDITS } from './softwareCredits';
 
 const SKY_CREDITS: Credit[] = [
-  {
-    source: 'd3-celestial',
-    usage: 'Stars, constellation lines and deep-sky objects, by Olaf Frohn',
-    license: 'BSD 3-Clause License',
-    notice: ['Copyright (c) 2015, Olaf Frohn\nAll rights reserved.', ...BSD_3_CLAUSE_TERMS],
-  },
-  {
-    source: 'Astronomy Engine',
-    usage: 'Sun, Moon, planets and constellation boundaries, by Don Cross',
-    license: 'MIT License',
-    notice: ['Copyright (c) 2019-2023 Don Cross <cosinekitty@gmail.com>', ...MIT_TERMS],
-  },
+  createBsdCredit(
+    'd3-celestial',
+    'Stars, constellation lines and deep-sky objects, by Olaf Frohn',
+    'Copyright (c) 2015, Olaf Frohn\nAll rights reserved.',
+  ),
+  createMitCredit(
+    'Astronomy Engine',
+    'Sun, Moon, planets and constellation boundaries, by Don Cross',
+    'Copyright (c) 2019-2023 Don Cross <cosinekitty@gmail.com>',
+  ),
   {
     source: 'Axel Mellinger',
     usage: 'The Milky Way panorama, through Stellarium',
@@ -56,18 +48,12 @@ const EARTH_CREDITS: Credit[] = [
     usage: 'Night lights of 2012, for the estimate of sky darkness',
     license: 'NASA imagery',
   },
-  {
-    source: 'magvar',
-    usage: 'True north, from the World Magnetic Model 2025',
-    license: 'MIT License',
-    notice: ['Copyright (c) 2025 Darren Yeates', ...MIT_TERMS],
-  },
-  {
-    source: 'geo-tz',
-    usage: 'Time zones',
-    license: 'MIT License',
-    notice: ['Copyright (c) 2016 Evan Siroky', ...MIT_TERMS],
-  },
+  createMitCredit(
+    'magvar',
+    'True north, from the World Magnetic Model 2025',
+    'Copyright (c) 2025 Darren Yeates',
+  ),
+  createMitCredit('geo-tz', 'Time zones', 'Copyright (c) 2016 Evan Siroky'),
   {
     source: 'OpenStreetMap',
     usage: 'Time-zone boundaries, © OpenStreetMap contributors',
@@ -78,31 +64,26 @@ const EARTH_CREDITS: Credit[] = [
   },
 ];
 
-function creditTypeface(source: string, usage: string, copyright: string): Credit {
-  return { source, usage, license: 'SIL Open Font License 1.1', notice: [copyright, ...OPEN_FONT_TERMS] };
-}
-
 const DESIGN_CREDITS: Credit[] = [
-  creditTypeface(
+  createTypefaceCredit(
     'Cinzel',
     'The wordmark and constellation names',
     'Copyright 2020 The Cinzel Project Authors (https://github.com/NDISCOVER/Cinzel)',
   ),
-  creditTypeface(
+  createTypefaceCredit(
     'Playfair Display',
     'Titles',
     'Copyright 2017 The Playfair Display Project Authors (https://github.com/clauseggers/Playfair-Display), with Reserved Font Name "Playfair Display"',
   ),
-  creditTypeface('Inter', 'Text', 'Copyright 2020 The Inter Project Authors (https://github.com/rsms/inter)'),
-  {
-    source: 'Ionicons',
-    usage: 'Icons',
-    license: 'MIT License',
-    notice: ['Copyright (c) 2015-present Ionic (http://ionic.io/)', ...MIT_TERMS],
-  },
+  createTypefaceCredit(
+    'Inter',
+    'Text',
+    'Copyright 2020 The Inter Project Authors (https://github.com/rsms/inter)',
+  ),
+  createMitCredit('Ionicons', 'Icons', 'Copyright (c) 2015-present Ionic (http://ionic.io/)'),
 ];
 
-/** Keep these in step with "Sources and licences" in docs/data.md. */
+/** The data credits must match "Sources and licences" in docs/data.md. */
 export const CREDIT_SECTIONS = [
   {
     title: 'The sky',
@@ -116,4 +97,5 @@ export const CREDIT_SECTIONS = [
       'Parks and reserves were compiled for Starwend by an AI model. Their positions are approximate.',
   },
   { title: 'Typefaces and icons', credits: DESIGN_CREDITS },
+  { title: 'Software', credits: SOFTWARE_CREDITS },
 ];

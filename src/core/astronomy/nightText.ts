@@ -20,8 +20,9 @@ interface DarknessText {
 const SUN_NOTES = { none: ['The Sun does not set'], window: [], continuous: ['The Sun does not rise'] };
 
 function getDarknessHeadline({ darkness, duskMs, dawnMs }: NightSummary, timeFormat: TimeFormat): string {
-  if (duskMs !== null && dawnMs !== null)
-    {return formatTimeRange({ startMs: duskMs, endMs: dawnMs }, timeFormat);}
+  if (duskMs !== null && dawnMs !== null) {
+    return formatTimeRange({ startMs: duskMs, endMs: dawnMs }, timeFormat);
+  }
   if (duskMs !== null) return `From ${formatClockTime(duskMs, timeFormat)}`;
   if (dawnMs !== null) return `Until ${formatClockTime(dawnMs, timeFormat)}`;
   return darkness === 'none' ? 'Not fully dark tonight' : 'Dark all day';

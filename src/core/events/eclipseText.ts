@@ -19,15 +19,15 @@ const LUNAR_DESCRIPTIONS: Record<LunarEclipseEvent['eclipseType'], string> = {
 
 /** Returns, for example, "86%". A partial eclipse never reads "0%" or "100%". */
 export function formatCoveredFraction(coveredFraction: number): string {
-  if (coveredFraction < 0.01) return 'under 1%';
+  if (coveredFraction < 0.01) return 'Under 1%';
   return coveredFraction < 1 ? `${Math.min(99, Math.round(coveredFraction * 100))}%` : '100%';
 }
 
-/** Returns, for example, "Total at 16:52" or "Sun 42% covered at 10:00". */
+/** Returns, for example, "Total at 16:52" or "42% covered at 10:00". */
 export function summarizeEclipse(event: EclipseEvent, timeFormat: TimeFormat): string {
   const phaseTexts = {
     penumbral: 'Subtle dimming',
-    partial: `${BODY_NAMES[event.eclipsedBodyId]} ${formatCoveredFraction(event.coveredFraction)} covered`,
+    partial: `${formatCoveredFraction(event.coveredFraction)} covered`,
     annular: 'Ring of fire',
     total: 'Total',
   };

@@ -1,3 +1,4 @@
+import { BODY_NAMES } from '@/core/astronomy/bodies';
 import { describeAltitude, getCompassAbbreviation, getCompassName } from '@/core/astronomy/positionText';
 import { normalizeDegrees } from '@/core/math/angles';
 import { capitalizeText } from '@/core/text/capitalizeText';
@@ -10,7 +11,7 @@ import {
   type TimeFormat,
 } from '@/core/time/timeText';
 
-import type { EventKind, NewMoonEvent, SkyEvent } from './skyEvent';
+import type { NewMoonEvent, SkyEvent } from './skyEvent';
 
 interface EventFact {
   readonly label: string;
@@ -26,15 +27,8 @@ interface EventFacts {
   readonly facts: readonly EventFact[];
 }
 
-const PEAK_LABELS: Partial<Record<EventKind, string>> = {
-  meteorShower: 'Predicted peak',
-  opposition: 'Exact opposition',
-  fullMoon: 'Exact full Moon',
-};
-
-function describeInstant(label: string, timeMs: number, timeFormat: TimeFormat): EventFact {
+function describeInstant(timeMs: number, timeFormat: TimeFormat): Omit<EventFact, 'label'> {
   return {
-    label,
     value: formatClockTime(timeMs, timeFormat),
     caption: formatDate(getLocalDate(timeMs, timeFormat.getUtcOffsetMs)),
   };
@@ -44,7 +38,7 @@ function describeNewMoonFacts(
   { isFullyDark, viewingWindow, peakMs }: NewMoonEvent,
   timeFormat: TimeFormat,
 ): EventFacts {
-  const instant = describeInstant('Exact new Moon', peakMs, timeFormat);
+  const instant = { label: 'Exact new Moon', ...describeInstant(peakMs, timeFormat) };
   if (!isFullyDark) return { headlineLabel: 'No moonlight', headline: 'Not fully dark', facts: [instant] };
   return {
     headlineLabel: 'Fully dark',
@@ -65,7 +59,7 @@ export function describeEventFacts(event: SkyEvent, timeFormat: TimeFormat): Eve
     headlineLabel: 'When to look',
     headline: capitalizeText(formatTimeRange(hours, timeFormat)),
     facts: [
-      describeInstant('Best time', timeMs, timeFormat),
+      { label: 'Best time', ...describeInstant(timeMs, timeFormat) },
       // Refraction shows a rising body whose geometric altitude is still negative.
       {
         label: 'Altitude',
@@ -81,10 +75,23 @@ export function describeEventFacts(event: SkyEvent, timeFormat: TimeFormat): Eve
   };
 }
 
-/** Returns, for example, "Exact full Moon: Fri, Jan 22 at 12:17", or null for a kind whose facts include its peak. */
-export function describeEventPeak({ kind, peakMs }: SkyEvent, timeFormat: TimeFormat): string | null {
-  const label = PEAK_LABELS[kind];
-  if (!label) return null;
-  const { value, caption } = describeInstant(label, peakMs, timeFormat);
-  return `${label}: ${caption} at ${value}`;
+/** Returns the exact instant or central phase of `event`, or null if `describeEventFacts` already gives all its times. */
+export function describeEventPeak(event: SkyEvent, timeFormat: TimeFormat): string | null {
+  const { value: timeText, caption: dateText } = describeInstant(event.peakMs, timeFormat);
+  switch (event.kind) {
+    case 'meteorShower':
+      return `Predicted peak: ${dateText} at ${timeText}`;
+    case 'opposition':
+      return `Exact opposition: ${dateText} at ${timeText}`;
+    case 'fullMoon':
+      return `Exact full Moon: ${dateText} at ${timeText}`;
+    case 'eclipse':
+      if (!event.centralPhase) return null;
+      return `${capitalizeText(event.eclipseType)} phase: ${formatTimeRange(event.centralPhase, timeFormat)}`;
+    case 'conjunction':
+      if (!event.occultation) return null;
+      return `${BODY_NAMES[event.planetId]} hidden: ${formatTimeRange(event.occultation, timeFormat)}`;
+    case 'newMoon':
+      return null;
+  }
 }

@@ -39,7 +39,7 @@ function summarizeTiming(event: SkyEvent, timeFormat: TimeFormat): string {
       return `Highest at ${bestTimeText}`;
     case 'newMoon':
       return event.isFullyDark
-        ? `Dark-sky night · ${formatTimeRange(event.viewingWindow, timeFormat)}`
+        ? `Dark sky ${formatTimeRange(event.viewingWindow, timeFormat)}`
         : 'No moonlight, but not fully dark';
   }
 }
@@ -64,17 +64,21 @@ function describeEquipment(planetId: PlanetId): string {
   return texts[getOpticalAid(planetId)];
 }
 
-function describeConjunction(
-  { planetId, occultation, separationDeg }: ConjunctionEvent,
-  timeFormat: TimeFormat,
-): string {
-  const name = BODY_NAMES[planetId];
-  if (occultation) {
-    const startText = formatClockTime(occultation.startMs, timeFormat);
-    const endText = formatClockTime(occultation.endMs, timeFormat);
-    return `The Moon passes in front of ${name} and hides it from ${startText} until ${endText}.`;
+function listConjunctionAdvice(event: ConjunctionEvent, timeFormat: TimeFormat): string[] {
+  const { planetId, occultation, separationDeg, bestMoment } = event;
+  const planetName = BODY_NAMES[planetId];
+  if (!occultation) {
+    return [
+      `${planetName} is ${separationDeg.toFixed(1)}° from the Moon, close enough to cover both with two fingers at arm’s length.`,
+      describeWhereToLook(event, timeFormat),
+    ];
   }
-  return `${name} is ${separationDeg.toFixed(1)}° from the Moon, close enough to cover both with two fingers at arm’s length.`;
+  const startText = formatClockTime(occultation.startMs, timeFormat);
+  const endText = formatClockTime(occultation.endMs, timeFormat);
+  return [
+    `The Moon passes in front of ${planetName} and hides it from ${startText} until ${endText}.`,
+    `Find the Moon ${describePosition(bestMoment)} and watch its edge.`,
+  ];
 }
 
 function listNewMoonAdvice({ isFullyDark, viewingWindow }: NewMoonEvent, timeFormat: TimeFormat): string[] {
@@ -95,11 +99,7 @@ export function listViewingAdvice(event: SkyEvent, timeFormat: TimeFormat): stri
     case 'eclipse':
       return listEclipseAdvice(event, timeFormat);
     case 'conjunction':
-      return [
-        describeConjunction(event, timeFormat),
-        describeWhereToLook(event, timeFormat),
-        describeEquipment(event.planetId),
-      ];
+      return [...listConjunctionAdvice(event, timeFormat), describeEquipment(event.planetId)];
     case 'opposition':
       return [
         `${BODY_NAMES[event.planetId]} is opposite the Sun, near its closest and brightest. It stays almost as good for a few weeks.`,

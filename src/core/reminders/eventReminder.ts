@@ -1,4 +1,5 @@
 import type { SkyEvent } from '@/core/events/skyEvent';
+import { capitalizeText } from '@/core/text/capitalizeText';
 import { formatDayAndTime, type TimeFormat } from '@/core/time/timeText';
 
 import { applyEventToggle, filterByEventId } from './preferences';
@@ -57,8 +58,9 @@ export function getEventReminderStatus(
   });
   const possibleReminder = findReminder(planIfEnabled.reminders, eventId);
   if (!possibleReminder) return explainUnavailability(event, request);
-  const offerText = hasFired(fireTimesMs[eventId], nowMs)
-    ? 'Already sent. Get another'
-    : 'Get a notification';
-  return { state: 'off', title: TOGGLE_TITLE, text: `${offerText} ${formatTime(possibleReminder.fireAtMs)}` };
+  const timeText = formatTime(possibleReminder.fireAtMs);
+  const text = hasFired(fireTimesMs[eventId], nowMs)
+    ? `Already sent. Get another ${timeText}`
+    : capitalizeText(timeText);
+  return { state: 'off', title: TOGGLE_TITLE, text };
 }

@@ -1,7 +1,14 @@
 import dayjs from 'dayjs';
 import utc from 'dayjs/plugin/utc';
 
-import { lastsAllDay, MS_PER_HOUR, MS_PER_MINUTE, type TimeInterval } from './intervals';
+import {
+  getDurationMs,
+  lastsAllDay,
+  MS_PER_DAY,
+  MS_PER_HOUR,
+  MS_PER_MINUTE,
+  type TimeInterval,
+} from './intervals';
 import { countDaysBetween, getLocalDate, type LocalDate } from './localDates';
 import { findUtcOffsetLookup, getUtcOffsetLookup, type GetUtcOffsetMs } from './timeZones';
 
@@ -12,6 +19,8 @@ export interface TimeFormat {
   readonly getUtcOffsetMs: GetUtcOffsetMs;
   readonly uses24HourClock: boolean;
 }
+
+const NO_BREAK_SPACE = '\u00A0';
 
 const DATE_TEMPLATES = {
   monthDay: 'MMM D',
@@ -32,17 +41,27 @@ function splitDuration(durationMs: number): { hours: number; minutes: number } {
   return { hours: Math.floor(roundedMs / MS_PER_HOUR), minutes: (roundedMs % MS_PER_HOUR) / MS_PER_MINUTE };
 }
 
-/** Returns "18:12" or "6:12 PM" with the seconds dropped, as on a clock. The space is non-breaking. */
+/** Returns "18:12" or "6:12 PM" with the seconds dropped, as on a clock. */
 export function formatClockTime(timeMs: number, { getUtcOffsetMs, uses24HourClock }: TimeFormat): string {
-  return dayjs.utc(timeMs + getUtcOffsetMs(timeMs)).format(uses24HourClock ? 'HH:mm' : 'h:mm\u00A0A');
+  return dayjs
+    .utc(timeMs + getUtcOffsetMs(timeMs))
+    .format(uses24HourClock ? 'HH:mm' : `h:mm${NO_BREAK_SPACE}A`);
 }
 
-/** Returns "18:12 – 06:01", "18:12" within a single minute, or "all day" for a polar interval from noon to noon. */
+/**
+ * Returns "18:12 – 06:01", "6:12 PM – 6:01 AM" or "2:46 – 5:14 AM". An interval within one minute gives a single time,
+ * and a polar interval from noon to noon gives "all day".
+ */
 export function formatTimeRange(interval: TimeInterval, timeFormat: TimeFormat): string {
   if (lastsAllDay(interval)) return 'all day';
   const startText = formatClockTime(interval.startMs, timeFormat);
   const endText = formatClockTime(interval.endMs, timeFormat);
-  return startText === endText ? startText : `${startText} – ${endText}`;
+  if (startText === endText) return startText;
+
+  const [startDigits, startMeridiem] = startText.split(NO_BREAK_SPACE);
+  const [, endMeridiem] = endText.split(NO_BREAK_SPACE);
+  const isSameHalfDay = startMeridiem === endMeridiem && getDurationMs(interval) < MS_PER_DAY / 2;
+  return `${isSameHalfDay ? startDigits : startText} – ${endText}`;
 }
 
 /** Returns "Jan 9", "Sat", "Sat, Jan 9" (the default), "Saturday, January 9" or "Jan 9, 2027". */

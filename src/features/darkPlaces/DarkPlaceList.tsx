@@ -50,7 +50,7 @@ export function DarkPlaceList({ origin }: { origin: Place }) {
               onChange={setMaxBortle}
             />
             <AppText variant="secondary" tone="muted" isCentered>
-              Your sky is Bortle {origin.bortle}. The lower the number, the more stars you’ll see.
+              Your sky is Bortle {origin.bortle}. Lower means more stars.
             </AppText>
           </View>
         }

@@ -10,7 +10,7 @@ import {
 } from '@/core/events/eventText';
 import { describeMeteorRate } from '@/core/events/meteorShowerText';
 import type { SkyEvent } from '@/core/events/skyEvent';
-import { LONDON } from '@dev/samplePlaces';
+import { LONDON, SYDNEY } from '@dev/samplePlaces';
 import { create24HourFormat, createSite } from '@test/support/almanac';
 import { loadFullEphemeris } from '@test/support/ephemeris';
 
@@ -22,18 +22,18 @@ beforeAll(async () => {
 
 const TIME_FORMAT = create24HourFormat(LONDON);
 
-function getEvent(eventId: string): SkyEvent {
-  return findEventById(ephemeris, createSite(LONDON), eventId)!;
+function getEvent(eventId: string, place = LONDON): SkyEvent {
+  return findEventById(ephemeris, createSite(place), eventId)!;
 }
 
 describe('summarizeEvent', () => {
   it.each([
     ['meteorShower-PER-2027-08-13', 'Best 00:31 – 04:33 · northeast'],
-    ['eclipse-sun-2027-08-02', 'Sun 42% covered at 10:00 · southeast'],
+    ['eclipse-sun-2027-08-02', '42% covered at 10:00 · southeast'],
     ['eclipse-moon-2027-02-20', 'Subtle dimming at 23:12 · south'],
     ['conjunction-jupiter-2027-01-23', '1.8° apart at 22:05 · southeast'],
     ['opposition-jupiter-2027-02-11', 'Highest at 00:16 · south'],
-    ['newMoon-2027-01-07', 'Dark-sky night · 18:11 – 06:02'],
+    ['newMoon-2027-01-07', 'Dark sky 18:11 – 06:02'],
   ])('summarizes %s', (eventId, expectedText) => {
     expect(summarizeEvent(getEvent(eventId), TIME_FORMAT)).toBe(expectedText);
   });
@@ -63,7 +63,7 @@ describe('getSafetyWarning', () => {
 
 describe('figures', () => {
   it.each([
-    [0.002, 'under 1%'],
+    [0.002, 'Under 1%'],
     [0.998, '99%'],
     [1, '100%'],
   ])('formats a covered fraction of %d as %s', (fraction, expectedText) => {
@@ -121,8 +121,16 @@ describe('describeEventPeak', () => {
   it.each([
     ['fullMoon-2027-01-22', 'Exact full Moon: Fri, Jan 22 at 12:17'],
     ['opposition-jupiter-2027-02-11', 'Exact opposition: Thu, Feb 11 at 00:28'],
+    ['eclipse-moon-2028-12-31', 'Total phase: 16:16 – 17:27'],
+    ['eclipse-sun-2027-08-02', null],
     ['conjunction-jupiter-2027-01-23', null],
   ])('returns the text of %s', (eventId, expectedText) => {
     expect(describeEventPeak(getEvent(eventId), TIME_FORMAT)).toBe(expectedText);
+  });
+
+  it('gives the contacts of an occultation', () => {
+    const event = getEvent('conjunction-jupiter-2027-03-19', SYDNEY);
+
+    expect(describeEventPeak(event, create24HourFormat(SYDNEY))).toBe('Jupiter hidden: 19:32 – 20:49');
   });
 });

@@ -6,9 +6,9 @@ const UTC_FORMAT = { uses24HourClock: true, getUtcOffsetMs: () => 0 };
 const FULL_MOON_ID = 'fullMoon-2027-01-22';
 
 it.each([
-  ['2027-01-08T21:00Z', 'off', 'Get a notification Jan 21 at 12:17'],
-  ['2027-01-21T20:00Z', 'off', 'Get a notification tomorrow at 11:17'],
-  ['2027-01-22T14:00Z', 'off', 'Get a notification today at 16:19'],
+  ['2027-01-08T21:00Z', 'off', 'Jan 21 at 12:17'],
+  ['2027-01-21T20:00Z', 'off', 'Tomorrow at 11:17'],
+  ['2027-01-22T14:00Z', 'off', 'Today at 16:19'],
   ['2027-01-22T17:00Z', 'unavailable', 'This event is almost here.'],
   ['2027-01-22T20:00Z', 'unavailable', 'This event has begun.'],
   ['2027-01-23T12:00Z', 'unavailable', 'This event is over.'],

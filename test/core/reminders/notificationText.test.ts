@@ -45,7 +45,7 @@ it.each([
   ],
   [
     'eclipse-sun-2027-08-02',
-    'Visible from 09:03. Sun 42% covered at 10:00, halfway up in the southeast. Never look at the Sun without eclipse glasses.',
+    'Visible from 09:03. 42% covered at 10:00, halfway up in the southeast. Never look at the Sun without eclipse glasses.',
   ],
 ])('says when and where to look for %s', async (eventId, expectedText) => {
   expect(await findNotification(eventId)).toMatchObject({ body: `${expectedText}\nLondon` });

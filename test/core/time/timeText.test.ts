@@ -29,6 +29,16 @@ describe('clock times', () => {
     expect(formatClockTime(NOON_MS + 45_000, LONDON_FORMAT)).toBe('12:00');
   });
 
+  it.each([
+    ['2027-01-28T02:46Z', '2027-01-28T05:14Z', '2:46 – 5:14\u00A0AM'],
+    ['2027-01-28T18:12Z', '2027-01-29T06:01Z', '6:12\u00A0PM – 6:01\u00A0AM'],
+    ['2027-01-28T11:42Z', '2027-01-29T09:10Z', '11:42\u00A0AM – 9:10\u00A0AM'],
+  ])('formats %s to %s on a 12-hour clock as "%s"', (startTime, endTime, expectedText) => {
+    const interval = { startMs: Date.parse(startTime), endMs: Date.parse(endTime) };
+
+    expect(formatTimeRange(interval, { ...LONDON_FORMAT, uses24HourClock: false })).toBe(expectedText);
+  });
+
   it('formats a range within one minute as a single time', () => {
     expect(formatTimeRange({ startMs: NOON_MS, endMs: NOON_MS + 45_000 }, LONDON_FORMAT)).toBe('12:00');
   });

@@ -104,7 +104,7 @@ describe('place', () => {
 
     await browseSydney();
 
-    expect(await screen.findByText('Shown in Sydney time')).toBeOnTheScreen();
+    expect(screen.getByText('Shown in Sydney time')).toBeOnTheScreen();
     expect(screen.getByText('Saturday, January 9')).toBeOnTheScreen();
   });
 

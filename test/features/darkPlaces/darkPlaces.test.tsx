@@ -14,7 +14,7 @@ async function launchDarkPlaces(services = createUserServices({ ownPlace: MOAB }
 }
 
 function listRowLabels(): string[] {
-  return screen.getAllByRole('button', { name: /Bortle/ }).map((row) => row.props.accessibilityLabel);
+  return screen.getAllByLabelText(/\. Bortle \d/).map((row) => row.props.accessibilityLabel);
 }
 
 function listRowNumbers(pattern: RegExp): number[] {

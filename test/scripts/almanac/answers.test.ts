@@ -13,7 +13,7 @@ const QUERY = {
 
 const pendingData = loadAlmanacData();
 
-async function answerWith(fields: object) {
+async function answerQueryWith(fields: object) {
   return answerQueryLine(await pendingData, JSON.stringify({ ...QUERY, ...fields }));
 }
 
@@ -28,7 +28,7 @@ describe('answerQueryLine', () => {
       bortle: expect.any(Number),
     };
 
-    expect(await answerWith({ hipIds: [32349], searchText: 'sirius' })).toEqual({
+    expect(await answerQueryWith({ hipIds: [32349], searchText: 'sirius' })).toEqual({
       positions: Object.fromEntries([...BODY_IDS, 'hip32349'].map((key) => [key, position])),
       bortle: expect.any(Number),
       darkInterval: {
@@ -51,7 +51,7 @@ describe('answerQueryLine', () => {
     '2027-01-09T12:00+11:00',
     '2027-01-08T20:00:00-0500',
   ])('reads timeUtc %s as the same instant', async (timeUtc) => {
-    expect(await answerWith({ timeUtc })).toEqual(await answerWith({}));
+    expect(await answerQueryWith({ timeUtc })).toEqual(await answerQueryWith({}));
   });
 
   it.each([
@@ -64,7 +64,7 @@ describe('answerQueryLine', () => {
     [{ timeZone: 'Mars/Olympus' }, 'timeZone'],
     [{ hipIds: [999999] }, '999999'],
   ])('names the cause for %j', async (fields, expectedText) => {
-    expect(await answerWith(fields)).toEqual({ error: expect.stringContaining(expectedText) });
+    expect(await answerQueryWith(fields)).toEqual({ error: expect.stringContaining(expectedText) });
   });
 });
 

@@ -16,7 +16,7 @@ export function SkySearchScreen() {
     <SearchableScreen
       header={<StackHeader title="Find in the sky" subtitle={ownPlace?.label} />}
       label="Search by name"
-      placeholder="Star, planet or constellation"
+      placeholder="Try “North Star”"
       maxLength={MAX_OBJECT_QUERY_LENGTH}
       value={text}
       onChangeText={setText}

@@ -1,4 +1,4 @@
-import { distance as computeLevenshteinDistance } from 'fastest-levenshtein';
+import { computeCharacterMask, countEdits, countMissingCharacters } from '@/core/text/editDistance';
 
 /** A normalized name or query in the forms that matching compares. */
 export interface SearchTerm {
@@ -7,7 +7,6 @@ export interface SearchTerm {
   readonly key: string;
   readonly phoneticKey: string;
   readonly digits: string;
-  /** One bit for each character of `key`, by character code modulo 32. */
   readonly characterMask: number;
 }
 
@@ -29,7 +28,6 @@ const MIN_CORRECTED_CATALOG_NAME_LENGTH = 5;
 const MIN_PARTIAL_QUERY_LENGTH = 5;
 /** The query lengths from which one, two and three edits are allowed. */
 const EDIT_LENGTH_THRESHOLDS = [4, 6, 12];
-const TRANSPOSITION_DISTANCE = 2;
 
 const PHONETIC_REPLACEMENTS: readonly (readonly [RegExp, string])[] = [
   [/ph/g, 'f'],
@@ -50,8 +48,7 @@ function computePhoneticKey(key: string): string {
 export function createSearchTerm(normalizedText: string): SearchTerm {
   const words = normalizedText.split(' ');
   const key = words.join('');
-  let characterMask = 0;
-  for (let index = 0; index < key.length; index++) characterMask |= 1 << key.charCodeAt(index);
+  const characterMask = computeCharacterMask(key);
   return { words, key, phoneticKey: computePhoneticKey(key), digits: key.replace(/\D/g, ''), characterMask };
 }
 
@@ -65,26 +62,6 @@ export const matchLiterally: TermMatcher = (query, term) => {
     query.words.every((queryWord) => term.words.some((word) => word.startsWith(queryWord)));
   return hasEveryWord ? WORD_MATCH_COST : null;
 };
-
-function countSetBits(mask: number): number {
-  let bitCount = 0;
-  for (let remainder = mask; remainder !== 0; remainder &= remainder - 1) bitCount++;
-  return bitCount;
-}
-
-function isTransposition(a: string, b: string): boolean {
-  let index = 0;
-  while (index < a.length && a[index] === b[index]) index++;
-  return a[index] === b[index + 1] && a[index + 1] === b[index] && a.slice(index + 2) === b.slice(index + 2);
-}
-
-/** Returns the edit distance, where one swap of adjacent letters is one edit, or Infinity above `maxEditCount`. */
-function countEdits(a: string, b: string, maxEditCount: number): number {
-  if (Math.abs(a.length - b.length) > maxEditCount) return Infinity;
-  const distance = computeLevenshteinDistance(a, b);
-  const editCount = distance === TRANSPOSITION_DISTANCE && isTransposition(a, b) ? 1 : distance;
-  return editCount <= maxEditCount ? editCount : Infinity;
-}
 
 function getMaxEditCount(queryLength: number): number {
   let maxEditCount = 0;
@@ -111,7 +88,7 @@ export const matchApproximately: TermMatcher = (query, term) => {
   const isHomophone = query.phoneticKey === term.phoneticKey;
   const maxEditCount = getMaxEditCount(query.key.length);
   // Each query character that the term lacks needs an edit, which rules out most terms cheaply.
-  const minEditCount = countSetBits(query.characterMask & ~term.characterMask);
+  const minEditCount = countMissingCharacters(query.characterMask, term.characterMask);
 
   let cost =
     isHomophone && query.phoneticKey.length >= MIN_PHONETIC_KEY_LENGTH ? PHONETIC_MATCH_COST : Infinity;

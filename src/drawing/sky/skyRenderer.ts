@@ -11,7 +11,7 @@ import type { SkyResources } from './resources';
 export interface SkyFrame {
   /** Valid until the next frame. */
   readonly scene: SkyScene;
-  /** Owned by the renderer, which disposes of it several frames later. */
+  /** The caller disposes of it. */
   readonly picture: SkPicture;
 }
 

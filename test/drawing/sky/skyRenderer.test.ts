@@ -8,15 +8,12 @@ import { decodeDataUri, getPixel } from '@test/support/skiaPixels';
 import { loadSkyFixture, MOON, SIRIUS, type SkyView } from '@test/support/skyScenes';
 
 const OPTIONS = { styleId: 'deepSpace', starShape: 'dot', isNightMode: false, pixelRatio: 3 } as const;
-const WARM_UP_FRAME_COUNT = 10;
 
 async function countSteadyFrame(view: SkyView): Promise<SkiaCounts> {
   const { skia, counts } = instrumentSkia(skiaModule);
   const { catalog, createRequest } = await loadSkyFixture();
   const renderer = createSkyRenderer(await loadSkyResources(skia, readAssetFile), catalog);
-  for (let index = 0; index < WARM_UP_FRAME_COUNT; index++) {
-    renderer.renderFrame(createRequest(view), OPTIONS);
-  }
+  renderer.renderFrame(createRequest(view), OPTIONS);
 
   const before = { ...counts };
   renderer.renderFrame(createRequest(view), OPTIONS);
@@ -27,10 +24,10 @@ async function countSteadyFrame(view: SkyView): Promise<SkiaCounts> {
   };
 }
 
-it('disposes of as many objects as it creates, except the canvas that the recorder owns', async () => {
+it('disposes of as many objects as it creates, except the picture and the recorder’s canvas', async () => {
   const { createdCount, disposedCount } = await countSteadyFrame({ center: MOON });
 
-  expect(createdCount - disposedCount).toBe(1);
+  expect(createdCount - disposedCount).toBe(2);
 });
 
 it('makes the same number of Skia calls for few stars and for all stars', async () => {

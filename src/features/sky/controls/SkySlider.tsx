@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { type AccessibilityActionEvent, StyleSheet, View } from 'react-native';
+import { type AccessibilityActionEvent, Platform, StyleSheet, View } from 'react-native';
 
 import { clampValue } from '@/core/math/scalars';
 import { usePalette } from '@/hooks/usePalette';
@@ -7,7 +7,11 @@ import { MIN_TOUCH_SIZE } from '@/theme/tokens';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
 
-export const SLIDER_THUMB_SIZE = 18;
+const THUMB_SIZE = 20;
+const ANDROID_SEEK_BAR_PADDING = 16;
+
+/** The distance from each end of the slider to the centre of a thumb at that end. */
+export const SLIDER_TRACK_INSET = Platform.OS === 'android' ? ANDROID_SEEK_BAR_PADDING : THUMB_SIZE / 2;
 
 interface Props {
   label: string;
@@ -62,7 +66,7 @@ export function SkySlider({
         <Slider
           {...range}
           tapToSeek
-          thumbSize={SLIDER_THUMB_SIZE}
+          thumbSize={THUMB_SIZE}
           thumbTintColor={palette.highlight}
           minimumTrackTintColor={hasTrack ? palette.accent : palette.transparent}
           maximumTrackTintColor={hasTrack ? palette.track : palette.transparent}
@@ -77,5 +81,6 @@ export function SkySlider({
 }
 
 const styles = StyleSheet.create({
-  slider: { height: MIN_TOUCH_SIZE },
+  /** The library styles a wrapper. In a row, Android's view stretches from the thumb's height to the wrapper's. */
+  slider: { height: MIN_TOUCH_SIZE, ...(Platform.OS === 'android' && { flexDirection: 'row' }) },
 });

@@ -1,28 +1,29 @@
-import { Canvas, createPicture, Picture } from '@shopify/react-native-skia';
-import { memo, useCallback, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 
+import { LiveCanvas, useLivePicture } from '@/components/LiveCanvas';
 import { findObjectAtPoint } from '@/core/sky/hitTest';
 import { useApp } from '@/hooks/useApp';
 
-import type { FrameOutput } from './frameLoop';
 import { createSkyGesture } from './skyGesture';
-import { useFrameValue, useSkyView } from './skyViewContext';
+import { useSkyView } from './skyViewContext';
 import { useSelectObject } from '../object/useSelectObject';
 
 const ACCESSIBILITY_ACTIONS = [{ name: 'activate' }];
 
-const SkyCanvas = memo(function SkyCanvas() {
-  const [emptyPicture] = useState(() => createPicture(() => {}));
-  const selectPicture = useCallback((output: FrameOutput) => output.picture ?? emptyPicture, [emptyPicture]);
-  const picture = useFrameValue(selectPicture);
-  return (
-    <Canvas style={styles.canvas}>
-      <Picture picture={picture} />
-    </Canvas>
+function SkyCanvas() {
+  const { output } = useSkyView().loop;
+  const { picture, showPicture } = useLivePicture();
+  useEffect(
+    () =>
+      output.subscribe((frame) => {
+        if (frame.picture) showPicture(frame.picture);
+      }),
+    [output, showPicture],
   );
-});
+  return <LiveCanvas picture={picture} />;
+}
 
 /** The drawn sky and its gestures. A screen reader's double tap calls `onListObjects`. */
 export function SkyMap({ onListObjects }: { onListObjects(): void }) {
@@ -59,7 +60,3 @@ export function SkyMap({ onListObjects }: { onListObjects(): void }) {
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  canvas: { flex: 1, pointerEvents: 'none' },
-});

@@ -9,7 +9,7 @@ import { formatClockTime } from '@/core/time/timeText';
 import { NightTimeline } from '@/features/calendar/NightTimeline';
 import { useAppStore } from '@/hooks/useApp';
 
-import { SkySlider, SLIDER_THUMB_SIZE } from '../controls/SkySlider';
+import { SkySlider, SLIDER_TRACK_INSET } from '../controls/SkySlider';
 import { useSkyView } from '../map/skyViewContext';
 
 const ACCESSIBILITY_STEP_MINUTES = 30;
@@ -57,6 +57,6 @@ export function TimeScrubber() {
 
 const styles = StyleSheet.create({
   /** Centres the timeline's bar under the slider's thumb. */
-  timeline: { paddingTop: 10, paddingHorizontal: SLIDER_THUMB_SIZE / 2 },
+  timeline: { paddingTop: 10, paddingHorizontal: SLIDER_TRACK_INSET },
   slider: { position: 'absolute', top: 0, left: 0, right: 0 },
 });

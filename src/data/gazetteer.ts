@@ -10,10 +10,9 @@ import type { Place } from '@/core/places/place';
 import { searchPlaces, type SearchTables, suggestPlaces } from '@/core/places/placeSearch';
 
 import type { ReadAssetBytes } from './assets';
-import { loadDarkPlaceSearchIndex, loadDarkPlaceTable } from './darkPlaces';
 import { loadLightPollutionGrid } from './lightPollution';
 import { memoizeLoad } from './memoizeLoad';
-import { loadSettlementSearchIndex, loadSettlementTable } from './settlements';
+import { createPlaceTableLoader, DARK_PLACE_ASSET_PATHS, SETTLEMENT_ASSET_PATHS } from './placeTables';
 
 /** Offline place lookups. A method rejects if an asset cannot be read, and its next call reads it again. */
 export interface Gazetteer {
@@ -31,38 +30,34 @@ export interface Gazetteer {
 
 /** Creates a gazetteer that reads each asset on first use. */
 export function createGazetteer(readAssetBytes: ReadAssetBytes): Gazetteer {
-  const getGrid = memoizeLoad(() => loadLightPollutionGrid(readAssetBytes));
-  const getDarkPlaces = memoizeLoad(() => loadDarkPlaceTable(readAssetBytes));
-  const getSettlements = memoizeLoad(() => loadSettlementTable(readAssetBytes));
-  const getSearchTables = memoizeLoad(async (): Promise<SearchTables> => {
-    const [settlements, settlementIndex, darkPlaces, darkPlaceIndex] = await Promise.all([
-      getSettlements(),
-      loadSettlementSearchIndex(readAssetBytes),
-      getDarkPlaces(),
-      loadDarkPlaceSearchIndex(readAssetBytes),
+  const loadGrid = memoizeLoad(() => loadLightPollutionGrid(readAssetBytes));
+  const darkPlaceLoader = createPlaceTableLoader(readAssetBytes, DARK_PLACE_ASSET_PATHS);
+  const settlementLoader = createPlaceTableLoader(readAssetBytes, SETTLEMENT_ASSET_PATHS);
+
+  async function loadSearchTables(): Promise<SearchTables> {
+    const [settlements, darkPlaces] = await Promise.all([
+      settlementLoader.loadSearchableTable(),
+      darkPlaceLoader.loadSearchableTable(),
     ]);
-    return {
-      settlements: { table: settlements, searchIndex: settlementIndex },
-      darkPlaces: { table: darkPlaces, searchIndex: darkPlaceIndex },
-    };
-  });
+    return { settlements, darkPlaces };
+  }
 
   return {
     async getBortleClass(observer) {
-      const [darkPlaces, grid] = await Promise.all([getDarkPlaces(), getGrid()]);
+      const [darkPlaces, grid] = await Promise.all([darkPlaceLoader.loadTable(), loadGrid()]);
       return findDarkPlaceBortleClass(darkPlaces, observer) ?? grid.getBortleClass(observer);
     },
     async describeLocation(observer) {
-      return describeLocation(await getSettlements(), observer);
+      return describeLocation(await settlementLoader.loadTable(), observer);
     },
     async searchPlaces(text) {
-      return searchPlaces(await getSearchTables(), text);
+      return searchPlaces(await loadSearchTables(), text);
     },
     async suggestPlaces(text) {
-      return suggestPlaces(await getSearchTables(), text);
+      return suggestPlaces(await loadSearchTables(), text);
     },
     async findNearestDarkPlaces(observer, options) {
-      return findNearestDarkPlaces(await getDarkPlaces(), observer, options);
+      return findNearestDarkPlaces(await darkPlaceLoader.loadTable(), observer, options);
     },
   };
 }

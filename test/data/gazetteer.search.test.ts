@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { getItemText } from '@/core/places/packedList';
 import { getRowId, getRowRegion } from '@/core/places/placeTable';
 import { createGazetteer } from '@/data/gazetteer';
-import { loadSettlementTable } from '@/data/settlements';
+import { createPlaceTableLoader, SETTLEMENT_ASSET_PATHS } from '@/data/placeTables';
 import { readAssetFile } from '@scripts/support/assetFiles';
 
 const { searchPlaces, suggestPlaces, getBortleClass } = createGazetteer(readAssetFile);
@@ -119,7 +119,7 @@ describe('searchPlaces', () => {
   );
 
   it('finds any settlement by its displayed name and region', async () => {
-    const settlements = await loadSettlementTable(readAssetFile);
+    const settlements = await createPlaceTableLoader(readAssetFile, SETTLEMENT_ASSET_PATHS).loadTable();
 
     await fc.assert(
       fc.asyncProperty(fc.nat(settlements.names.itemCount - 1), async (rowIndex) => {
@@ -155,7 +155,7 @@ describe('suggestPlaces', () => {
     ['tuscon', 'Tucson, Arizona'],
     ['chicgo', 'Chicago, Illinois'],
     ['cincinatti', 'Cincinnati, Ohio'],
-    ['edinborough', 'Edinburgh, Scotland'],
+    ['albaquerqe', 'Albuquerque, New Mexico'],
     ['los angelos', 'Los Angeles, California'],
     ['melborne, fl', 'Melbourne, Florida'],
     ['yosemitee', 'Yosemite National Park'],

@@ -3,9 +3,9 @@ import fc from 'fast-check';
 import { DARKEST_MAX_BORTLE } from '@/core/places/darkPlaces';
 import { computeDistanceKm, KM_PER_DEGREE } from '@/core/places/geodesy';
 import { findUtcOffsetLookup } from '@/core/time/timeZones';
-import { DARK_PLACE_ASSET_PATHS } from '@/data/darkPlaces';
 import { createGazetteer } from '@/data/gazetteer';
 import { LIGHT_POLLUTION_ASSET_PATH, loadLightPollutionGrid } from '@/data/lightPollution';
+import { DARK_PLACE_ASSET_PATHS } from '@/data/placeTables';
 import { LONDON, MOAB } from '@dev/samplePlaces';
 import { readAssetFile } from '@scripts/support/assetFiles';
 import { observerArbitrary } from '@test/support/observerArbitrary';
@@ -80,6 +80,12 @@ describe('describeLocation', () => {
     ['Shinjuku', 'Tokyo', 35.69, 139.7],
     ['Kowloon', 'Hong Kong', 22.32, 114.17],
     ['Hoboken', 'Hoboken', 40.744, -74.03],
+    ['Harvard Square', 'Cambridge', 42.373, -71.119],
+    ['Cambridgeport', 'Cambridge', 42.36, -71.107],
+    ['Back Bay', 'Boston', 42.35, -71.08],
+    ['Boulogne-Billancourt', 'Boulogne-Billancourt', 48.835, 2.24],
+    ['Montmartre', 'Paris', 48.887, 2.34],
+    ['the Eiffel Tower', 'Paris', 48.858, 2.294],
     ['Oakland', 'Oakland', 37.8, -122.27],
     ['Arches National Park', 'Near Moab', 38.73, -109.57],
   ])('labels %s as %s', async (_, expectedLabel, latitudeDeg, longitudeDeg) => {

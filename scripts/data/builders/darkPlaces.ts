@@ -1,7 +1,7 @@
 import { find as findTimeZones } from 'geo-tz/all';
 
-import { DARK_PLACE_ASSET_PATHS } from '@/data/darkPlaces';
 import { loadLightPollutionGrid } from '@/data/lightPollution';
+import { DARK_PLACE_ASSET_PATHS } from '@/data/placeTables';
 import { type GeoNamesSettlement, readGeoNamesSettlements } from '@scripts/data/places/geoNames';
 import type { PlaceNames } from '@scripts/data/places/nameKeys';
 import { type Park, readParks, verifyParks } from '@scripts/data/places/parks';
@@ -33,6 +33,7 @@ export async function buildAssets(): Promise<void> {
   const parks = verifyParks(readParks(), settlements).map((park) => ({
     ...park,
     ...getParkNames(park),
+    countyCode: '',
     population: PARK_EQUIVALENT_POPULATION,
   }));
   const sites = rankSites(settlements, parks, grid)

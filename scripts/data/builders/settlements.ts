@@ -1,5 +1,5 @@
 import { loadLightPollutionGrid } from '@/data/lightPollution';
-import { SETTLEMENT_ASSET_PATHS } from '@/data/settlements';
+import { SETTLEMENT_ASSET_PATHS } from '@/data/placeTables';
 import englishNames from '@scripts/data/places/englishNames.json';
 import { type GeoNamesSettlement, readGeoNamesSettlements } from '@scripts/data/places/geoNames';
 import { type PlaceRow, writePlaceAssets } from '@scripts/data/places/placeAssets';

@@ -14,6 +14,8 @@ export interface GeoNamesSettlement extends Observer {
   readonly countryCode: string;
   /** The GeoNames code of the first-level administrative division, unique within the country. */
   readonly divisionCode: string;
+  /** The GeoNames code of the second-level administrative division. Empty if unknown. */
+  readonly countyCode: string;
   /** 0 if unknown. */
   readonly population: number;
   readonly timeZone: string;
@@ -34,6 +36,7 @@ const COLUMN = {
   featureCode: 7,
   countryCode: 8,
   divisionCode: 10,
+  countyCode: 11,
   population: 14,
   timeZone: 17,
 };
@@ -56,6 +59,7 @@ export function readGeoNamesSettlements(): GeoNamesSettlement[] {
       isCapital: fields[COLUMN.featureCode] === 'PPLC',
       countryCode: fields[COLUMN.countryCode],
       divisionCode: CITY_STATE_CODES.includes(fields[COLUMN.countryCode]) ? '' : fields[COLUMN.divisionCode],
+      countyCode: fields[COLUMN.countyCode],
       population: Number(fields[COLUMN.population]),
       timeZone: fields[COLUMN.timeZone],
     }));

@@ -7,9 +7,12 @@ import {
   type PlaceKind,
   type PlaceTable,
   PROMINENCE_PER_DECADE,
+  UNKNOWN_COUNTY_ID,
 } from '@/core/places/placeTable';
 import { NAME_KEY_KINDS, SEARCH_INDEX_COLUMNS, type SearchIndex } from '@/core/places/searchIndex';
 import { splitSearchWords } from '@/core/places/searchWords';
+import { computeCharacterMask } from '@/core/text/editDistance';
+import type { PlaceAssetPaths } from '@/data/placeTables';
 import { writeAssetFile } from '@scripts/support/assetFiles';
 
 import { buildNameKeys, type PlaceNames } from './nameKeys';
@@ -17,6 +20,8 @@ import { describeRegion, getRegionCode, type Region, type RegionCodes } from './
 
 export interface PlaceRow extends Observer, PlaceNames, RegionCodes {
   readonly kind: PlaceKind;
+  /** Empty if unknown. */
+  readonly countyCode: string;
   /** Sets the rank in search results. */
   readonly population: number;
   readonly bortle: number;
@@ -44,6 +49,7 @@ function encodeTable(
   regionIndices: Uint16Array,
 ): Uint8Array {
   const timeZones = encodeDictionary(rows, (row) => row.timeZone);
+  const counties = encodeDictionary(rows, (row) => row.countyCode);
   const columns: Record<keyof PlaceTable, ArrayBufferView> = {
     latitudes: Int32Array.from(rows, (row) => Math.round(row.latitudeDeg * COORDINATE_UNITS_PER_DEGREE)),
     longitudes: Int32Array.from(rows, (row) => Math.round(row.longitudeDeg * COORDINATE_UNITS_PER_DEGREE)),
@@ -56,6 +62,9 @@ function encodeTable(
     regionIndices,
     divisionNames: encodePackedTexts(regions.map((region) => region.divisionName)),
     countryNames: encodePackedTexts(regions.map((region) => region.countryName)),
+    countyIds: counties.indices.map((countyIndex, rowIndex) =>
+      rows[rowIndex].countyCode === '' ? UNKNOWN_COUNTY_ID : countyIndex + 1,
+    ),
     timeZoneIndices: timeZones.indices,
     timeZones: encodePackedTexts(timeZones.distinctRows.map((row) => row.timeZone)),
   };
@@ -71,6 +80,7 @@ function encodeSearchIndex(rows: readonly PlaceRow[], regions: readonly Region[]
   const nameEntries = rows
     .flatMap((row, rowIndex) => [...buildNameKeys(row)].map(([key, kind]) => ({ key, kind, rowIndex })))
     .sort(compareKeys);
+  const primaryKeyIndices = nameEntries.flatMap(({ kind }, keyIndex) => (kind === 'primary' ? keyIndex : []));
   const regionEntries = regions
     .flatMap(({ searchTerms }, regionIndex) =>
       [...new Set(searchTerms.flatMap(splitSearchWords))].map((key) => ({ key, regionIndex })),
@@ -80,6 +90,10 @@ function encodeSearchIndex(rows: readonly PlaceRow[], regions: readonly Region[]
     nameKeys: encodePackedTexts(nameEntries.map((entry) => entry.key)),
     nameRowIndices: Uint32Array.from(nameEntries, (entry) => entry.rowIndex),
     nameKindIndices: Uint8Array.from(nameEntries, (entry) => NAME_KEY_KINDS.indexOf(entry.kind)),
+    primaryKeyIndices: Uint32Array.from(primaryKeyIndices),
+    primaryKeyMasks: Int32Array.from(primaryKeyIndices, (index) =>
+      computeCharacterMask(nameEntries[index].key),
+    ),
     regionKeys: encodePackedTexts(regionEntries.map((entry) => entry.key)),
     regionIndices: Uint16Array.from(regionEntries, (entry) => entry.regionIndex),
   };
@@ -88,7 +102,7 @@ function encodeSearchIndex(rows: readonly PlaceRow[], regions: readonly Region[]
 
 /** Writes `rows`, in any order, as a `PlaceTable` and its `SearchIndex`. */
 export async function writePlaceAssets(
-  assetPaths: { table: string; searchIndex: string },
+  assetPaths: PlaceAssetPaths,
   rows: readonly PlaceRow[],
 ): Promise<void> {
   const sortedRows = [...rows].sort((a, b) => a.latitudeDeg - b.latitudeDeg);

@@ -73,9 +73,19 @@ export const SCREEN_STATES: ScreenState[] = [
       await waitForText(page, 'Cape Town');
     },
   },
+  {
+    name: 'places-stale-location',
+    setup: { ownPlace: { ...MOAB, source: 'gps' }, scenario: { location: { status: 'denied' } } },
+    async navigate(page) {
+      await openTab(page, 'Settings');
+      await pressButton(page, /^My location/);
+      await waitForText(page, 'Use my location');
+    },
+  },
   definePickerState('recent', 'Cape Town'),
   definePickerState('results', 'Dark place', (page) => searchPlaces(page, 'joshua')),
-  definePickerState('no-results', 'No places found', (page) => searchPlaces(page, 'Hobbiton')),
+  definePickerState('suggestions', 'Did you mean', (page) => searchPlaces(page, 'melborne')),
+  definePickerState('no-results', 'No places found', (page) => searchPlaces(page, 'Zzyzx')),
   defineAssetState('loading', 'Loading places…', { pendingAssetPrefix: SEARCH_INDEX_PREFIX }),
   defineAssetState('load-failed', 'Couldn’t load places', { failingAssetPrefix: SEARCH_INDEX_PREFIX }),
   definePickerState('pasted-pair', '33.87° S', (page) => searchPlaces(page, '-33.87, 151.21')),

@@ -2,7 +2,7 @@ import { findLowerBound } from './lowerBound';
 import { type PlaceTable, PROMINENCE_PER_DECADE } from './placeTable';
 import { findKeyRange, NAME_KEY_KINDS, type NameKeyKind, type SearchIndex } from './searchIndex';
 import type { SearchSegments } from './searchWords';
-import { findSimilarKeys } from './similarKeys';
+import { findSimilarNames } from './similarNames';
 
 export interface SearchableTable {
   readonly table: PlaceTable;
@@ -95,11 +95,11 @@ function insertApproximateMatches(
   nameKey: string,
   regionBonuses: RegionBonuses | null,
 ): void {
-  for (const { keyIndex, editCount } of findSimilarKeys(searchIndex, nameKey)) {
-    const rowIndex = searchIndex.nameRowIndices[keyIndex];
-    const regionBonus = regionBonuses ? regionBonuses.get(table.regionIndices[rowIndex]) : 0;
-    if (regionBonus === undefined) continue;
-    insertMatch(matches, rowIndex, table.prominences[rowIndex] + editCount * BONUS_PER_EDIT + regionBonus);
+  const { prominences, regionIndices } = table;
+  const isInRegion = (rowIndex: number) => !regionBonuses || regionBonuses.has(regionIndices[rowIndex]);
+  for (const { rowIndex, editCount } of findSimilarNames(searchIndex, nameKey, isInRegion)) {
+    const regionBonus = regionBonuses?.get(regionIndices[rowIndex]) ?? 0;
+    insertMatch(matches, rowIndex, prominences[rowIndex] + editCount * BONUS_PER_EDIT + regionBonus);
   }
 }
 

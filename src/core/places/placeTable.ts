@@ -14,6 +14,9 @@ export const COORDINATE_UNITS_PER_DEGREE = 100_000;
 /** The difference in `prominences` between two places whose populations differ by a factor of 10. */
 export const PROMINENCE_PER_DECADE = 1000;
 
+/** Also the value for a city that spans several counties, such as New York City. */
+export const UNKNOWN_COUNTY_ID = 0;
+
 /** Named places in columns. The rows are sorted by latitude, and text is decoded only when it is read. */
 export interface PlaceTable {
   /** In units of 1 / `COORDINATE_UNITS_PER_DEGREE`, as are `longitudes`. */
@@ -31,6 +34,8 @@ export interface PlaceTable {
   /** The state or province of each region. Empty if unknown. */
   readonly divisionNames: PackedList;
   readonly countryNames: PackedList;
+  /** Within a region, equal for the rows of one second-level division, or `UNKNOWN_COUNTY_ID`. */
+  readonly countyIds: Uint16Array;
   readonly timeZoneIndices: Uint16Array;
   readonly timeZones: PackedList;
 }
@@ -46,6 +51,7 @@ export const PLACE_TABLE_COLUMNS: readonly (keyof PlaceTable)[] = [
   'regionIndices',
   'divisionNames',
   'countryNames',
+  'countyIds',
   'timeZoneIndices',
   'timeZones',
 ];
@@ -70,6 +76,7 @@ export function decodePlaceTable(bytes: Uint8Array): PlaceTable {
     regionIndices: new Uint16Array(copyColumn('regionIndices')),
     divisionNames: decodeTextColumn('divisionNames'),
     countryNames: decodeTextColumn('countryNames'),
+    countyIds: new Uint16Array(copyColumn('countyIds')),
     timeZoneIndices: new Uint16Array(copyColumn('timeZoneIndices')),
     timeZones: decodeTextColumn('timeZones'),
   };
@@ -107,7 +114,7 @@ export function getRowTimeZone(table: PlaceTable, rowIndex: number): string {
   return getItemText(table.timeZones, table.timeZoneIndices[rowIndex]);
 }
 
-/** Returns the rows within `radiusKm` of `observer`, nearest first. `radiusKm` may be infinite. */
+/** Returns the rows within `radiusKm` of `observer`, nearest first. */
 export function findRowsWithin(table: PlaceTable, observer: Observer, radiusKm: number): RowDistance[] {
   const { latitudes } = table;
   const minLatitude = (observer.latitudeDeg - radiusKm / KM_PER_DEGREE) * COORDINATE_UNITS_PER_DEGREE;

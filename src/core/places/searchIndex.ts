@@ -13,6 +13,10 @@ export interface SearchIndex {
   readonly nameRowIndices: Uint32Array;
   /** Indices into `NAME_KEY_KINDS`. */
   readonly nameKindIndices: Uint8Array;
+  /** The ascending indices into `nameKeys` of the keys of kind `primary`. */
+  readonly primaryKeyIndices: Uint32Array;
+  /** The `computeCharacterMask` of each key in `primaryKeyIndices`. */
+  readonly primaryKeyMasks: Int32Array;
   /** The single words of the names and codes of each region and its country. */
   readonly regionKeys: PackedList;
   readonly regionIndices: Uint16Array;
@@ -23,6 +27,8 @@ export const SEARCH_INDEX_COLUMNS: readonly (keyof SearchIndex)[] = [
   'nameKeys',
   'nameRowIndices',
   'nameKindIndices',
+  'primaryKeyIndices',
+  'primaryKeyMasks',
   'regionKeys',
   'regionIndices',
 ];
@@ -43,6 +49,8 @@ export function decodeSearchIndex(bytes: Uint8Array): SearchIndex {
     nameKeys: decodePackedList(getItemBytes(columns, getIndex('nameKeys'))),
     nameRowIndices: new Uint32Array(copyItemBuffer(columns, getIndex('nameRowIndices'))),
     nameKindIndices: getItemBytes(columns, getIndex('nameKindIndices')),
+    primaryKeyIndices: new Uint32Array(copyItemBuffer(columns, getIndex('primaryKeyIndices'))),
+    primaryKeyMasks: new Int32Array(copyItemBuffer(columns, getIndex('primaryKeyMasks'))),
     regionKeys: decodePackedList(getItemBytes(columns, getIndex('regionKeys'))),
     regionIndices: new Uint16Array(copyItemBuffer(columns, getIndex('regionIndices'))),
   };

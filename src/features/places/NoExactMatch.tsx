@@ -16,7 +16,7 @@ export function NoExactMatch({ onEnterCoordinates, ...listProps }: Props) {
       <EmptyState
         icon="search-outline"
         title="No places found"
-        message="Try the name of the nearest larger town. Its sky is almost the same."
+        message="Try the name of the nearest larger town. The same stars are up there."
         action={action}
       />
     );
@@ -26,7 +26,7 @@ export function NoExactMatch({ onEnterCoordinates, ...listProps }: Props) {
       <Section title="Did you mean">
         <PlaceList {...listProps} />
       </Section>
-      <Banner message="Not here? Try the nearest larger town. Its sky is almost the same." action={action} />
+      <Banner message="Not listed? Try the nearest larger town." action={action} />
     </>
   );
 }

@@ -7,7 +7,7 @@ import { MOAB } from '@dev/samplePlaces';
 import { readAssetFile } from '@scripts/support/assetFiles';
 import type { FakeServices } from '@test/fakes/fakeServices';
 import { searchAndPickPlace, searchPlaces } from '@test/support/placePicker';
-import { launchApp, openTab, pressButton } from '@test/support/renderApp';
+import { createUserServices, launchApp, openTab, pressButton } from '@test/support/renderApp';
 
 async function openOwnPlacePicker(): Promise<void> {
   await openTab('Settings');
@@ -54,9 +54,18 @@ describe('search', () => {
     expect(await screen.findByText('Dark place · California, United States')).toBeOnTheScreen();
   });
 
+  it('suggests the place for a misspelled name', async () => {
+    await launchPicker();
+
+    await searchPlaces('tuscon');
+
+    expect(await screen.findByText('Did you mean')).toBeOnTheScreen();
+    expect(screen.getByText('Tucson')).toBeOnTheScreen();
+  });
+
   it('offers coordinates when nothing matches', async () => {
     await launchPicker();
-    await searchPlaces('Hobbiton');
+    await searchPlaces('Zzyzx');
     await screen.findByText('No places found');
 
     await pressButton('Enter coordinates');
@@ -158,6 +167,19 @@ describe('Use my location', () => {
     await act(async () => services.lifecycle.setInForeground(true));
 
     expect(await waitForStoredPlace(services)).toMatchObject({ label: 'Moab' });
+  });
+});
+
+describe('after permission is revoked', () => {
+  it('keeps the last known location as a manual place', async () => {
+    const services = createUserServices({ ownPlace: { ...MOAB, source: 'gps' } });
+    services.location.setResult({ status: 'denied' });
+    await launchApp(services);
+    await openOwnPlacePicker();
+
+    await pressButton(/^Last known location$/);
+
+    expect(await waitForStoredPlace(services)).toMatchObject({ label: 'Moab', source: 'manual' });
   });
 });
 

@@ -11,6 +11,7 @@ const GATEWAY: GeoNamesSettlement = {
   isCapital: false,
   countryCode: 'US',
   divisionCode: 'UT',
+  countyCode: '019',
   population: 5235,
 };
 const PARK: Park = {

@@ -1,9 +1,10 @@
-import { Canvas, createPicture, Picture, type SkImage } from '@shopify/react-native-skia';
+import type { SkImage } from '@shopify/react-native-skia';
 import { useEffect, useMemo } from 'react';
 import { PixelRatio, StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { useReducedMotion, useSharedValue } from 'react-native-reanimated';
+import { useReducedMotion } from 'react-native-reanimated';
 
+import { LiveCanvas, useLivePicture } from '@/components/LiveCanvas';
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import type { ChartLayers } from '@/core/charts/scene/types';
 import type { Viewport } from '@/core/sky/projection';
@@ -32,10 +33,10 @@ interface Props extends Pick<LoadedOverlay, 'overlay' | 'resources'> {
 export function ChartCanvas({ overlay, resources, image, viewport, layers, selection, onTap }: Props) {
   const style = getChartStyle(useNightMode());
   const reducesMotion = useReducedMotion();
-  const picture = useSharedValue(useMemo(() => createPicture(() => {}), []));
+  const { picture, showPicture } = useLivePicture();
   const controller = useMemo(
-    () => createChartViewController(resources, overlay, viewport, (frame) => picture.set(frame)),
-    [overlay, picture, resources, viewport],
+    () => createChartViewController(resources, overlay, viewport, showPicture),
+    [overlay, resources, showPicture, viewport],
   );
 
   useEffect(() => {
@@ -58,14 +59,8 @@ export function ChartCanvas({ overlay, resources, image, viewport, layers, selec
   return (
     <GestureDetector gesture={createChartGesture(controller, onTap)}>
       <View collapsable={false} style={StyleSheet.absoluteFill}>
-        <Canvas style={styles.canvas}>
-          <Picture picture={picture} />
-        </Canvas>
+        <LiveCanvas picture={picture} />
       </View>
     </GestureDetector>
   );
 }
-
-const styles = StyleSheet.create({
-  canvas: { flex: 1, pointerEvents: 'none' },
-});

@@ -266,6 +266,14 @@ describe('purchaseProduct', () => {
     },
   );
 
+  it('records no pending purchase if a check has already found its approval', async () => {
+    const app = await launchApp(createServices({ ...SUBSCRIBED, purchaseOutcome: 'pending' }));
+
+    await app.getState().purchaseProduct(PRODUCT_ID);
+
+    expect(app.getState().pendingPurchaseAtMs).toBeNull();
+  });
+
   it('finds a charge that the store reported as failed', async () => {
     const app = await launchApp();
     app.billing.updateConfiguration({ ...SUBSCRIBED, purchaseOutcome: 'failed' });

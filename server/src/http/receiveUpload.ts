@@ -76,7 +76,7 @@ async function receiveParts(request: FastifyRequest, writePhoto: WritePhoto): Pr
   return { ...parseRequestInput(chartPhotoFieldsSchema, Object.fromEntries(fields)), ...photo };
 }
 
-/** The multipart parser throws untyped errors. A file system error, which is the server's fault, has `syscall`. */
+/** The multipart parser throws untyped errors. A file system error, which must give a 500, has `syscall`. */
 function isParserError(error: unknown): error is Error {
   return error instanceof Error && !(error instanceof HttpError) && !('syscall' in error);
 }

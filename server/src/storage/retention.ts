@@ -18,7 +18,7 @@ function buildDeleteStatement(tableName: 'chart_photos' | 'usage_events'): strin
     ))`;
 }
 
-/** The rows stay locked until their files are gone, so a concurrent upload of the same chart keeps its file. */
+/** The rows stay locked until their files are deleted, so a concurrent upload of the same chart keeps its file. */
 function deletePhotoBatch(database: Database, photoDirectory: string): Promise<number> {
   return database.runTransaction(async (runQuery) => {
     const { rows } = await runQuery<{ fileName: string }>(

@@ -10,10 +10,10 @@ export interface PhotoMetadata {
 
 export type Upload = ChartPhotoFields & PhotoMetadata;
 
-/** Consumes all of `chunks`. The request may still turn out to be invalid afterwards. */
+/** Consumes all of `chunks`. Validation of the request can still fail afterwards. */
 export type WritePhoto = (chunks: AsyncIterable<Buffer>) => Promise<void>;
 
-/** What the routes need from persistence. */
+/** The persistence interface of the routes. */
 export interface Storage {
   /**
    * Calls `receiveUpload` and returns the photo's ID once it is durable. Keeps nothing if `receiveUpload`

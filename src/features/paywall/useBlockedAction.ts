@@ -14,7 +14,7 @@ export function useBlockedAction(isGranted: boolean): void {
   const isInForeground = useAppStore('environment', (environment) => environment.isInForeground);
   const shouldContinue = isGranted && isFocused && isInForeground;
 
-  const settleAction = useEffectEvent(() => {
+  const runOrDiscardAction = useEffectEvent(() => {
     const { blockedAction } = stores.entitlement.getState();
     stores.entitlement.setState({ blockedAction: null });
     if (shouldContinue) blockedAction?.();
@@ -24,5 +24,5 @@ export function useBlockedAction(isGranted: boolean): void {
     if (shouldContinue) navigation.goBack();
   }, [navigation, shouldContinue]);
 
-  useEffect(() => () => settleAction(), []);
+  useEffect(() => () => runOrDiscardAction(), []);
 }

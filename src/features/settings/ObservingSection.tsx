@@ -4,24 +4,25 @@ import { Row } from '@/components/Row';
 import { RowGroup } from '@/components/RowGroup';
 import { Section } from '@/components/Section';
 import { SwitchRow } from '@/components/SwitchRow';
-import type { Place } from '@/core/places/place';
 import { RemindersRow } from '@/features/reminders/RemindersRow';
 import { useAppStore } from '@/hooks/useApp';
 import { useNightMode } from '@/hooks/usePalette';
+import type { LocationState } from '@/state/locationStore';
 
 import { useSetNightMode } from './useSetNightMode';
 
-function describeOwnPlace(place: Place | null): string {
-  if (!place) return 'Not set yet';
-  if (place.source === 'gps') return `Current location · ${place.label}`;
-  return place.region ? `${place.label}, ${place.region}` : place.label;
+function describeOwnPlace({ ownPlace, isFixStale }: LocationState): string {
+  if (!ownPlace) return 'Not set yet';
+  const { source, label, region } = ownPlace;
+  if (source === 'gps') return `${isFixStale ? 'Last known location' : 'Current location'} · ${label}`;
+  return region ? `${label}, ${region}` : label;
 }
 
 export function ObservingSection() {
   const navigation = useNavigation();
   const isNightMode = useNightMode();
   const setNightMode = useSetNightMode();
-  const ownPlace = useAppStore('location', (location) => location.ownPlace);
+  const ownPlaceText = useAppStore('location', describeOwnPlace);
 
   return (
     <Section title="Observing">
@@ -43,8 +44,14 @@ export function ObservingSection() {
         <Row
           icon="location-outline"
           title="My location"
-          subtitle={describeOwnPlace(ownPlace)}
+          subtitle={ownPlaceText}
           onPress={() => navigation.navigate('PlacePicker', { purpose: 'own' })}
+        />
+        <Row
+          icon="trail-sign-outline"
+          title="Dark Places Nearby"
+          subtitle="Where to go for more stars"
+          onPress={() => navigation.navigate('DarkPlaces')}
         />
       </RowGroup>
     </Section>

@@ -21,21 +21,21 @@ export function OfferCodeRow() {
   const isPremium = useFeatureAccess() === 'granted';
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const [typedCode, setTypedCode] = useState('');
-  const [status, setStatus] = useState<RedeemResult['status'] | null>(null);
+  const [redeemStatus, setRedeemStatus] = useState<RedeemResult['status'] | null>(null);
   const [hadPremium, setHadPremium] = useState(isPremium);
-  const failure = status === null || status === 'opened' ? null : FAILURE_TEXT[status];
+  const failure = redeemStatus === null || redeemStatus === 'opened' ? null : FAILURE_TEXT[redeemStatus];
   const accessText =
     isPremium && !hadPremium
       ? 'All set. Premium is unlocked.'
       : 'Your offer applies as soon as the store accepts your code.';
-  const subtitle = status === 'opened' ? accessText : undefined;
+  const subtitle = redeemStatus === 'opened' ? accessText : undefined;
   useAnnouncement(subtitle);
 
   async function redeemCode() {
     setHadPremium(isPremium);
-    const redeemStatus = await stores.entitlement.getState().redeemOfferCode(typedCode);
-    setStatus(redeemStatus);
-    if (redeemStatus === 'opened') setIsDialogOpen(false);
+    const status = await stores.entitlement.getState().redeemOfferCode(typedCode);
+    setRedeemStatus(status);
+    if (status === 'opened') setIsDialogOpen(false);
   }
 
   function startRedemption() {
@@ -45,12 +45,12 @@ export function OfferCodeRow() {
 
   function editCode(text: string) {
     setTypedCode(text);
-    setStatus(null);
+    setRedeemStatus(null);
   }
 
   function closeDialog() {
     setIsDialogOpen(false);
-    setStatus(null);
+    setRedeemStatus(null);
   }
 
   return (

@@ -2,7 +2,7 @@ import type { LegalText } from './LegalDocument';
 
 export const TERMS_TEXT: LegalText = {
   title: 'Terms',
-  summary: 'These terms apply when you use Starwend, together with those of the store you got it from.',
+  summary: 'These terms apply when you use Starwend, together with those of your app store.',
   sections: [
     {
       icon: 'sparkles-outline',

@@ -21,12 +21,6 @@ async function requestChart(billing?: BillingChanges): Promise<FakeServices> {
   return services;
 }
 
-it('runs the action at once for a subscriber', async () => {
-  const services = await requestChart({ entitlementSource: 'subscription' });
-
-  expect(services.photoPicker.pickPhoto).toHaveBeenCalledTimes(1);
-});
-
 it('opens a paywall that names the requested feature', async () => {
   const services = await requestChart();
 
@@ -87,7 +81,7 @@ it('defers the action while the app is in the background', async () => {
   expect(services.photoPicker.pickPhoto).toHaveBeenCalledTimes(1);
 });
 
-it('runs the action on day 7 offline', async () => {
+it('runs the action at once for a subscriber on day 7 offline', async () => {
   const services = await launchOnTab('Charts', { entitlementSource: 'subscription' });
   await advanceOfflineDays(services, 7);
 

@@ -48,6 +48,21 @@ function setUpStoreKit(currentEntitlements: StoreKitTransaction[] = []) {
   return { storeKit, updates, ...createNativeBilling({ StoreKitBilling: storeKit }) };
 }
 
+it('reports every call as unavailable when the native module is absent', async () => {
+  const { billing } = createNativeBilling({});
+
+  const results = await Promise.all([
+    billing.getOfferings(),
+    billing.purchaseProduct(PRODUCT_ID),
+    billing.restorePurchases(),
+    billing.redeemOfferCode('STARS2027'),
+    billing.getEntitlement(),
+    billing.openSubscriptionManagement(),
+  ]);
+
+  expect(results).toEqual(Array(6).fill({ status: 'unavailable' }));
+});
+
 describe('getOfferings', () => {
   it('returns the localized price and the free week', async () => {
     const { billing } = setUpStoreKit();

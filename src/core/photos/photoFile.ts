@@ -30,7 +30,7 @@ function hasHeicBrand(bytes: Uint8Array): boolean {
 }
 
 /** Returns the format that the file signature declares, or null if it is not a supported one. */
-function detectPhotoFormat(bytes: Uint8Array): PhotoFormat | null {
+export function detectPhotoFormat(bytes: Uint8Array): PhotoFormat | null {
   if (readAscii(bytes, 0, 3) === '\xff\xd8\xff') return 'jpeg';
   if (readAscii(bytes, 0, PNG_SIGNATURE.length) === PNG_SIGNATURE) return 'png';
   if (readAscii(bytes, 0, 4) === 'RIFF' && readAscii(bytes, 8, 4) === 'WEBP') return 'webp';

@@ -33,6 +33,15 @@ export const SCREEN_STATES: ScreenState[] = [
     },
   },
   {
+    name: 'dark-places-no-place',
+    setup: { ownPlace: null },
+    async navigate(page) {
+      await openTab(page, 'Settings');
+      await pressButton(page, /^Dark Places Nearby/);
+      await waitForText(page, 'darkest skies around it');
+    },
+  },
+  {
     name: 'dark-places-loading',
     setup: { scenario: { faults: { pendingAssetPrefix: ASSET_PREFIX } } },
     navigate: (page) => openDarkPlaces(page, 'Finding dark places'),

@@ -63,23 +63,22 @@ export function getOpticalAid(bodyId: BodyId): OpticalAid {
   return bodyId === 'uranus' ? 'binoculars' : 'none';
 }
 
-/** Picks the highest moment of `intervals` from `nowMs` on, within `preferredInterval` if they overlap. */
+/** Selects the highest moment of `intervals` from `nowMs` on, within the first of `preferredIntervals` that they overlap. */
 function planViewing(
   track: SkyTrack,
   intervals: readonly TimeInterval[],
-  preferredInterval: TimeInterval | null,
+  preferredIntervals: readonly (TimeInterval | null)[],
   nowMs: number,
 ): TonightVisibility {
   const remainingIntervals = intersectIntervals(intervals, [{ startMs: nowMs, endMs: Infinity }]);
   if (remainingIntervals.length === 0) return { isVisible: false, reason: 'windowEnded' };
 
-  const preferredIntervals = preferredInterval
-    ? intersectIntervals(remainingIntervals, [preferredInterval])
-    : [];
-  const bestMoment = findHighestMoment(
-    track,
-    preferredIntervals.length > 0 ? preferredIntervals : remainingIntervals,
-  );
+  const bestIntervals = preferredIntervals
+    .map((preferredInterval) =>
+      intersectIntervals(remainingIntervals, preferredInterval ? [preferredInterval] : []),
+    )
+    .find((overlaps) => overlaps.length > 0);
+  const bestMoment = findHighestMoment(track, bestIntervals ?? remainingIntervals);
   return { isVisible: true, viewingWindow: findNearestInterval(intervals, bestMoment.timeMs), bestMoment };
 }
 
@@ -92,10 +91,10 @@ function getInvisibilityReason({ ephemeris, night }: VisibilityContext, bodyId: 
   return isNearSun ? 'nearSun' : 'lowAltitude';
 }
 
-/** Returns the part of `night` that is dark enough to see a planet well, or null if any part will do. */
-function getPreferredInterval(night: Night, { bodyId, magnitude }: BodyPosition): TimeInterval | null {
-  if (getOpticalAid(bodyId) !== 'none') return night.darkInterval ?? night.nauticalNightInterval;
-  return magnitude > MAX_TWILIGHT_MAGNITUDE ? night.nauticalNightInterval : null;
+/** Returns the parts of `night` that are dark enough to see a planet well, darkest first. A bright one needs none. */
+function listPreferredIntervals(night: Night, { bodyId, magnitude }: BodyPosition): (TimeInterval | null)[] {
+  if (getOpticalAid(bodyId) !== 'none') return [night.darkInterval, night.nauticalNightInterval];
+  return magnitude > MAX_TWILIGHT_MAGNITUDE ? [night.nauticalNightInterval] : [];
 }
 
 function getMoonVisibility(context: VisibilityContext): BodyVisibility {
@@ -103,7 +102,12 @@ function getMoonVisibility(context: VisibilityContext): BodyVisibility {
   const track = createSkyTrack(ephemeris, 'moon', observer);
   const getExcessFraction = (timeMs: number) =>
     computeMoonPhase(ephemeris, timeMs).illuminatedFraction - MIN_VISIBLE_MOON_FRACTION;
-  const upIntervals = findUpIntervals(track, [night.sunDownInterval ?? night.window]);
+  // The Moon is visible by day too, so its viewing window can start before sunset.
+  const searchWindow = {
+    startMs: Math.min(nowMs, night.window.startMs),
+    endMs: night.sunriseMs ?? night.window.endMs,
+  };
+  const upIntervals = findUpIntervals(track, [searchWindow]);
   const intervals = findPositiveIntervals(getExcessFraction, upIntervals, ALTITUDE_STEP_MS);
   return {
     bodyId: 'moon',
@@ -111,7 +115,7 @@ function getMoonVisibility(context: VisibilityContext): BodyVisibility {
     isVisibleNow: getExcessFraction(nowMs) > 0 && track.getHorizonClearanceDeg(nowMs) > 0,
     tonight:
       intervals.length > 0
-        ? planViewing(track, intervals, night.civilNightInterval, nowMs)
+        ? planViewing(track, intervals, [night.civilNightInterval, night.sunDownInterval], nowMs)
         : { isVisible: false, reason: getInvisibilityReason(context, 'moon') },
     opticalAid: 'none',
   };
@@ -133,7 +137,7 @@ function getPlanetVisibility(context: VisibilityContext, planetId: PlanetId): Bo
       position.altitudeDeg > MIN_VISIBLE_ALTITUDE_DEG && positions.sun.altitudeDeg < CIVIL_DUSK_ALTITUDE_DEG,
     tonight:
       intervals.length > 0
-        ? planViewing(track, intervals, getPreferredInterval(night, position), nowMs)
+        ? planViewing(track, intervals, listPreferredIntervals(night, position), nowMs)
         : { isVisible: false, reason: getInvisibilityReason(context, planetId) },
     opticalAid: getOpticalAid(planetId),
   };

@@ -59,7 +59,7 @@ function createRateFunction(
 function classifyMoonlight(
   ephemeris: Ephemeris,
   site: ObservingSite,
-  bestHours: TimeInterval,
+  viewingWindow: TimeInterval,
   bestMs: number,
 ): MeteorShowerEvent['moonlight'] {
   if (computeMoonPhase(ephemeris, bestMs).illuminatedFraction < MIN_INTERFERING_MOON_FRACTION) return 'none';
@@ -67,8 +67,8 @@ function classifyMoonlight(
   const { getAltitudeDeg } = createSkyTrack(ephemeris, 'moon', site);
   const isInterfering = (timeMs: number) => getAltitudeDeg(timeMs) > MIN_INTERFERING_MOON_ALTITUDE_DEG;
   if (isInterfering(bestMs)) return 'atBestMoment';
-  if (isInterfering(bestHours.startMs)) return 'untilMoonset';
-  return isInterfering(bestHours.endMs) ? 'fromMoonrise' : 'none';
+  if (isInterfering(viewingWindow.startMs)) return 'untilMoonset';
+  return isInterfering(viewingWindow.endMs) ? 'fromMoonrise' : 'none';
 }
 
 function createShowerEvent(
@@ -102,7 +102,7 @@ function createShowerEvent(
     bodyIds: [],
     bestHours,
     meteorsPerHour,
-    moonlight: classifyMoonlight(ephemeris, site, bestHours, bestMs),
+    moonlight: classifyMoonlight(ephemeris, site, viewingWindow, bestMs),
   };
 }
 

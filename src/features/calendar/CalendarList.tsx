@@ -12,6 +12,7 @@ import type { SkyTables } from '@/data/bundledData';
 import { ConnectReminderBanner } from '@/features/paywall/ConnectReminderBanner';
 import { useFeatureAccess } from '@/features/paywall/useFeatureAccess';
 import { EstimatedTimeZoneBanner } from '@/features/places/EstimatedTimeZoneBanner';
+import { StaleLocationBanner } from '@/features/places/StaleLocationBanner';
 import { SPACING } from '@/theme/tokens';
 
 import { CalendarHeader } from './CalendarHeader';
@@ -49,6 +50,7 @@ export const CalendarList = memo(function CalendarList({ tables, ...placeProps }
         <View style={styles.sections}>
           <View style={styles.today}>
             <CalendarHeader calendar={calendar} {...placeProps} />
+            {placeProps.isOwnPlace && <StaleLocationBanner />}
             <EstimatedTimeZoneBanner place={placeProps.place} />
             <ConnectReminderBanner />
             <TodayCard calendar={calendar} {...placeProps} />

@@ -64,6 +64,12 @@ describe('listBodyVisibilities', () => {
     expect(getVisibility('moon', '2027-01-15T14:00Z').isVisibleNow).toBe(true);
   });
 
+  it('starts the viewing window of the Moon at a moonrise before sunset', () => {
+    const { tonight } = getVisibility('moon', '2027-01-19T09:00Z');
+
+    expectTimeNear(tonight.isVisible ? tonight.viewingWindow.startMs : null, '2027-01-19T12:25Z');
+  });
+
   it('hides a Moon that is up but under 5% lit', () => {
     const { isVisibleNow, position } = getVisibility('moon', '2027-01-09T13:00Z');
 

@@ -45,6 +45,8 @@ describe('listViewingAdvice', () => {
     ['eclipse-moon-2027-02-20', 'A subtle eclipse'],
     ['opposition-uranus-2027-11-30', 'You need binoculars to see Uranus.'],
     ['opposition-neptune-2027-09-28', 'You need a telescope to see Neptune.'],
+    ['meteorShower-PER-2027-08-13', 'once the Moon has set'],
+    ['meteorShower-ETA-2027-05-06', 'Moonlight will not get in the way'],
     ['meteorShower-GEM-2027-12-14', 'Moonlight will hide the fainter ones'],
   ])('for %s says "%s"', (eventId, expectedText) => {
     expect(listViewingAdvice(getEvent(eventId), TIME_FORMAT).join(' ')).toContain(expectedText);

@@ -4,7 +4,8 @@ import { Platform } from 'react-native';
 import { LONDON, MOAB } from '@dev/samplePlaces';
 import { readAssetFile } from '@scripts/support/assetFiles';
 import { launchCalendar } from '@test/support/calendar';
-import { createUserServices, pressButton, pressControl } from '@test/support/renderApp';
+import { searchAndPickPlace } from '@test/support/placePicker';
+import { createUserServices, launchApp, openTab, pressButton, pressControl } from '@test/support/renderApp';
 
 async function launchDarkPlaces(services = createUserServices({ ownPlace: MOAB })) {
   await launchCalendar(services);
@@ -85,6 +86,17 @@ describe('Dark Places', () => {
     await pressButton('Open in Maps');
 
     expect(screen.getByText(/Look up 38\.\d\d° N, 109\.\d\d° W/)).toBeOnTheScreen();
+  });
+
+  it('asks for a place if the user has none, and then lists the places near it', async () => {
+    await launchApp(createUserServices({ ownPlace: null }));
+    await openTab('Settings');
+    await pressButton(/^Dark Places Nearby/);
+
+    await pressButton('Choose a place');
+    await searchAndPickPlace('moab utah', /^Moab$/);
+
+    expect(await screen.findByText('Arches National Park')).toBeOnTheScreen();
   });
 
   it('recovers from a failed asset read', async () => {

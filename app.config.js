@@ -78,6 +78,8 @@ module.exports = ({ projectRoot }) => {
       infoPlist: {
         NSPhotoLibraryAddUsageDescription:
           'Starwend saves a chart to your photos when you choose Save Image.',
+        // A backup has the chart photos, which are useless without their records.
+        RCTAsyncStorageExcludeFromBackup: false,
       },
       privacyManifests: privacyManifest,
     },
@@ -103,6 +105,9 @@ module.exports = ({ projectRoot }) => {
     },
     plugins: [
       getProjectPath('plugins/withoutPushCapabilities.js'),
+      getProjectPath('plugins/withoutTouchHighlights.js'),
+      getProjectPath('plugins/withPortraitOnLargeScreens.js'),
+      getProjectPath('plugins/withWidgetImageProvider.js'),
       [
         'expo-splash-screen',
         { image: getImagePath('splash-icon'), imageWidth: 160, backgroundColor: BACKGROUND_COLOR },

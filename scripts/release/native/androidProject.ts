@@ -28,9 +28,31 @@ const EXPECTED_PROJECT = {
   ],
   schemes: ['starwend'],
   orientation: 'portrait',
+  activityProperties: ['android.window.PROPERTY_COMPAT_ALLOW_RESTRICTED_RESIZABILITY'],
+  overscrollColor: '@android:color/black',
+  rippleColor: '@android:color/transparent',
+  providers: [
+    { name: 'com.reactnativeandroidwidget.RNWidgetImageProvider', isRemoved: true },
+    { name: 'app.starwend.widget.WidgetImageProvider', isRemoved: false },
+  ],
+  widgetSourceFiles: [...ANDROID_WIDGET_NAMES, 'WidgetImageProvider'].map((name) => `${name}.java`).sort(),
   widgetReceivers: ANDROID_WIDGET_NAMES.map((name) => `.widget.${name}`),
   widgetFonts: ['Ionicons.ttf', `${TEXT_STYLES.heading.fontFamily}.ttf`],
 };
+
+/** Returns the attributes of each `tagName` child. Expo's manifest types omit `provider` and `property`. */
+function listChildAttributes(element: object, tagName: string): Record<string, string>[] {
+  const children: { $: Record<string, string> }[] = Reflect.get(element, tagName) ?? [];
+  return children.map(({ $ }) => $);
+}
+
+async function readThemeValue(appDirectory: string, name: string): Promise<string | undefined> {
+  const { getAppThemeGroup, getStylesGroupAsObject, readStylesXMLAsync } = AndroidConfig.Styles;
+  const styles = await readStylesXMLAsync({
+    path: path.join(appDirectory, 'src/main/res/values/styles.xml'),
+  });
+  return getStylesGroupAsObject(styles, getAppThemeGroup())?.[name];
+}
 
 /** Merges the permissions as Gradle does. The manifests of Maven dependencies are not available offline. */
 async function listMergedPermissions(
@@ -59,13 +81,25 @@ export async function checkAndroidProject(projectDirectory: string): Promise<voi
   const appDirectory = path.join(projectDirectory, 'android/app');
   const manifest = await readAndroidManifestAsync(path.join(appDirectory, MANIFEST_PATH));
   const linkedModules = listLinkedModules(projectDirectory, 'android');
+  const application = getMainApplicationOrThrow(manifest);
+  const activity = getMainActivityOrThrow(manifest);
   checkLinkedModules(linkedModules, 'android');
   assert.deepEqual(
     {
       permissions: await listMergedPermissions(manifest, linkedModules),
       schemes: AndroidConfig.Scheme.getSchemesFromManifest(manifest),
-      orientation: getMainActivityOrThrow(manifest).$['android:screenOrientation'],
-      widgetReceivers: getMainApplicationOrThrow(manifest).receiver?.map(({ $ }) => $['android:name']),
+      orientation: activity.$['android:screenOrientation'],
+      activityProperties: listChildAttributes(activity, 'property').map(
+        (property) => property['android:name'],
+      ),
+      overscrollColor: await readThemeValue(appDirectory, 'android:colorEdgeEffect'),
+      rippleColor: await readThemeValue(appDirectory, 'colorControlHighlight'),
+      providers: listChildAttributes(application, 'provider').map((provider) => ({
+        name: provider['android:name'],
+        isRemoved: provider['tools:node'] === 'remove',
+      })),
+      widgetSourceFiles: readdirSync(path.join(appDirectory, 'src/main/java/app/starwend/widget')).sort(),
+      widgetReceivers: application.receiver?.map(({ $ }) => $['android:name']),
       widgetFonts: readdirSync(path.join(appDirectory, 'src/main/assets/fonts')).sort(),
     },
     EXPECTED_PROJECT,

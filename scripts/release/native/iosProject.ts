@@ -31,6 +31,7 @@ const EXPECTED_PROJECT = {
   backgroundModes: undefined,
   supportsLiveActivities: undefined,
   requiresFullScreen: true,
+  isStorageExcludedFromBackup: false,
   isTracking: false,
 };
 
@@ -74,6 +75,7 @@ export function checkIosProject(projectDirectory: string): void {
       backgroundModes: infoPlist.UIBackgroundModes,
       supportsLiveActivities: infoPlist.NSSupportsLiveActivities,
       requiresFullScreen: infoPlist.UIRequiresFullScreen,
+      isStorageExcludedFromBackup: infoPlist.RCTAsyncStorageExcludeFromBackup,
       isTracking: readPlist(iosDirectory, APP_TARGET, 'PrivacyInfo.xcprivacy').NSPrivacyTracking,
     },
     EXPECTED_PROJECT,

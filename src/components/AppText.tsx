@@ -1,3 +1,4 @@
+import type { Ref } from 'react';
 import { Text, type TextProps } from 'react-native';
 
 import { usePalette } from '@/hooks/usePalette';
@@ -8,6 +9,7 @@ interface Props extends TextProps {
   variant?: TextVariant;
   tone?: Tone;
   isCentered?: boolean;
+  ref?: Ref<Text>;
 }
 
 export function AppText({ variant = 'body', tone = 'text', isCentered = false, style, ...textProps }: Props) {

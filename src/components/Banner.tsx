@@ -38,12 +38,7 @@ export function Banner({
         <Icon name={icon} tone={tone} />
       </View>
       <View style={[styles.content, !onDismiss && styles.contentToEdge]}>
-        <View
-          accessible
-          role="alert"
-
-          style={[styles.text, action && styles.textAboveAction]}
-        >
+        <View accessible role="alert" style={[styles.text, action && styles.textAboveAction]}>
           {title !== undefined && <AppText variant="label">{title}</AppText>}
           <AppText variant="secondary" tone="secondary">
             {message}

@@ -9,6 +9,7 @@ import { AppText } from './AppText';
 import type { LabeledAction } from './Banner';
 import { Button } from './Button';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 
 interface Props {
   title: string;
@@ -26,7 +27,10 @@ export function Dialog({ title, message, action, closeLabel = 'Cancel', onClose,
   const safeArea = useSafeAreaInsets();
   return (
     <Overlay isModal onClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={[styles.container, { paddingTop: safeArea.top }]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.container, { marginTop: safeArea.top, marginBottom: safeArea.bottom }]}
+      >
         <View
           role="alertdialog"
           aria-label={title}
@@ -38,9 +42,9 @@ export function Dialog({ title, message, action, closeLabel = 'Cancel', onClose,
             showsVerticalScrollIndicator={false}
             bounces={false}
           >
-            <AppText role="heading" variant="heading" isCentered>
+            <OverlayTitle variant="heading" isCentered>
               {title}
-            </AppText>
+            </OverlayTitle>
             <AppText tone="secondary" isCentered>
               {message}
             </AppText>

@@ -7,28 +7,38 @@ import {
   type SetStateAction,
   use,
   useEffect,
+  useId,
   useState,
 } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { useBackButton } from '@/hooks/useBackButton';
 import { usePalette } from '@/hooks/usePalette';
 import { FADE_DURATION_MS } from '@/theme/tokens';
 
-const SetModalCountContext = createContext<Dispatch<SetStateAction<number>>>(() => {});
+interface ModalStack {
+  /** The IDs of the open modal overlays, topmost last. */
+  readonly modalIds: readonly string[];
+  readonly setModalIds: Dispatch<SetStateAction<string[]>>;
+}
 
-/** Draws overlays above `children`, which it hides from screen readers while a modal overlay is open. */
+const ModalStackContext = createContext<ModalStack>({ modalIds: [], setModalIds: () => {} });
+
+/**
+ * Draws overlays above `children`. While a modal overlay is open, everything else has `aria-hidden`, because React
+ * Native has no `aria-modal` on Android.
+ */
 export function OverlayHost({ children }: { children: ReactNode }) {
-  const [modalCount, setModalCount] = useState(0);
+  const [modalIds, setModalIds] = useState<string[]>([]);
   return (
-    <SetModalCountContext value={setModalCount}>
+    <ModalStackContext value={{ modalIds, setModalIds }}>
       <PortalProvider>
-        <View aria-hidden={modalCount > 0} collapsable={false} style={styles.host}>
+        <View aria-hidden={modalIds.length > 0} collapsable={false} style={styles.host}>
           {children}
         </View>
       </PortalProvider>
-    </SetModalCountContext>
+    </ModalStackContext>
   );
 }
 
@@ -41,18 +51,32 @@ interface Props {
 
 /**
  * Shows `children` above the screen and the tab bar while the screen has focus. It is part of the view tree, unlike
- * React Native's `Modal`, whose own window would show the system bars in night mode.
+ * React Native's `Modal`, whose own window would show the system bars in night mode. `children` render outside the
+ * screen's contexts, and receive new props one render late.
  */
 export function Overlay(props: Props) {
+  const id = useId();
   const isScreenFocused = useIsFocused();
-  return <Portal>{isScreenFocused && <OverlayLayer {...props} />}</Portal>;
+
+  useEffect(() => Keyboard.dismiss(), []);
+
+  // The portal host renders its nodes as an array, so without a key an overlay would inherit another one's state.
+  return <Portal>{isScreenFocused && <OverlayLayer key={id} id={id} {...props} />}</Portal>;
 }
 
-function OverlayLayer({ isModal, onClose, children }: Props) {
+function OverlayLayer({ id, isModal, onClose, children }: Props & { id: string }) {
+  const { modalIds, setModalIds } = use(ModalStackContext);
   useBackButton(onClose);
+
+  useEffect(() => {
+    if (!isModal) return;
+    setModalIds((ids) => [...ids, id]);
+    return () => setModalIds((ids) => ids.filter((otherId) => otherId !== id));
+  }, [id, isModal, setModalIds]);
+
   return (
     <Animated.View
-      aria-modal={isModal}
+      aria-hidden={modalIds.length > 0 && modalIds.at(-1) !== id}
       onAccessibilityEscape={onClose}
       entering={FadeIn.duration(FADE_DURATION_MS)}
       exiting={FadeOut.duration(FADE_DURATION_MS)}
@@ -67,15 +91,9 @@ function OverlayLayer({ isModal, onClose, children }: Props) {
 
 function Backdrop({ onPress }: { onPress(): void }) {
   const palette = usePalette();
-  const setModalCount = use(SetModalCountContext);
-
-  useEffect(() => {
-    setModalCount((count) => count + 1);
-    return () => setModalCount((count) => count - 1);
-  }, [setModalCount]);
-
   return (
     <Pressable
+      accessible={false}
       aria-hidden
       focusable={false}
       onPress={onPress}

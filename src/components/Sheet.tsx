@@ -10,6 +10,7 @@ import { RADII, SPACING } from '@/theme/tokens';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 import { Overlay } from './Overlay';
+import { OverlayTitle } from './OverlayTitle';
 import { Touchable } from './Touchable';
 
 const NON_MODAL_MAX_HEIGHT_FRACTION = 0.5;
@@ -62,9 +63,7 @@ export function Sheet({ title, overline, isModal = true, onClose, onTopChange, c
                   {overline}
                 </AppText>
               )}
-              <AppText role="heading" variant="title">
-                {title}
-              </AppText>
+              <OverlayTitle variant="title">{title}</OverlayTitle>
             </View>
             <Touchable aria-label="Close" onPress={onClose} style={styles.close}>
               <Icon name="close" size={22} tone="muted" />

@@ -1,5 +1,5 @@
 import { type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePalette } from '@/hooks/usePalette';
@@ -48,7 +48,9 @@ export function TextField({ label, errorMessage, isSearch = false, ...inputProps
           maxLength={MAX_TEXT_LENGTH}
           placeholderTextColor={palette.muted}
           returnKeyType={isSearch ? 'search' : 'done'}
-          selectionColor={palette.accent}
+          // Android fills the selection with this colour as it is, which would hide red text in night mode.
+          selectionColor={Platform.OS === 'android' ? palette.accentBorder : palette.accent}
+          selectionHandleColor={palette.accent}
           onFocus={() => setIsFocused(true)}
           onBlur={() => setIsFocused(false)}
           style={[styles.input, { color: palette.text }]}

@@ -1,13 +1,9 @@
-import * as skia from '@shopify/react-native-skia';
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import type { ReactElement, ReactNode } from 'react';
 
 import { RenderedImage } from '@/components/RenderedImage';
-import { createSharedDrawing } from '@/drawing/sharedDrawing';
-import { AppContext } from '@/hooks/useApp';
-import { createAppModel } from '@/state/appModel';
-import { createFakeServices } from '@test/fakes/fakeServices';
+
+import { renderInApp } from './renderInApp';
 
 jest.unmock('@/components/RenderedImage');
 
@@ -24,17 +20,6 @@ function SampleImage({ cacheKey }: { cacheKey: string }) {
     return `data:${cacheKey}`;
   }
   return <RenderedImage cacheKey={cacheKey} renderDataUri={renderDataUri} style={null} />;
-}
-
-async function renderInApp(element: ReactElement): Promise<void> {
-  const services = createFakeServices();
-  const app = {
-    ...(await createAppModel(services)),
-    drawing: createSharedDrawing(skia, services.readAssetBytes),
-  };
-  render(element, {
-    wrapper: ({ children }: { children: ReactNode }) => <AppContext value={app}>{children}</AppContext>,
-  });
 }
 
 function listImageUris(): (string | undefined)[] {

@@ -42,7 +42,12 @@ function AppContent() {
   const isNightMode = useNightMode();
   const hasUnsavedChanges = useAppStore('saveStatus', (status) => status.hasUnsavedChanges);
 
-  useEffect(() => display.setSystemBarsHidden(isNightMode), [display, isNightMode]);
+  useEffect(() => {
+    if (!isNightMode) return;
+    display.setSystemBarsHidden(true);
+    // expo-navigation-bar ignores a repeated value, so the next Android activity needs this reset too.
+    return () => display.setSystemBarsHidden(false);
+  }, [display, isNightMode]);
   useEffect(() => display.hideSplashScreen(), [display]);
   useEffect(() => startBackgroundWork(appModel), [appModel]);
 

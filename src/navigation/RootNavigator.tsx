@@ -4,7 +4,7 @@ import {
   type Theme,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 import type { UsageFeature } from '@/core/backend/usageFeatures';
 import { ErrorBoundary } from '@/features/shell/ErrorBoundary';
@@ -39,6 +39,7 @@ export function RootNavigator() {
   const app = useApp();
   const { services, recordUsage } = app;
   const palette = usePalette();
+  const theme = useMemo(() => createNavigationTheme(palette), [palette]);
   const hasCompletedOnboarding = useAppStore('settings', (settings) => settings.hasCompletedOnboarding);
   const navigation = useNavigationContainerRef<RootStackParamList>();
   const [routeName, setRouteName] = useState<string>();
@@ -56,12 +57,7 @@ export function RootNavigator() {
   const updateRouteName = () => setRouteName(navigation.getCurrentRoute()?.name);
   return (
     <ErrorBoundary logError={services.logError}>
-      <Navigation
-        ref={navigation}
-        theme={createNavigationTheme(palette)}
-        onReady={updateRouteName}
-        onStateChange={updateRouteName}
-      />
+      <Navigation ref={navigation} theme={theme} onReady={updateRouteName} onStateChange={updateRouteName} />
     </ErrorBoundary>
   );
 }

@@ -1,6 +1,6 @@
 import { BottomTabBarHeightCallbackContext, type BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { use } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { BlurBackground } from '@/components/BlurBackground';
@@ -21,7 +21,8 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
   const reportHeight = use(BottomTabBarHeightCallbackContext);
   return (
     <View
-      role="tablist"
+      // VoiceOver has no tab role. It reads "tab, 1 of 4" for the children of a tab bar.
+      accessibilityRole={Platform.OS === 'ios' ? 'tabbar' : 'tablist'}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[
         styles.bar,
@@ -47,6 +48,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
               tone={tone}
               numberOfLines={1}
               adjustsFontSizeToFit
+              style={styles.label}
             >
               {name}
             </AppText>
@@ -60,4 +62,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
 const styles = StyleSheet.create({
   bar: { position: 'absolute', left: 0, right: 0, bottom: 0, flexDirection: 'row', borderTopWidth: 1 },
   tab: { flex: 1, alignItems: 'center', gap: 3, paddingTop: SPACING.sm },
+  /** iOS shrinks text to its minimum size if a fixed line height exceeds the rounded frame. */
+  label: { lineHeight: undefined },
 });

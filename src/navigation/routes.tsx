@@ -23,6 +23,7 @@ import { TermsScreen } from '@/screens/TermsScreen';
 import { WidgetsScreen } from '@/screens/WidgetsScreen';
 
 import { TabBar } from './TabBar';
+import { useTransitionOptions } from './useTransitionOptions';
 
 function useHasCompletedOnboarding(): boolean {
   return useAppStore('settings', (settings) => settings.hasCompletedOnboarding);
@@ -45,19 +46,22 @@ export const RootStack = createNativeStackNavigator({
   screens: {
     Onboarding: { screen: OnboardingScreen, if: useIsOnboarding },
     Tabs: { screen: Tabs, if: useHasCompletedOnboarding },
-    Chart: ChartScreen,
+    // From iOS 26 a swipe anywhere goes back, which would compete with panning the photo.
+    Chart: { screen: ChartScreen, options: { fullScreenGestureEnabled: false } },
     Coordinates: CoordinatesScreen,
     Credits: CreditsScreen,
     DarkPlaces: DarkPlacesScreen,
     EventDetail: EventDetailScreen,
-    Paywall: { screen: PaywallScreen, options: { animation: 'slide_from_bottom' } },
+    Paywall: PaywallScreen,
     PlacePicker: PlacePickerScreen,
     Privacy: PrivacyScreen,
     Reminders: RemindersScreen,
-    SkySearch: { screen: SkySearchScreen, options: { animation: 'fade' } },
+    SkySearch: SkySearchScreen,
     Terms: TermsScreen,
     Widgets: WidgetsScreen,
   },
+}).with(function StackWithTransitions({ Navigator }) {
+  return <Navigator screenOptions={useTransitionOptions()} />;
 });
 
 export type RootStackParamList = StaticParamList<typeof RootStack>;

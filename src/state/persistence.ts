@@ -29,8 +29,18 @@ export interface Persistence {
   readonly saveStatus: StoreApi<SaveStatus>;
 }
 
+const envelopeSchema = z.object({ formatVersion: z.number(), data: z.unknown() });
+
 export function serializeRecord<Data>({ formatVersion }: RecordDefinition<Data>, data: Data): string {
   return JSON.stringify({ formatVersion, data });
+}
+
+function parseRecord<Data>({ formatVersion, schema }: RecordDefinition<Data>, text: string): Data {
+  const envelope = envelopeSchema.parse(JSON.parse(text));
+  if (envelope.formatVersion !== formatVersion) {
+    throw new Error(`formatVersion must be ${formatVersion}, received ${envelope.formatVersion}`);
+  }
+  return schema.parse(envelope.data);
 }
 
 export function createPersistence(services: Pick<Services, 'clock' | 'logError' | 'storage'>): Persistence {
@@ -41,12 +51,11 @@ export function createPersistence(services: Pick<Services, 'clock' | 'logError' 
   const saveStatus = createStore<SaveStatus>(() => ({ hasUnsavedChanges: false, retryFailedWrites }));
   let writeQueue = Promise.resolve();
 
-  async function readRecord<Data>({ key, formatVersion, schema }: RecordDefinition<Data>) {
+  async function readRecord<Data>(definition: RecordDefinition<Data>) {
+    const { key } = definition;
     try {
       const text = await storage.getItem(key);
-      if (text === null) return null;
-      const envelopeSchema = z.object({ formatVersion: z.literal(formatVersion), data: z.unknown() });
-      return schema.parse(envelopeSchema.parse(JSON.parse(text)).data);
+      return text === null ? null : parseRecord(definition, text);
     } catch (error) {
       logError(`Reading key "${key}"`, error);
       unreadableKeys.add(key);

@@ -1,11 +1,26 @@
-import { impactAsync, ImpactFeedbackStyle, notificationAsync, NotificationFeedbackType } from 'expo-haptics';
+import {
+  AndroidHaptics,
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+  performAndroidHapticsAsync,
+} from 'expo-haptics';
+import { Platform } from 'react-native';
 
 import type { HapticKind, Haptics } from '@/services/haptics';
 
 import { logError } from './errorLog';
 
+/** On Android, `impactAsync` vibrates even if the user has turned touch feedback off. */
+function playButtonHaptic(): Promise<void> {
+  return Platform.OS === 'android'
+    ? performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+    : impactAsync(ImpactFeedbackStyle.Light);
+}
+
 const PLAY_FUNCTIONS: Record<HapticKind, () => Promise<void>> = {
-  light: () => impactAsync(ImpactFeedbackStyle.Light),
+  light: playButtonHaptic,
   medium: () => impactAsync(ImpactFeedbackStyle.Medium),
   success: () => notificationAsync(NotificationFeedbackType.Success),
 };

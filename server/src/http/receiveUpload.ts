@@ -27,6 +27,15 @@ const MAX_HEADER_LENGTH_BYTES = 256;
 const TOO_LARGE_MESSAGE = `${PHOTO_PART_NAME}: must be at most ${MAX_PHOTO_SIZE_MB} MB (${MAX_PHOTO_SIZE_BYTES} bytes)`;
 const FILE_COUNT_MESSAGE = `The body must have exactly one file part, named ${PHOTO_PART_NAME}`;
 
+/** Rethrows the multipart parser's untyped errors as 400. An error of the consumer is not affected. */
+async function* convertParserErrors<Item>(parserOutput: AsyncIterable<Item>): AsyncGenerator<Item> {
+  try {
+    yield* parserOutput;
+  } catch (error) {
+    throw new HttpError(400, `Invalid multipart body: ${(error as Error).message}`);
+  }
+}
+
 /** Throws a 415 error unless `leadingBytes` have the signature of a format that the solver can read. */
 function detectExtension(leadingBytes: Buffer): string {
   const format = leadingBytes.length < MIN_HEADER_LENGTH_BYTES ? null : detectPhotoFormat(leadingBytes);
@@ -42,7 +51,7 @@ async function receivePhoto({ file }: MultipartFile, writePhoto: WritePhoto): Pr
   let sizeBytes = 0;
 
   async function* inspectChunks(): AsyncGenerator<Buffer> {
-    for await (const chunk of file as AsyncIterable<Buffer>) {
+    for await (const chunk of convertParserErrors<Buffer>(file)) {
       if (file.truncated) return;
       if (sizeBytes < MAX_HEADER_LENGTH_BYTES) leadingChunks.push(chunk);
       sizeBytes += chunk.length;
@@ -62,7 +71,7 @@ async function receiveParts(request: FastifyRequest, writePhoto: WritePhoto): Pr
   const fields = new Map<string, unknown>();
   let photo: PhotoMetadata | null = null;
 
-  for await (const part of request.parts({ limits: MULTIPART_LIMITS })) {
+  for await (const part of convertParserErrors(request.parts({ limits: MULTIPART_LIMITS }))) {
     if (part.type === 'file') {
       if (photo || part.fieldname !== PHOTO_PART_NAME) throw new HttpError(400, FILE_COUNT_MESSAGE);
       photo = await receivePhoto(part, writePhoto);
@@ -76,11 +85,6 @@ async function receiveParts(request: FastifyRequest, writePhoto: WritePhoto): Pr
   return { ...parseRequestInput(chartPhotoFieldsSchema, Object.fromEntries(fields)), ...photo };
 }
 
-/** The multipart parser throws untyped errors. A file system error, which must give a 500, has `syscall`. */
-function isParserError(error: unknown): error is Error {
-  return error instanceof Error && !(error instanceof HttpError) && !('syscall' in error);
-}
-
 /** Streams the photo to `writePhoto`. Parts may come in any order. Invalid input rejects with 400, 413 or 415. */
 export async function receiveUpload(request: FastifyRequest, writePhoto: WritePhoto): Promise<Upload> {
   if (Number(request.headers['content-length']) > MAX_PHOTO_SIZE_BYTES + MAX_MULTIPART_OVERHEAD_BYTES) {
@@ -92,6 +96,6 @@ export async function receiveUpload(request: FastifyRequest, writePhoto: WritePh
   } catch (error) {
     // A client that reads the response only after sending its body would block unless the rest is discarded.
     request.raw.unpipe().resume();
-    throw isParserError(error) ? new HttpError(400, `Invalid multipart body: ${error.message}`) : error;
+    throw error;
   }
 }

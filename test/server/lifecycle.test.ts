@@ -1,4 +1,6 @@
+import { once } from 'node:events';
 import { rename } from 'node:fs/promises';
+import { type AddressInfo, createServer } from 'node:net';
 import path from 'node:path';
 
 import { MS_PER_MINUTE } from '@/core/time/intervals';
@@ -46,9 +48,11 @@ describe('startup', () => {
   });
 
   it('fails with one line if PORT is in use', async () => {
-    const { url } = await fixture.startServer();
+    const otherServer = createServer().listen(0, '127.0.0.1');
+    await once(otherServer, 'listening');
+    const { port } = otherServer.address() as AddressInfo;
 
-    await expectStartupFailure({ PORT: new URL(url).port }, 'PORT');
+    await expectStartupFailure({ PORT: String(port) }, 'PORT').finally(() => otherServer.close());
   });
 });
 

@@ -25,7 +25,7 @@ const HEADLINES: Record<OfferReason, { title: string; message?: string }> = {
   },
 };
 
-/** The plans, and the outcome of a purchase that granted nothing. */
+/** An unsuccessful purchase's notice replaces the benefits, so that the button stays in view on a small phone. */
 export function OfferPanel({ reason }: { reason: OfferReason }) {
   const { services, stores, recordUsage } = useApp();
   const [outcome, setOutcome] = useState<keyof typeof PURCHASE_OUTCOME_TEXT | null>(null);
@@ -44,12 +44,13 @@ export function OfferPanel({ reason }: { reason: OfferReason }) {
 
   return (
     <PaywallPanel {...HEADLINES[reason]}>
-      <BenefitList />
-      {outcome && (
+      {outcome ? (
         <Banner
           {...PURCHASE_OUTCOME_TEXT[outcome]}
           tone={outcome === 'cancelled' ? 'information' : 'warning'}
         />
+      ) : (
+        <BenefitList />
       )}
       <View>
         <PlanPicker key={reloadCount} onPurchase={purchaseProduct} onReload={reloadPlans} />

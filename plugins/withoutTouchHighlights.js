@@ -10,7 +10,12 @@ const THEME_COLORS = {
 function setThemeColors(config) {
   const { assignStylesValue, getAppThemeGroup } = AndroidConfig.Styles;
   for (const [name, value] of Object.entries(THEME_COLORS)) {
-    config.modResults = assignStylesValue(config.modResults, { add: true, parent: getAppThemeGroup(), name, value });
+    config.modResults = assignStylesValue(config.modResults, {
+      add: true,
+      parent: getAppThemeGroup(),
+      name,
+      value,
+    });
   }
   return config;
 }

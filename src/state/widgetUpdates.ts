@@ -1,34 +1,19 @@
-import type { StoreApi } from 'zustand';
-
 import { createObservingSite } from '@/core/astronomy/observingSite';
 import { describePlanPlace } from '@/core/reminders/planPlace';
 import { getUtcDate } from '@/core/time/localDates';
 import { NO_PLACE_CONTENT } from '@/core/widgets/widgetContent';
 import type { WidgetEntry } from '@/core/widgets/widgetSchema';
 import { generateWidgetEntries, getTimelineSearchWindow } from '@/core/widgets/widgetTimeline';
-import type { Services } from '@/services/services';
 import { combineSubscriptions, type Unsubscribe } from '@/services/subscriptions';
 
-import type { LocationState } from './locationStore';
-import type { SettingsState } from './settingsStore';
-import { type EventSearchContext, findEventsInSlices, yieldInForeground } from './slicedEventSearch';
-import type { WidgetState } from './widgetStore';
-
-/** The part of `AppModel` that widget updates use. */
-interface WidgetContext extends EventSearchContext {
-  readonly services: Pick<Services, 'logError' | 'widgets'>;
-  readonly stores: EventSearchContext['stores'] & {
-    readonly location: StoreApi<LocationState>;
-    readonly settings: StoreApi<SettingsState>;
-    readonly widgets: StoreApi<WidgetState>;
-  };
-}
+import type { AppModel } from './appModel';
+import { findEventsInSlices, yieldInForeground } from './slicedEventSearch';
 
 /** About 1 km, so that the noise of a device fix causes no rebuild. */
 const COORDINATE_DECIMAL_COUNT = 2;
 
 /** Returns a key that changes when the entries must be rebuilt: with any of their inputs, and daily. */
-function getBuildKey({ environment, location, widgets }: WidgetContext['stores']): string {
+function getBuildKey({ environment, location, widgets }: AppModel['stores']): string {
   const { nowMs, phoneTimeZone, uses24HourClock } = environment.getState();
   const { ownPlace } = location.getState();
   const placeFields = ownPlace && [
@@ -43,8 +28,8 @@ function getBuildKey({ environment, location, widgets }: WidgetContext['stores']
 }
 
 /** Builds the entries for the own place in slices. Returns null once `signal` is aborted. */
-async function buildEntries(context: WidgetContext, signal: AbortSignal): Promise<WidgetEntry[] | null> {
-  const { environment, location } = context.stores;
+async function buildEntries(appModel: AppModel, signal: AbortSignal): Promise<WidgetEntry[] | null> {
+  const { environment, location } = appModel.stores;
   await yieldInForeground(environment);
   if (signal.aborted) return null;
   const { nowMs, phoneTimeZone, uses24HourClock } = environment.getState();
@@ -52,9 +37,9 @@ async function buildEntries(context: WidgetContext, signal: AbortSignal): Promis
   if (!ownPlace) return [{ startMs: nowMs, content: NO_PLACE_CONTENT }];
 
   const searchWindow = getTimelineSearchWindow(nowMs);
-  const events = await findEventsInSlices(context, ownPlace, searchWindow, signal);
+  const events = await findEventsInSlices(appModel, ownPlace, searchWindow, signal);
   if (!events) return null;
-  const ephemeris = await context.data.loadEphemeris(searchWindow);
+  const ephemeris = await appModel.data.loadEphemeris(searchWindow);
   const site = createObservingSite(ownPlace);
   const placeName = describePlanPlace(ownPlace, phoneTimeZone, searchWindow);
   const entries: WidgetEntry[] = [];
@@ -66,16 +51,16 @@ async function buildEntries(context: WidgetContext, signal: AbortSignal): Promis
   return entries;
 }
 
-function startBuild(context: WidgetContext) {
+function startBuild(appModel: AppModel) {
   const abortController = new AbortController();
-  const pendingEntries = buildEntries(context, abortController.signal);
-  return { key: getBuildKey(context.stores), abortController, pendingEntries };
+  const pendingEntries = buildEntries(appModel, abortController.signal);
+  return { key: getBuildKey(appModel.stores), abortController, pendingEntries };
 }
 
 /** Publishes the widget timeline after the first frame, and again whenever its content or palette changes. */
-export function startWidgetUpdates(context: WidgetContext): Unsubscribe {
-  const { services, stores } = context;
-  let build = startBuild(context);
+export function startWidgetUpdates(appModel: AppModel): Unsubscribe {
+  const { services, stores } = appModel;
+  let build = startBuild(appModel);
 
   async function publishBuild(): Promise<void> {
     const { abortController, pendingEntries } = build;
@@ -93,7 +78,7 @@ export function startWidgetUpdates(context: WidgetContext): Unsubscribe {
   function rebuildIfStale(): void {
     if (getBuildKey(stores) === build.key) return;
     build.abortController.abort();
-    build = startBuild(context);
+    build = startBuild(appModel);
     void publishBuild();
   }
 

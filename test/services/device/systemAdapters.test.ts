@@ -1,15 +1,31 @@
+import { Asset } from 'expo-asset';
+import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
 import { getCalendars, getLocales } from 'expo-localization';
 import { NavigationBar } from 'expo-navigation-bar';
 import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import { setStatusBarHidden } from 'expo-status-bar';
 import { AppState, type AppStateStatus, Platform } from 'react-native';
 
+import { readBundledAsset } from '@/services/device/assetBytes';
 import { deviceClock } from '@/services/device/clock';
 import { deviceInfo } from '@/services/device/deviceInfo';
 import { deviceDisplay } from '@/services/device/display';
+import { deviceHaptics } from '@/services/device/haptics';
 import { deviceLifecycle } from '@/services/device/lifecycle';
 import { deviceNetwork } from '@/services/device/network';
 
+import { contentsByUri } from './mockFileSystem';
+
+// The package does not export the wrapper of its native module.
+jest.mock('../../../node_modules/expo-asset/build/ExpoAsset', () => ({
+  downloadAsync: async (uri: string, hash: string, type: string) => `file:///cache/${hash}.${type}`,
+}));
+jest.mock('expo-file-system', () => jest.requireActual('./mockFileSystem'));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+  performAndroidHapticsAsync: jest.fn(async () => {}),
+}));
 jest.mock('expo-localization', () => ({ getCalendars: jest.fn(), getLocales: jest.fn() }));
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setHidden: jest.fn() } }));
 jest.mock('expo-network', () => ({
@@ -22,6 +38,25 @@ jest.mock('expo-status-bar', () => ({ setStatusBarHidden: jest.fn() }));
 afterEach(() => {
   jest.clearAllMocks();
   jest.useRealTimers();
+});
+
+describe('readBundledAsset', () => {
+  it('reads an image that an Android release build has as a drawable resource', async () => {
+    const bytes = Uint8Array.of(0xff, 0xd8);
+    contentsByUri.set('file:///cache/0a1b.jpg', bytes);
+    const asset = new Asset({ name: 'moon', type: 'jpg', hash: '0a1b', uri: 'assets_textures_moon' });
+    Object.assign(asset, { localUri: asset.uri, downloaded: true });
+
+    expect(await readBundledAsset(asset)).toEqual(bytes);
+  });
+});
+
+describe('deviceHaptics', () => {
+  it('gives a button the touch feedback of the platform', () => {
+    deviceHaptics.playHaptic('light');
+
+    expect(Platform.OS === 'android' ? performAndroidHapticsAsync : impactAsync).toHaveBeenCalledTimes(1);
+  });
 });
 
 describe('deviceClock', () => {

@@ -36,7 +36,7 @@ export function applyNightPalette(style: SkyStyle): SkyStyle {
     glowStrength: style.glowStrength * GLOW_FACTOR,
     bodyColorMatrix: BODY_COLOR_MATRIX,
     bodyOutline: null,
-    ground: { ...style.ground, color: '#000000', horizonLine: '#FF000066' },
+    ground: { ...style.ground, color: '#000000', horizonLine: '#FF000066', labelColor: '#F00000' },
     grid: style.grid && '#FF000038',
     labelFonts: style.labelFonts,
     labelColors: {

@@ -44,6 +44,8 @@ export interface GroundStyle {
   readonly haze: number;
   readonly hasRidges: boolean;
   readonly horizonLine: HexColor;
+  /** For the names of objects below the horizon. */
+  readonly labelColor: HexColor;
 }
 
 export interface LabelFont {

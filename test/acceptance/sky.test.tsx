@@ -35,7 +35,7 @@ it('acceptance check 1: a fresh install aimed south in the evening shows the hor
 
   expect(readFrameText('Facing')).toBe('South · 180°');
   expect(listLabelTexts(getScene())).toEqual(expect.arrayContaining(['S', 'Rigel']));
-  expect(getScene().stars.count).toBeGreaterThan(50);
+  expect(getScene().stars.length).toBeGreaterThan(50);
 });
 
 it('acceptance check 2: a frozen view ignores the phone and pans rigidly with a drag', async () => {
@@ -69,7 +69,7 @@ it('acceptance check 4: the slider’s minimum leaves only the planets', async (
 
   await sky.fireSliderEvent('slidingComplete', -1.5);
 
-  expect(getScene().stars.count).toBe(0);
+  expect(getScene().stars).toEqual([]);
   expect(listLabelTexts(getScene())).toContain('Saturn');
   expect(screen.getByRole('adjustable')).toHaveAccessibilityValue({ text: /Moon and planets only/ });
 });
@@ -79,8 +79,7 @@ it('acceptance check 4: the slider’s maximum shows dim stars', async () => {
 
   await sky.fireSliderEvent('slidingComplete', 6.5);
 
-  const { stars, catalog } = getScene();
-  expect(catalog.stars.magnitudes[stars.starIndices[stars.count - 1]]).toBeGreaterThan(6.3);
+  expect(Math.max(...getScene().stars.map(({ magnitude }) => magnitude))).toBeGreaterThan(6.3);
 });
 
 it('acceptance check 5: tapping a constellation’s line highlights it with its name', async () => {

@@ -27,23 +27,14 @@ function createSymbolHit(object: SkyObjectRef, distance: number, magnitude: numb
   };
 }
 
-function listStarHits({ stars, catalog, projection }: SkyScene, point: ScreenPoint): Hit[] {
-  const { count, xs, ys, starIndices } = stars;
-  const top = point.y - TAP_RADIUS;
-  const bottom = point.y + TAP_RADIUS;
-  const hits: Hit[] = [];
-  for (let index = 0; index < count; index++) {
-    const y = ys[index];
-    if (y < top || y > bottom) continue;
-    const starPoint = { x: xs[index], y };
-    if (!isInsideViewport(starPoint, projection.viewport)) continue;
-    hits.push({
-      object: { kind: 'star', id: catalog.stars.hipIds[starIndices[index]] },
-      distance: computeDistance(point, starPoint),
-      magnitude: catalog.stars.magnitudes[starIndices[index]],
-    });
-  }
-  return hits;
+function listStarHits({ stars, projection }: SkyScene, point: ScreenPoint): Hit[] {
+  return stars
+    .filter((star) => Math.abs(star.y - point.y) <= TAP_RADIUS && isInsideViewport(star, projection.viewport))
+    .map((star) => ({
+      object: { kind: 'star', id: star.hipId },
+      distance: computeDistance(point, star),
+      magnitude: star.magnitude,
+    }));
 }
 
 function findBestHit(scene: SkyScene, point: ScreenPoint): Hit | undefined {

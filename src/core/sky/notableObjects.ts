@@ -2,7 +2,6 @@ import { getObjectName } from '@/core/catalog/description';
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
 
 import { computeAltitudeSine, isInsideViewport, type ScreenPoint } from './projection';
-import { getStarCircle } from './scene/stars';
 import type { SkyScene } from './scene/types';
 
 export interface NotableObject {
@@ -17,15 +16,11 @@ function isVisible({ projection }: SkyScene, point: ScreenPoint): boolean {
 }
 
 function listNamedStars(scene: SkyScene): SkyObjectRef[] {
-  const { stars, catalog } = scene;
-  const objects: SkyObjectRef[] = [];
-  for (let index = 0; index < stars.count && objects.length < MAX_COUNT_PER_KIND; index++) {
-    const id = catalog.stars.hipIds[stars.starIndices[index]];
-    if (catalog.starNames[id] && isVisible(scene, getStarCircle(stars, index))) {
-      objects.push({ kind: 'star', id });
-    }
-  }
-  return objects;
+  return scene.stars
+    .filter((star) => scene.catalog.starNames[star.hipId] && isVisible(scene, star))
+    .sort((a, b) => a.magnitude - b.magnitude)
+    .slice(0, MAX_COUNT_PER_KIND)
+    .map(({ hipId }) => ({ kind: 'star', id: hipId }));
 }
 
 /**

@@ -40,16 +40,27 @@ export function computeViewRadiusRad({ viewport, scale }: SkyProjection, margin 
   return 2 * Math.atan(Math.hypot(viewport.width / 2 + margin, viewport.height / 2 + margin) / scale);
 }
 
-/** Returns the position of a unit vector in camera axes, which may be far outside the viewport. */
-export function projectCameraToScreen({ viewport, scale }: SkyProjection, { x, y, z }: Vector3): ScreenPoint {
-  if (1 - z < MIN_PROJECTION_DIVISOR) return { x: scale / MIN_PROJECTION_DIVISOR, y: viewport.height / 2 };
-  const factor = scale / (1 - z);
-  return { x: viewport.width / 2 + x * factor, y: viewport.height / 2 - y * factor };
+/** Returns the position of a unit vector in the frame that `frameToCamera` rotates. It is a hot path, so it is inlined. */
+export function projectToScreen(
+  { viewport, scale }: SkyProjection,
+  frameToCamera: Matrix3,
+  { x, y, z }: Vector3,
+): ScreenPoint {
+  const right = frameToCamera[0];
+  const up = frameToCamera[1];
+  const back = frameToCamera[2];
+  const divisor = 1 - (back.x * x + back.y * y + back.z * z);
+  if (divisor < MIN_PROJECTION_DIVISOR) return { x: scale / MIN_PROJECTION_DIVISOR, y: viewport.height / 2 };
+  const factor = scale / divisor;
+  return {
+    x: viewport.width / 2 + (right.x * x + right.y * y + right.z * z) * factor,
+    y: viewport.height / 2 - (up.x * x + up.y * y + up.z * z) * factor,
+  };
 }
 
 /** Returns the position of the unit vector `enuDirection`, which may be far outside the viewport. */
 export function projectEnuToScreen(projection: SkyProjection, enuDirection: Vector3): ScreenPoint {
-  return projectCameraToScreen(projection, transformVector(projection.enuToCamera, enuDirection));
+  return projectToScreen(projection, projection.enuToCamera, enuDirection);
 }
 
 /** Returns the unit vector, in camera axes, of the direction that is drawn at `point`. */

@@ -1,5 +1,4 @@
 import type { BodyId } from '@/core/astronomy/bodies';
-import { PLANET_PHASE_ANGLE_RAD } from '@/core/sky/scene/bodies';
 import type { BodyDisc } from '@/core/sky/scene/types';
 import { getSkyStyle } from '@/theme/skyStyles';
 
@@ -37,6 +36,7 @@ const DISC_FRACTIONS: Record<BodyId, number> = {
 
 const UP_ANGLE_RAD = -Math.PI / 2;
 const PLANET_TILT_RAD = -0.35;
+const PLANET_PHASE_ANGLE_RAD = 0.65;
 const UPPER_LEFT_ANGLE_RAD = -0.75 * Math.PI;
 
 function computeAngles(glyph: BodyGlyph): Pick<BodyDisc, 'northAngleRad' | 'sunAngleRad' | 'phaseAngleRad'> {

@@ -42,7 +42,7 @@ export const GLOW_AXIS_RATIOS = [1, 0.65, 0.35];
 export const STAR_TIERS = [
   { maxMagnitude: 2, opacity: 1, glow: 1, hasShape: true },
   { maxMagnitude: 3, opacity: 1, glow: 0.8, hasShape: true },
-  { maxMagnitude: 4.2, opacity: 1, glow: 0.3, hasShape: true },
+  { maxMagnitude: 4.2, opacity: 1, glow: 0.45, hasShape: true },
   { maxMagnitude: 5.4, opacity: 0.9, glow: 0, hasShape: false },
   { maxMagnitude: Infinity, opacity: 0.75, glow: 0, hasShape: false },
 ];

@@ -143,7 +143,7 @@ describe('Aim', () => {
 
     await sky.pointAt(SIRIUS);
 
-    expect(getScene().stars.count).toBe(1);
+    expect(getScene().stars).toHaveLength(1);
   });
 
   it('can be cancelled', async () => {

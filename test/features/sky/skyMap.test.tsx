@@ -40,8 +40,9 @@ describe('frame loop', () => {
       await sky.pointAt({ altitudeDeg: 45, azimuthDeg: 270 });
       expect(onRender).toHaveBeenCalled();
       onRender.mockClear();
-      for (let azimuthDeg = 272; azimuthDeg <= 300; azimuthDeg += 2)
-        {sky.emitSample({ altitudeDeg: 45, azimuthDeg });}
+      for (let azimuthDeg = 272; azimuthDeg <= 300; azimuthDeg += 2) {
+        sky.emitSample({ altitudeDeg: 45, azimuthDeg });
+      }
       await sky.advanceTime();
       return onRender.mock.calls.length;
     }
@@ -293,7 +294,7 @@ describe('states', () => {
     services.readAssetBytes.mockImplementation(readAssetFile);
     await sky.pressButtons('Try again');
 
-    expect(getScene().stars.count).toBeGreaterThan(0);
+    expect(getScene().stars.length).toBeGreaterThan(0);
   });
 
   it('explains a phone date outside 1900 to 2100', async () => {

@@ -6,7 +6,7 @@ import { computeDistance } from '@/core/labels/geometry';
 import { RADIANS_PER_DEGREE } from '@/core/math/angles';
 import { transformVector } from '@/core/math/matrix3';
 import { interpolateLinear } from '@/core/math/scalars';
-import { computeSeparationDeg } from '@/core/math/vector3';
+import { computeSeparationDeg, normalizeVector, scaleVector, subtractVectors } from '@/core/math/vector3';
 
 import { computeEarthShadow } from '../eclipseAppearance';
 import { isInsideViewport, projectEnuToScreen, type ScreenPoint } from '../projection';
@@ -33,14 +33,14 @@ const PLANET_RADII: Record<PlanetId, number> = {
 /** The Sun and Moon share one enlargement, to a radius of about 16, which keeps annular eclipses annular. */
 const SUN_AND_MOON_POINTS_PER_DEGREE = 61;
 
-/** Planets are shaded at a fixed phase: a true crescent would make Venus look faint when it is brightest. */
-export const PLANET_PHASE_ANGLE_RAD = 0.65;
-
 /** Discs are displaced while they are closer than this multiple of the sum of their radii. */
 const DISPLACEMENT_RANGE = 1.7;
 
 /** The glow of a body extends to this many radii. */
 export const BODY_GLOW_RADII = 5;
+
+/** A body this many points outside the viewport neither glows into it nor displaces a body that does. */
+const CULL_MARGIN = 150;
 
 function computeDrawnRadius({ bodyId, angularRadiusDeg }: BodyPosition): number {
   return isPlanet(bodyId) ? PLANET_RADII[bodyId] : angularRadiusDeg * SUN_AND_MOON_POINTS_PER_DEGREE;
@@ -85,13 +85,21 @@ function projectEarthShadow(context: FrameContext, moon: BodyPosition): DiscShad
   };
 }
 
+/** Returns the angle at `body` between the Sun and the observer. */
+function computePhaseAngleRad(body: BodyPosition, sun: BodyPosition): number {
+  const sunToBody = subtractVectors(
+    scaleVector(body.directionEnu, body.distanceAu),
+    scaleVector(sun.directionEnu, sun.distanceAu),
+  );
+  return computeSeparationDeg(normalizeVector(sunToBody), body.directionEnu) * RADIANS_PER_DEGREE;
+}
+
 /** The Moon's axis is within 2° of the ecliptic pole, which also serves for the planets' symbols. */
 const ECLIPTIC_POLE_J2000 = convertEquatorialToVector({ raDeg: 270, decDeg: 90 - J2000_OBLIQUITY_DEG });
 
 function createDisc(context: FrameContext, { position, radius, drawnPoint }: PlacedBody): BodyDisc {
   const { bodyId, directionEnu } = position;
   const { bodies, j2000ToEnu } = context.request.state;
-  const elongationRad = computeSeparationDeg(directionEnu, bodies.sun.directionEnu) * RADIANS_PER_DEGREE;
   return {
     bodyId,
     x: drawnPoint.x,
@@ -103,7 +111,7 @@ function createDisc(context: FrameContext, { position, radius, drawnPoint }: Pla
       transformVector(j2000ToEnu, ECLIPTIC_POLE_J2000),
     ),
     sunAngleRad: computeScreenAngleRad(context, directionEnu, bodies.sun.directionEnu),
-    phaseAngleRad: bodyId === 'moon' ? Math.PI - elongationRad : PLANET_PHASE_ANGLE_RAD,
+    phaseAngleRad: bodyId === 'sun' ? 0 : computePhaseAngleRad(position, bodies.sun),
     earthShadow: bodyId === 'moon' ? projectEarthShadow(context, position) : null,
   };
 }
@@ -115,6 +123,7 @@ export function projectBodies(context: FrameContext): BodyDisc[] {
   for (const bodyId of BODY_IDS) {
     const position = context.request.state.bodies[bodyId];
     const truePoint = projectEnuToScreen(projection, position.directionEnu);
+    if (!isInsideViewport(truePoint, projection.viewport, CULL_MARGIN * symbolScale)) continue;
     const body = {
       position,
       radius: computeDrawnRadius(position) * symbolScale,

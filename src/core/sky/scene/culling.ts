@@ -10,11 +10,11 @@ export interface SphericalCap extends Vector3 {
   readonly sinRadius: number;
 }
 
-/** A partition of the stars into cells about 15° across. */
-export interface StarCells {
-  readonly caps: readonly SphericalCap[];
-  /** Indices into `caps` by `starIndex`. */
-  readonly cellIndices: readonly number[];
+/** The stars of a region about 15° across. */
+interface StarCell {
+  readonly cap: SphericalCap;
+  /** Brightest first. */
+  readonly starIndices: readonly number[];
 }
 
 /** The cells are the cubes of a grid with this many steps per unit that the unit sphere passes through. */
@@ -33,20 +33,20 @@ export function computeBoundingCap(directions: readonly Vector3[]): SphericalCap
   };
 }
 
-export function partitionStars(stars: StarTable): StarCells {
-  const quantize = (coordinate: number) => Math.floor((coordinate + 1) * GRID_STEPS_PER_UNIT);
-  const stepCount = quantize(1) + 1;
-  const cellIndexByKey: Partial<Record<number, number>> = {};
-  const cells: Vector3[][] = [];
-  const cellIndices = Array.from({ length: stars.count }, (_, starIndex) => {
-    const direction = getStarVector(stars, starIndex);
-    const key =
-      (quantize(direction.x) * stepCount + quantize(direction.y)) * stepCount + quantize(direction.z);
-    cellIndexByKey[key] ??= cells.push([]) - 1;
-    cells[cellIndexByKey[key]].push(direction);
-    return cellIndexByKey[key];
+export function partitionStars(stars: StarTable): StarCell[] {
+  const getGridStep = (coordinate: number) => Math.floor((coordinate + 1) * GRID_STEPS_PER_UNIT);
+  const stepCount = getGridStep(1) + 1;
+  const directions = Array.from({ length: stars.count }, (_, starIndex) => getStarVector(stars, starIndex));
+  const starIndicesByCube: Record<number, number[]> = {};
+  directions.forEach(({ x, y, z }, starIndex) => {
+    const cubeIndex = (getGridStep(x) * stepCount + getGridStep(y)) * stepCount + getGridStep(z);
+    starIndicesByCube[cubeIndex] ??= [];
+    starIndicesByCube[cubeIndex].push(starIndex);
   });
-  return { caps: cells.map(computeBoundingCap), cellIndices };
+  return Object.values(starIndicesByCube).map((starIndices) => ({
+    cap: computeBoundingCap(starIndices.map((starIndex) => directions[starIndex])),
+    starIndices,
+  }));
 }
 
 /** Returns a test that is false only for a cap that lies outside the viewport extended by `margin` points. */
@@ -60,14 +60,14 @@ export function createCapTest(
   const viewRadiusRad = computeViewRadiusRad(projection, margin);
   const cosViewRadius = Math.cos(viewRadiusRad);
   const sinViewRadius = Math.sin(viewRadiusRad);
+  const [right, up, back] = j2000ToCamera;
 
-  return (cap) => {
-    const { cosRadius, sinRadius } = cap;
-    const depth = computeDotProduct(j2000ToCamera[2], cap);
+  return ({ x, y, z, cosRadius, sinRadius }) => {
+    const depth = back.x * x + back.y * y + back.z * z;
     if (-depth < cosViewRadius * cosRadius - sinViewRadius * sinRadius) return false;
     // A straight edge of the viewport is a circle on the sky, so each edge is a comparison of two caps.
-    const offsetX = Math.abs(computeDotProduct(j2000ToCamera[0], cap)) - sinRadius;
-    const offsetY = Math.abs(computeDotProduct(j2000ToCamera[1], cap)) - sinRadius;
+    const offsetX = Math.abs(right.x * x + right.y * y + right.z * z) - sinRadius;
+    const offsetY = Math.abs(up.x * x + up.y * y + up.z * z) - sinRadius;
     const divisor = cosRadius - depth;
     return offsetX * scale <= halfWidth * divisor && offsetY * scale <= halfHeight * divisor;
   };

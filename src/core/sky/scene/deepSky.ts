@@ -2,7 +2,7 @@ import { convertEquatorialToVector } from '@/core/astronomy/coordinates';
 import type { DeepSkyObject } from '@/core/catalog/catalog';
 import { RADIANS_PER_DEGREE } from '@/core/math/angles';
 import { transformVector } from '@/core/math/matrix3';
-import { computeDotProduct } from '@/core/math/vector3';
+import { computeDotProduct, type Vector3 } from '@/core/math/vector3';
 
 import { isInsideViewport } from '../projection';
 import { isDarkEnoughForDeepSky } from '../skyState';
@@ -21,10 +21,13 @@ function isShown({ request, pinnedObjects }: FrameContext, object: DeepSkyObject
   );
 }
 
-function projectObject(context: FrameContext, object: DeepSkyObject): DeepSkySymbol | null {
-  const direction = convertEquatorialToVector(object);
+function projectObject(
+  context: FrameContext,
+  object: DeepSkyObject,
+  direction: Vector3,
+): DeepSkySymbol | null {
   const depth = computeDotProduct(context.j2000ToCamera[2], direction);
-  if (depth > 0) return null;
+  if (depth > 0 || !isShown(context, object)) return null;
 
   const { scale, viewport } = context.projection;
   const semiMajorAxis = ((object.majorAxisDeg / 2) * RADIANS_PER_DEGREE * scale) / (1 - depth);
@@ -43,10 +46,13 @@ function projectObject(context: FrameContext, object: DeepSkyObject): DeepSkySym
   return { object, x: point.x, y: point.y, radius, semiMajorAxis, angleRad };
 }
 
-/** Returns the objects in view that are pinned, or that the limit magnitude and the darkness rule admit. */
-export function projectDeepSkyObjects(context: FrameContext): DeepSkySymbol[] {
-  return context.catalog.deepSkyObjects
-    .filter((object) => isShown(context, object))
-    .map((object) => projectObject(context, object))
-    .filter((symbol) => symbol !== null);
+/** Returns a function that projects the objects that are pinned, or that the limit and the darkness rule admit. */
+export function createDeepSkyProjector(
+  objects: readonly DeepSkyObject[],
+): (context: FrameContext) => DeepSkySymbol[] {
+  const directions = objects.map(convertEquatorialToVector);
+  return (context) =>
+    objects
+      .map((object, index) => projectObject(context, object, directions[index]))
+      .filter((symbol) => symbol !== null);
 }

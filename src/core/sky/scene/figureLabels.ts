@@ -43,7 +43,7 @@ const LINE_CLEARANCE = 7;
 const ANCHOR_SPACING = 60;
 const ANCHOR_INSET = 12;
 /** Limits the search for a position, which is repeated on every frame for a name that fits nowhere. */
-const MAX_ANCHOR_COUNT = 12;
+const MAX_ANCHOR_COUNT = 8;
 
 function computeLineSides(start: ScreenPoint, end: ScreenPoint, length: number): LabelSide[] {
   // A nearly horizontal line still crosses a wide label, so the label is centred only on an almost exact one.
@@ -123,13 +123,18 @@ export function createFigureLabeler(): AddFigureLabels {
 
     function addNewName(figure: ProjectedFigure): void {
       const key = `figure:${placementCount}`;
-      const anchors = listLineAnchors(context, figure);
       // A name that crossed another figure's lines would seem to belong to that figure.
       const avoidsOtherFigures = (bounds: Rectangle) =>
         figure.isHighlighted || collector.avoidsLines(bounds, figure);
+      const anchorsOnLines = new Set<LineAnchor>();
+      const addClearName = (candidate: LineAnchor) =>
+        addName(figure, key, candidate, (bounds) => {
+          anchorsOnLines.add(candidate);
+          return collector.avoidsLines(bounds);
+        });
       const anchor =
-        anchors.find((candidate) => addName(figure, key, candidate, collector.avoidsLines)) ??
-        anchors.find((candidate) => addName(figure, key, candidate, avoidsOtherFigures));
+        listLineAnchors(context, figure).find(addClearName) ??
+        Array.from(anchorsOnLines).find((candidate) => addName(figure, key, candidate, avoidsOtherFigures));
       if (!anchor) return;
       const directionCamera = unprojectScreenToCamera(context.projection, anchor.point);
       const directionJ2000 = transformVector(transposeMatrix(context.j2000ToCamera), directionCamera);

@@ -9,24 +9,25 @@ import {
 import { getFigureStarIndices } from '@/core/catalog/direction';
 import {
   computeBoundingBox,
-  computeDistance,
-  interpolatePoints,
   intersectsRectangle,
   intersectsSegment,
   type Rectangle,
 } from '@/core/labels/geometry';
 import type { Vector3 } from '@/core/math/vector3';
 
-import type { ScreenPoint } from '../projection';
+import { projectToScreen, type ScreenPoint } from '../projection';
 import { computeBoundingCap, createCapTest, type SphericalCap } from './culling';
-import { type FrameContext, projectJ2000ToScreen } from './frameContext';
+import type { FrameContext } from './frameContext';
 import { computeStarRadius } from './stars';
 import type { SceneFigure } from './types';
 
-interface FigureVertex {
-  readonly direction: Vector3;
-  /** The distance in points, at the default zoom, by which lines stop short of the star. */
-  readonly gap: number;
+interface FigureLine {
+  /** Indices into the figure's `vertices`. */
+  readonly startIndex: number;
+  readonly endIndex: number;
+  /** The distances in points, at the default zoom, by which the line stops short of its stars. */
+  readonly startGap: number;
+  readonly endGap: number;
 }
 
 /** The camera-independent geometry of one part of a constellation, in J2000. */
@@ -34,9 +35,8 @@ export interface FigureGeometry {
   readonly constellation: Constellation;
   readonly name: string;
   readonly isDrawnByDefault: boolean;
-  readonly vertices: readonly FigureVertex[];
-  /** Indices into `vertices`: the start and end of each line. */
-  readonly lineVertexIndices: readonly number[];
+  readonly vertices: readonly Vector3[];
+  readonly lines: readonly FigureLine[];
   readonly boundingCap: SphericalCap;
 }
 
@@ -61,27 +61,31 @@ function createGeometry(
   isDrawnByDefault: boolean,
 ): FigureGeometry {
   const starIndices = getFigureStarIndices(part);
-  const vertices = starIndices.map((starIndex) => ({
-    direction: getStarVector(stars, starIndex),
-    gap: Math.max(MIN_LINE_GAP, computeStarRadius(stars.magnitudes[starIndex]) + STAR_CLEARANCE),
-  }));
+  const vertices = starIndices.map((starIndex) => getStarVector(stars, starIndex));
+  const computeGap = (starIndex: number) =>
+    Math.max(MIN_LINE_GAP, computeStarRadius(stars.magnitudes[starIndex]) + STAR_CLEARANCE);
   return {
     constellation,
     name: part.name,
     isDrawnByDefault,
     vertices,
-    lineVertexIndices: part.lines.flat().map((starIndex) => starIndices.indexOf(starIndex)),
-    boundingCap: computeBoundingCap(vertices.map(({ direction }) => direction)),
+    lines: part.lines.map(([start, end]) => ({
+      startIndex: starIndices.indexOf(start),
+      endIndex: starIndices.indexOf(end),
+      startGap: computeGap(start),
+      endGap: computeGap(end),
+    })),
+    boundingCap: computeBoundingCap(vertices),
   };
 }
 
 /** Returns the geometry of every constellation and asterism, in order of label priority. */
 export function createFigureGeometries({ stars, constellations, extraAsterisms }: Catalog): FigureGeometry[] {
-  const createAll = (source: readonly Constellation[], isDrawnByDefault: boolean) =>
+  const createGeometries = (source: readonly Constellation[], isDrawnByDefault: boolean) =>
     source.flatMap((constellation) =>
       constellation.parts.map((part) => createGeometry(stars, constellation, part, isDrawnByDefault)),
     );
-  return [...createAll(constellations, true), ...createAll(extraAsterisms, false)].sort(
+  return [...createGeometries(constellations, true), ...createGeometries(extraAsterisms, false)].sort(
     (a, b) =>
       a.constellation.rank - b.constellation.rank || a.boundingCap.sinRadius - b.boundingCap.sinRadius,
   );
@@ -97,22 +101,27 @@ export function listHighlightedIds({ catalog, request, pinnedObjects }: FrameCon
   return ids;
 }
 
-function projectLines(context: FrameContext, { vertices, lineVertexIndices }: FigureGeometry): ScreenPoint[] {
-  const { width, height } = context.projection.viewport;
-  const area = { x: 0, y: 0, width, height };
-  const vertexPoints = vertices.map(({ direction }) => projectJ2000ToScreen(context, direction));
+/** Returns the ends of the lines, except those beyond one edge of the viewport. The loop is a hot path. */
+function projectLines(context: FrameContext, { vertices, lines }: FigureGeometry): ScreenPoint[] {
+  const { projection, j2000ToCamera, symbolScale } = context;
+  const { width, height } = projection.viewport;
+  const vertexPoints = vertices.map((direction) => projectToScreen(projection, j2000ToCamera, direction));
   const linePoints: ScreenPoint[] = [];
-  for (let index = 0; index < lineVertexIndices.length; index += 2) {
-    const startIndex = lineVertexIndices[index];
-    const endIndex = lineVertexIndices[index + 1];
-    const start = vertexPoints[startIndex];
-    const end = vertexPoints[endIndex];
-    if (!intersectsSegment(area, start, end)) continue;
+  for (let index = 0; index < lines.length; index++) {
+    const line = lines[index];
+    const { x: startX, y: startY } = vertexPoints[line.startIndex];
+    const { x: endX, y: endY } = vertexPoints[line.endIndex];
+    if ((startX < 0 && endX < 0) || (startX > width && endX > width)) continue;
+    if ((startY < 0 && endY < 0) || (startY > height && endY > height)) continue;
 
-    const fractionPerPoint = context.symbolScale / computeDistance(start, end);
+    const deltaX = endX - startX;
+    const deltaY = endY - startY;
+    const fractionPerPoint = symbolScale / Math.sqrt(deltaX * deltaX + deltaY * deltaY);
+    const startFraction = Math.min(line.startGap * fractionPerPoint, MAX_GAP_FRACTION);
+    const endFraction = Math.min(line.endGap * fractionPerPoint, MAX_GAP_FRACTION);
     linePoints.push(
-      interpolatePoints(start, end, Math.min(vertices[startIndex].gap * fractionPerPoint, MAX_GAP_FRACTION)),
-      interpolatePoints(end, start, Math.min(vertices[endIndex].gap * fractionPerPoint, MAX_GAP_FRACTION)),
+      { x: startX + deltaX * startFraction, y: startY + deltaY * startFraction },
+      { x: endX - deltaX * endFraction, y: endY - deltaY * endFraction },
     );
   }
   return linePoints;

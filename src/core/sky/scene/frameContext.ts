@@ -1,6 +1,6 @@
 import type { Catalog } from '@/core/catalog/catalog';
 import { getObjectKey, type SkyObjectRef } from '@/core/catalog/skyObject';
-import { type Matrix3, multiplyMatrices, transformVector } from '@/core/math/matrix3';
+import { type Matrix3, multiplyMatrices } from '@/core/math/matrix3';
 import { clampValue } from '@/core/math/scalars';
 import { addVectors, normalizeVector, scaleVector, type Vector3 } from '@/core/math/vector3';
 
@@ -8,8 +8,8 @@ import { computeEnuToCamera, DEFAULT_FOV_DEG } from '../camera';
 import {
   computeProjectionScale,
   createProjection,
-  projectCameraToScreen,
   projectEnuToScreen,
+  projectToScreen,
   type ScreenPoint,
   type SkyProjection,
 } from '../projection';
@@ -59,7 +59,7 @@ export function createFrameContext(catalog: Catalog, request: SceneRequest): Fra
 }
 
 export function projectJ2000ToScreen(context: FrameContext, directionJ2000: Vector3): ScreenPoint {
-  return projectCameraToScreen(context.projection, transformVector(context.j2000ToCamera, directionJ2000));
+  return projectToScreen(context.projection, context.j2000ToCamera, directionJ2000);
 }
 
 /** Returns the angle, clockwise from the x axis, at which the great circle to `towardEnu` leaves `fromEnu`. */

@@ -1,8 +1,8 @@
 import { convertHorizontalToEnu } from '@/core/astronomy/coordinates';
 import { LABEL_SIDES } from '@/core/labels/labelLayout';
-import type { Vector3 } from '@/core/math/vector3';
+import { computeDotProduct, type Vector3 } from '@/core/math/vector3';
 
-import { isInsideViewport, projectEnuToScreen } from '../projection';
+import { computeViewRadiusRad, isInsideViewport, projectEnuToScreen } from '../projection';
 import type { FrameContext } from './frameContext';
 import type { LabelCollector } from './labelCollector';
 import type { LabelRole } from './types';
@@ -45,9 +45,13 @@ function addMarks(
   collector: LabelCollector,
   marks: readonly HorizonMark[],
 ): void {
-  for (const { key, text, role, directionEnu } of marks) {
-    const anchor = projectEnuToScreen(projection, directionEnu);
+  const back = projection.enuToCamera[2];
+  const maxDepth = -Math.cos(computeViewRadiusRad(projection));
+  for (const mark of marks) {
+    if (computeDotProduct(back, mark.directionEnu) > maxDepth) continue;
+    const anchor = projectEnuToScreen(projection, mark.directionEnu);
     if (!isInsideViewport(anchor, projection.viewport)) continue;
+    const { key, text, role } = mark;
     const { offset, sides } = role === 'degreeMark' ? DEGREE_MARK_PLACEMENT : COMPASS_PLACEMENT;
     collector.addLabel({ key, text, role, object: null, anchor, offset, sides });
   }

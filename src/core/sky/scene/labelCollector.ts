@@ -1,7 +1,7 @@
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import type { Rectangle } from '@/core/labels/geometry';
 import { createLabelLayout, type LabelLayout, type LabelRequest } from '@/core/labels/labelLayout';
-import { clampValue, computeSmoothStep, interpolateLinear } from '@/core/math/scalars';
+import { clampValue, computeSmoothStep } from '@/core/math/scalars';
 
 import { computeAltitudeSine, isInsideViewport, type ScreenPoint } from '../projection';
 import { intersectsLines, type LineGroup } from './figures';
@@ -33,9 +33,6 @@ const DETAIL_HYSTERESIS = 0.05;
 /** A label appears only once its anchor is this far inside the viewport, and stays until the anchor leaves. */
 const ANCHOR_ENTRY_INSET = 8;
 const FADE_DURATION_MS = 260;
-const OPACITY_BELOW_HORIZON = 0.5;
-/** The sine of the altitude at which a setting object's label is fully dimmed. */
-const DIMMED_ALTITUDE_SINE = -0.03;
 
 /** Returns a function that starts the collector of each frame and carries positions and fades between frames. */
 export function createLabelCollectorFactory(): (
@@ -69,11 +66,6 @@ export function createLabelCollectorFactory(): (
       return computeSmoothStep(0, FADE_DURATION_MS, animationTimeMs - entryTimeMs);
     }
 
-    function computeHorizonOpacity(anchor: ScreenPoint): number {
-      const dimming = computeSmoothStep(0, DIMMED_ALTITUDE_SINE, computeAltitudeSine(projection, anchor));
-      return interpolateLinear(1, OPACITY_BELOW_HORIZON, dimming);
-    }
-
     function addLabel({
       key,
       text,
@@ -98,8 +90,8 @@ export function createLabelCollectorFactory(): (
         acceptsBounds,
       });
       if (!bounds) return false;
-      const opacity = advanceFade(key) * (object ? computeHorizonOpacity(anchor) : 1);
-      labels.push({ text, role, object, bounds, opacity });
+      const isBelowHorizon = object !== null && computeAltitudeSine(projection, anchor) < 0;
+      labels.push({ text, role, object, bounds, isBelowHorizon, opacity: advanceFade(key) });
       return true;
     }
 

@@ -1,16 +1,29 @@
 import { BODY_NAMES } from '@/core/astronomy/bodies';
 import { getObjectName } from '@/core/catalog/description';
 import { getObjectKey, type SkyObjectRef } from '@/core/catalog/skyObject';
-import { computeDistance, containsPoint, type Rectangle } from '@/core/labels/geometry';
+import {
+  computeDistance,
+  containsPoint,
+  createCenteredRectangle,
+  intersectsRectangle,
+  type Rectangle,
+} from '@/core/labels/geometry';
 import { POINT_LABEL_SIDES } from '@/core/labels/labelLayout';
 
 import type { FrameContext } from './frameContext';
 import type { LabelCollector } from './labelCollector';
-import { getStarCircle } from './stars';
-import { computeRing, findSymbol, getBodyCircle, type SceneSymbols } from './symbols';
-import type { ScreenCircle } from './types';
+import {
+  computeAimRing,
+  computeSelectionRing,
+  findSymbol,
+  getBodyCircle,
+  type SceneSymbols,
+} from './symbols';
+import type { SceneRequest, SceneStar, ScreenCircle } from './types';
 
 const SYMBOL_CLEARANCE = 4;
+/** A name any closer to another body would seem to be that body's. */
+const OTHER_BODY_CLEARANCE = 12;
 
 /** Stars are named down to `atDefaultZoom`, which includes Polaris, and fainter with each level of detail. */
 const STAR_LABEL_MAGNITUDE = { atDefaultZoom: 2.2, perDetailLevel: 1.3 };
@@ -22,6 +35,20 @@ const COMPANION_DISTANCE = 2;
 const DEEP_SKY_DETAIL_LEVELS = { nakedEye: -0.55, binoculars: 0.6 };
 
 type BoundsTest = (bounds: Rectangle) => boolean;
+
+export interface LabelledSymbols extends SceneSymbols {
+  /** The stars that labels name or avoid, brightest first. */
+  readonly brightStars: readonly SceneStar[];
+}
+
+function computeMaxNamedMagnitude({ detailLevel }: LabelCollector): number {
+  return STAR_LABEL_MAGNITUDE.atDefaultZoom + STAR_LABEL_MAGNITUDE.perDetailLevel * detailLevel;
+}
+
+/** Returns the magnitude of the faintest stars that labels avoid. */
+export function computeMaxReservedMagnitude(collector: LabelCollector): number {
+  return computeMaxNamedMagnitude(collector) + RESERVED_MAGNITUDE_RANGE;
+}
 
 /** Places the label on a side that passes the first possible of `preferences`, or else on any free side. */
 function addObjectLabel(
@@ -45,40 +72,51 @@ function addObjectLabel(
   if (!preferences.some(addLabel)) addLabel();
 }
 
-/** The labels of bodies and pinned objects cover a bright star only if no other side is free. */
+/** The label of a body or a pinned object covers a bright star, or adjoins another body, only if it has to. */
 function createPriorityPreferences(
   { avoidsLines }: LabelCollector,
-  { catalog, stars }: SceneSymbols,
+  { brightStars, bodies }: LabelledSymbols,
+  object: SkyObjectRef,
 ): BoundsTest[] {
-  const maxMagnitude = STAR_LABEL_MAGNITUDE.atDefaultZoom + RESERVED_MAGNITUDE_RANGE;
+  const avoidsOtherBodies = (bounds: Rectangle) =>
+    bodies.every((disc) => {
+      const halfSize = disc.radius + OTHER_BODY_CLEARANCE;
+      return (
+        disc.bodyId === object.id ||
+        !intersectsRectangle(bounds, createCenteredRectangle(disc, halfSize, halfSize))
+      );
+    });
+  const avoidsSymbols = (bounds: Rectangle) =>
+    avoidsOtherBodies(bounds) && !brightStars.some((star) => containsPoint(bounds, star));
+  return [(bounds) => avoidsSymbols(bounds) && avoidsLines(bounds), avoidsSymbols, avoidsOtherBodies];
+}
 
-  function avoidsBrightStars(bounds: Rectangle): boolean {
-    for (let index = 0; index < stars.count; index++) {
-      if (catalog.stars.magnitudes[stars.starIndices[index]] > maxMagnitude) break;
-      if (containsPoint(bounds, getStarCircle(stars, index))) return false;
-    }
-    return true;
-  }
-
-  return [(bounds) => avoidsLines(bounds) && avoidsBrightStars(bounds), avoidsBrightStars];
+/** Returns the ring around the symbol of a pinned object, or `symbol` if it has none. */
+function computeOuterCircle(
+  { selectedObject, targetObject, hasAimRing }: SceneRequest,
+  object: SkyObjectRef,
+  symbol: ScreenCircle,
+): ScreenCircle {
+  const key = getObjectKey(object);
+  if (selectedObject && getObjectKey(selectedObject) === key) return computeSelectionRing(symbol);
+  return hasAimRing && targetObject && getObjectKey(targetObject) === key ? computeAimRing(symbol) : symbol;
 }
 
 export function addPinnedLabels(
   { pinnedObjects, request }: FrameContext,
   collector: LabelCollector,
-  symbols: SceneSymbols,
+  symbols: LabelledSymbols,
 ): void {
-  const selectedKey = request.selectedObject && getObjectKey(request.selectedObject);
   for (const object of pinnedObjects) {
     const symbol = findSymbol(symbols, object);
     if (!symbol) continue;
-    const circle = getObjectKey(object) === selectedKey ? computeRing(symbol) : symbol;
+    const circle = computeOuterCircle(request, object, symbol);
     addObjectLabel(
       collector,
       object,
       getObjectName(symbols.catalog, object),
       circle,
-      createPriorityPreferences(collector, symbols),
+      createPriorityPreferences(collector, symbols, object),
     );
     if (object.kind !== 'deepSky') collector.reserveSymbol(circle.x, circle.y, circle.radius);
   }
@@ -88,41 +126,34 @@ export function reserveBodySymbols(collector: LabelCollector, { bodies }: SceneS
   for (const { x, y, radius } of bodies.map(getBodyCircle)) collector.reserveSymbol(x, y, radius);
 }
 
-export function addBodyLabels(collector: LabelCollector, symbols: SceneSymbols): void {
+export function addBodyLabels(collector: LabelCollector, symbols: LabelledSymbols): void {
   for (const disc of [...symbols.bodies].reverse()) {
+    const object = { kind: 'body', id: disc.bodyId } as const;
     addObjectLabel(
       collector,
-      { kind: 'body', id: disc.bodyId },
+      object,
       BODY_NAMES[disc.bodyId],
       getBodyCircle(disc),
-      createPriorityPreferences(collector, symbols),
+      createPriorityPreferences(collector, symbols, object),
     );
   }
 }
 
-export function addStarLabels(collector: LabelCollector, { catalog, stars, bodies }: SceneSymbols): void {
-  const { magnitudes, hipIds } = catalog.stars;
-  const { atDefaultZoom, perDetailLevel } = STAR_LABEL_MAGNITUDE;
-  const maxNamedMagnitude = atDefaultZoom + perDetailLevel * collector.detailLevel;
+export function addStarLabels(
+  collector: LabelCollector,
+  { catalog, brightStars, bodies }: LabelledSymbols,
+): void {
+  for (const { x, y, radius } of brightStars) collector.reserveSymbol(x, y, radius);
 
-  const circles: ScreenCircle[] = [];
-  for (let index = 0; index < stars.count; index++) {
-    if (magnitudes[stars.starIndices[index]] > maxNamedMagnitude + RESERVED_MAGNITUDE_RANGE) break;
-    const circle = getStarCircle(stars, index);
-    collector.reserveSymbol(circle.x, circle.y, circle.radius);
-    circles.push(circle);
-  }
-
+  const maxNamedMagnitude = computeMaxNamedMagnitude(collector);
   const coveringCircles: ScreenCircle[] = [...bodies];
-  circles.forEach((circle, index) => {
-    const starIndex = stars.starIndices[index];
-    const object = { kind: 'star', id: hipIds[starIndex] } as const;
-    const name = catalog.starNames[object.id];
-    if (!name || magnitudes[starIndex] > maxNamedMagnitude) return;
-    if (coveringCircles.some((other) => computeDistance(circle, other) < other.radius)) return;
-    addObjectLabel(collector, object, name, circle);
-    coveringCircles.push({ x: circle.x, y: circle.y, radius: COMPANION_DISTANCE });
-  });
+  for (const star of brightStars) {
+    if (star.magnitude > maxNamedMagnitude) break;
+    const name = catalog.starNames[star.hipId];
+    if (!name || coveringCircles.some((other) => computeDistance(star, other) < other.radius)) continue;
+    addObjectLabel(collector, { kind: 'star', id: star.hipId }, name, star);
+    coveringCircles.push({ x: star.x, y: star.y, radius: COMPANION_DISTANCE });
+  }
 }
 
 export function addDeepSkyLabels(collector: LabelCollector, { deepSkySymbols }: SceneSymbols): void {

@@ -1,7 +1,7 @@
 import type { Catalog } from '@/core/catalog/catalog';
 
 import { projectBodies } from './bodies';
-import { projectDeepSkyObjects } from './deepSky';
+import { createDeepSkyProjector } from './deepSky';
 import { createFigureLabeler } from './figureLabels';
 import { createFigureGeometries, listHighlightedIds, type ProjectedFigure, projectFigures } from './figures';
 import { createFrameContext, type FrameContext } from './frameContext';
@@ -12,14 +12,16 @@ import {
   addDeepSkyLabels,
   addPinnedLabels,
   addStarLabels,
+  computeMaxReservedMagnitude,
+  type LabelledSymbols,
   reserveBodySymbols,
 } from './objectLabels';
 import { projectStarHop } from './starHop';
 import { createStarProjector } from './stars';
-import { computeRing, findSymbol, type SceneSymbols } from './symbols';
+import { computeSelectionRing, findSymbol } from './symbols';
 import type { LabelMetrics, SceneRequest, SkyScene } from './types';
 
-/** Culls, projects and labels the sky. It keeps buffers and label positions between frames: use one per view. */
+/** Culls, projects and labels the sky. It keeps its stars and label positions between frames: use one per view. */
 export interface SceneBuilder {
   /** Throws a `RangeError` if `request` refers to an object that is not in the catalog. */
   buildScene(request: SceneRequest, labelMetrics: LabelMetrics): SkyScene;
@@ -28,12 +30,13 @@ export interface SceneBuilder {
 export function createSceneBuilder(catalog: Catalog): SceneBuilder {
   const figureGeometries = createFigureGeometries(catalog);
   const projectStars = createStarProjector(catalog.stars);
+  const projectDeepSkyObjects = createDeepSkyProjector(catalog.deepSkyObjects);
   const createLabelCollector = createLabelCollectorFactory();
   const addFigureLabels = createFigureLabeler();
 
   function addLabels(
     context: FrameContext,
-    symbols: SceneSymbols,
+    symbols: LabelledSymbols,
     figures: readonly ProjectedFigure[],
     collector: LabelCollector,
     metrics: LabelMetrics,
@@ -65,19 +68,23 @@ export function createSceneBuilder(catalog: Catalog): SceneBuilder {
   function buildScene(request: SceneRequest, labelMetrics: LabelMetrics): SkyScene {
     const { state, selectedObject = null, targetObject } = request;
     const context = createFrameContext(catalog, request);
-    const stars = projectStars(context);
+    const { stars, pinnedStars, listBrightStars } = projectStars(context);
     const bodies = projectBodies(context);
     const deepSkySymbols = projectDeepSkyObjects(context);
-    const symbols = { catalog, stars, bodies, deepSkySymbols };
+    const symbols = { catalog, stars: pinnedStars, bodies, deepSkySymbols };
     const highlightedIds = listHighlightedIds(context);
     const figures = projectFigures(context, figureGeometries, highlightedIds);
     const starHop = projectStarHop(context, symbols);
     const starHopLines = { linePoints: starHop.currentPoints, bounds: { x: 0, y: 0, ...request.viewport } };
     const collector = createLabelCollector(context, labelMetrics, [...figures, starHopLines]);
-    addLabels(context, symbols, figures, collector, labelMetrics);
+    const brightStars = listBrightStars(computeMaxReservedMagnitude(collector));
+    addLabels(context, { ...symbols, brightStars }, figures, collector, labelMetrics);
     const selectedSymbol = selectedObject && findSymbol(symbols, selectedObject);
     return {
-      ...symbols,
+      catalog,
+      stars,
+      bodies,
+      deepSkySymbols,
       state,
       projection: context.projection,
       figures,
@@ -85,7 +92,7 @@ export function createSceneBuilder(catalog: Catalog): SceneBuilder {
       starHop,
       labels: collector.labels,
       selectedObject,
-      selectionRing: selectedSymbol && computeRing(selectedSymbol),
+      selectionRing: selectedSymbol && computeSelectionRing(selectedSymbol),
       targetSymbol: targetObject ? findSymbol(symbols, targetObject) : null,
       isAnimating: collector.isAnimating(),
     };

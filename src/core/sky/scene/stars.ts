@@ -1,26 +1,40 @@
-import { getStarIndex, getStarVector, type StarTable } from '@/core/catalog/catalog';
+import { getStarIndex, type StarTable } from '@/core/catalog/catalog';
 import { clampValue } from '@/core/math/scalars';
 
-import { isInsideViewport } from '../projection';
-import { createCapTest, partitionStars, type StarCells } from './culling';
+import { isInsideViewport, type Viewport } from '../projection';
+import { createCapTest, partitionStars } from './culling';
 import { type FrameContext, projectJ2000ToScreen } from './frameContext';
-import type { ScreenCircle, StarField } from './types';
+import type { SceneStar } from './types';
 
-interface StarGeometry {
-  /** The radii at the default zoom, by `starIndex`. */
-  readonly baseRadii: readonly number[];
-  readonly cells: StarCells;
+/** A star with its J2000 unit vector. Each frame overwrites the circle, so that it allocates nothing per star. */
+interface StarRecord extends SceneStar {
+  readonly directionX: number;
+  readonly directionY: number;
+  readonly directionZ: number;
+  /** At the default zoom. */
+  readonly baseRadius: number;
+  x: number;
+  y: number;
+  radius: number;
 }
 
-const STAR_RADIUS = { atMagnitudeZero: 3.9, ratioPerMagnitude: 0.715, minimum: 0.6, maximum: 4.6 };
+interface ProjectedStars {
+  readonly stars: readonly SceneStar[];
+  /** Those of `stars` that are among the frame's pinned objects. */
+  readonly pinnedStars: readonly SceneStar[];
+  /** Returns the stars within the limit down to `maxMagnitude`, brightest first, without visiting the fainter ones. */
+  listBrightStars(maxMagnitude: number): SceneStar[];
+}
+
+const STAR_RADIUS = { atMagnitudeZero: 4.1, ratioPerMagnitude: 0.75, minimum: 0.6, maximum: 4.8 };
 const MIN_PINNED_RADIUS = 1.5;
 
 /** Over this many magnitudes before the limit, a star shrinks to `RADIUS_FACTOR_AT_LIMIT` of its radius. */
 const FADE_MAGNITUDE_RANGE = 0.4;
-const RADIUS_FACTOR_AT_LIMIT = 0.7;
+const RADIUS_FACTOR_AT_LIMIT = 0.75;
 
-/** The glow of a star this many points outside the viewport can still reach into it. */
-const CULL_MARGIN = 14;
+/** A bright star this many points outside the viewport can still reach into it. */
+const CULL_MARGIN = 6;
 
 /** Returns the radius in points at the default zoom. */
 export function computeStarRadius(magnitude: number): number {
@@ -28,37 +42,31 @@ export function computeStarRadius(magnitude: number): number {
   return clampValue(atMagnitudeZero * ratioPerMagnitude ** magnitude, minimum, maximum);
 }
 
-export function getStarCircle({ xs, ys, radii }: StarField, fieldIndex: number): ScreenCircle {
-  return { x: xs[fieldIndex], y: ys[fieldIndex], radius: radii[fieldIndex] };
+function createStarRecord({ hipIds, magnitudes, unitVectors }: StarTable, starIndex: number): StarRecord {
+  return {
+    directionX: unitVectors[3 * starIndex],
+    directionY: unitVectors[3 * starIndex + 1],
+    directionZ: unitVectors[3 * starIndex + 2],
+    magnitude: magnitudes[starIndex],
+    hipId: hipIds[starIndex],
+    starIndex,
+    baseRadius: computeStarRadius(magnitudes[starIndex]),
+    x: 0,
+    y: 0,
+    radius: 0,
+  };
 }
 
-/** Returns the star's index in the arrays of `field`, or -1 if it is not drawn. */
-export function findFieldIndex({ starIndices, count }: StarField, starIndex: number): number {
-  const fieldIndex = starIndices.indexOf(starIndex);
-  return fieldIndex < count ? fieldIndex : -1;
-}
-
-function countStarsWithinLimit({ magnitudes, count }: StarTable, limitMagnitude: number): number {
-  const storedLimit = Math.fround(limitMagnitude);
-  let low = 0;
-  let high = count;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (magnitudes[middle] <= storedLimit) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
-/** This loop runs over thousands of stars in every frame, so it inlines the projection and allocates nothing. */
-function projectBrightestStars(
+/**
+ * Updates the stars of `cells` down to `maxMagnitude`, and replaces `drawnStars` with those in view. It is the hottest
+ * loop of a frame, so it calls no function and avoids `for…of`, whose implicit `try` disables Hermes' optimizer.
+ */
+function projectCells(
   context: FrameContext,
-  starCount: number,
-  { baseRadii, cells }: StarGeometry,
-  field: StarField,
+  cells: readonly StarRecord[][],
+  maxMagnitude: number,
+  drawnStars: SceneStar[],
 ): void {
-  const { unitVectors, magnitudes } = context.catalog.stars;
-  const { starIndices, xs, ys, radii } = field;
   const { symbolScale, j2000ToCamera } = context;
   const { scale, viewport } = context.projection;
   const { x: rightX, y: rightY, z: rightZ } = j2000ToCamera[0];
@@ -66,67 +74,89 @@ function projectBrightestStars(
   const { x: backX, y: backY, z: backZ } = j2000ToCamera[2];
   const centerX = viewport.width / 2;
   const centerY = viewport.height / 2;
-  const maxOffsetX = centerX + CULL_MARGIN;
-  const maxOffsetY = centerY + CULL_MARGIN;
-  const { cellIndices } = cells;
-  const isCellInView = cells.caps.map(createCapTest(context, CULL_MARGIN));
+  const minCoordinate = -CULL_MARGIN;
+  const maxX = viewport.width + CULL_MARGIN;
+  const maxY = viewport.height + CULL_MARGIN;
   const fadeStartMagnitude = context.request.limitMagnitude - FADE_MAGNITUDE_RANGE;
-  const fadePerMagnitude = (1 - RADIUS_FACTOR_AT_LIMIT) / FADE_MAGNITUDE_RANGE;
+  const fadeSlope = (symbolScale * (1 - RADIUS_FACTOR_AT_LIMIT)) / FADE_MAGNITUDE_RANGE;
+  const fadeIntercept = symbolScale + fadeSlope * fadeStartMagnitude;
 
-  let count = 0;
-  for (let starIndex = 0; starIndex < starCount; starIndex++) {
-    if (!isCellInView[cellIndices[starIndex]]) continue;
-    const offset = 3 * starIndex;
-    const x = unitVectors[offset];
-    const y = unitVectors[offset + 1];
-    const z = unitVectors[offset + 2];
-    const factor = scale / (1 - (backX * x + backY * y + backZ * z));
-    const offsetX = (rightX * x + rightY * y + rightZ * z) * factor;
-    if (offsetX > maxOffsetX || offsetX < -maxOffsetX) continue;
-    const offsetY = (upX * x + upY * y + upZ * z) * factor;
-    if (offsetY > maxOffsetY || offsetY < -maxOffsetY) continue;
+  let drawnCount = 0;
+  for (let cellIndex = 0; cellIndex < cells.length; cellIndex++) {
+    const cell = cells[cellIndex];
+    for (let index = 0, count = cell.length; index < count; index++) {
+      const star = cell[index];
+      const { directionX, directionY, directionZ, magnitude } = star;
+      if (magnitude > maxMagnitude) break;
+      const factor = scale / (1 - (backX * directionX + backY * directionY + backZ * directionZ));
+      const x = centerX + (rightX * directionX + rightY * directionY + rightZ * directionZ) * factor;
+      star.x = x;
+      if (x < minCoordinate || x > maxX) continue;
+      const y = centerY - (upX * directionX + upY * directionY + upZ * directionZ) * factor;
+      star.y = y;
+      if (y < minCoordinate || y > maxY) continue;
 
-    const fade = (magnitudes[starIndex] - fadeStartMagnitude) * fadePerMagnitude;
-    starIndices[count] = starIndex;
-    xs[count] = centerX + offsetX;
-    ys[count] = centerY - offsetY;
-    radii[count] = baseRadii[starIndex] * symbolScale * (fade > 0 ? 1 - fade : 1);
-    count++;
+      star.radius =
+        star.baseRadius *
+        (magnitude > fadeStartMagnitude ? fadeIntercept - fadeSlope * magnitude : symbolScale);
+      drawnStars[drawnCount++] = star;
+    }
   }
-  field.count = count;
+  drawnStars.length = drawnCount;
 }
 
-function addPinnedStar(context: FrameContext, starIndex: number, baseRadius: number, field: StarField): void {
-  const point = projectJ2000ToScreen(context, getStarVector(context.catalog.stars, starIndex));
-  if (!isInsideViewport(point, context.projection.viewport, CULL_MARGIN)) return;
-  const existingIndex = findFieldIndex(field, starIndex);
-  const fieldIndex = existingIndex >= 0 ? existingIndex : field.count++;
-  field.starIndices[fieldIndex] = starIndex;
-  field.xs[fieldIndex] = point.x;
-  field.ys[fieldIndex] = point.y;
-  field.radii[fieldIndex] = Math.max(baseRadius, MIN_PINNED_RADIUS) * context.symbolScale;
+/** Updates the circle of `star`, enlarged if it is faint. Returns false if it is out of view. */
+function projectPinnedStar(context: FrameContext, star: StarRecord): boolean {
+  const point = projectJ2000ToScreen(context, { x: star.directionX, y: star.directionY, z: star.directionZ });
+  star.x = point.x;
+  star.y = point.y;
+  star.radius = Math.max(star.baseRadius, MIN_PINNED_RADIUS) * context.symbolScale;
+  return isInsideViewport(point, context.projection.viewport, CULL_MARGIN);
+}
+
+/** Call it after `projectCells`, with a `maxMagnitude` that is no fainter. */
+function selectStarsInView(
+  cells: readonly StarRecord[][],
+  maxMagnitude: number,
+  viewport: Viewport,
+): SceneStar[] {
+  const stars: SceneStar[] = [];
+  for (const cell of cells) {
+    for (const star of cell) {
+      if (star.magnitude > maxMagnitude) break;
+      if (isInsideViewport(star, viewport)) stars.push(star);
+    }
+  }
+  return stars.sort((a, b) => a.starIndex - b.starIndex);
 }
 
 /** Returns a function that projects the stars of a frame. Each call overwrites the previous result. */
-export function createStarProjector(stars: StarTable): (context: FrameContext) => StarField {
-  const geometry = {
-    baseRadii: Array.from(stars.magnitudes, computeStarRadius),
-    cells: partitionStars(stars),
-  };
-  const field: StarField = { count: 0, starIndices: [], xs: [], ys: [], radii: [] };
+export function createStarProjector(stars: StarTable): (context: FrameContext) => ProjectedStars {
+  // Records are created cell by cell, so that those which a frame visits are adjacent in memory.
+  const cells = partitionStars(stars).map(({ cap, starIndices }) => ({
+    cap,
+    records: starIndices.map((starIndex) => createStarRecord(stars, starIndex)),
+  }));
+  const records = new Array<StarRecord>(stars.count);
+  for (const record of cells.flatMap((cell) => cell.records)) records[record.starIndex] = record;
+  const drawnStars: SceneStar[] = [];
 
   return (context) => {
-    projectBrightestStars(
-      context,
-      countStarsWithinLimit(stars, context.request.limitMagnitude),
-      geometry,
-      field,
-    );
-    for (const object of context.pinnedObjects) {
-      if (object.kind !== 'star') continue;
-      const starIndex = getStarIndex(context.catalog, object.id);
-      addPinnedStar(context, starIndex, geometry.baseRadii[starIndex], field);
-    }
-    return field;
+    // The catalog stores 32-bit magnitudes.
+    const limitMagnitude = Math.fround(context.request.limitMagnitude);
+    const isInView = createCapTest(context, CULL_MARGIN);
+    const cellsInView = cells.filter((cell) => isInView(cell.cap)).map((cell) => cell.records);
+    projectCells(context, cellsInView, limitMagnitude, drawnStars);
+    const pinnedStars = context.pinnedObjects
+      .flatMap(({ kind, id }) => (kind === 'star' ? records[getStarIndex(context.catalog, id)] : []))
+      .filter((star) => projectPinnedStar(context, star));
+    drawnStars.push(...pinnedStars.filter(({ magnitude }) => magnitude > limitMagnitude));
+
+    return {
+      stars: drawnStars,
+      pinnedStars,
+      listBrightStars: (maxMagnitude) =>
+        selectStarsInView(cellsInView, Math.min(maxMagnitude, limitMagnitude), context.projection.viewport),
+    };
   };
 }

@@ -1,7 +1,5 @@
-import { getStarIndex } from '@/core/catalog/catalog';
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
 
-import { findFieldIndex, getStarCircle } from './stars';
 import type { BodyDisc, ScreenCircle, SkyScene } from './types';
 
 export type SceneSymbols = Pick<SkyScene, 'catalog' | 'stars' | 'bodies' | 'deepSkySymbols'>;
@@ -9,8 +7,8 @@ export type SceneSymbols = Pick<SkyScene, 'catalog' | 'stars' | 'bodies' | 'deep
 /** The outer radius of Saturn's rings, in radii of its disc. */
 export const SATURN_RING_RADII = 2.15;
 
-const MIN_RING_RADIUS = 14;
-const RING_CLEARANCE = 6;
+const SELECTION_RING = { minRadius: 14, clearance: 6 };
+const AIM_RING = { minRadius: 34, clearance: 14 };
 
 /** Returns the circle around a body's disc and, for Saturn, its rings. */
 export function getBodyCircle({ bodyId, x, y, radius }: BodyDisc): ScreenCircle {
@@ -19,7 +17,7 @@ export function getBodyCircle({ bodyId, x, y, radius }: BodyDisc): ScreenCircle 
 
 /** Returns the circle that `object` covers, or null if it is not drawn or is a constellation. */
 export function findSymbol(
-  { catalog, stars, bodies, deepSkySymbols }: SceneSymbols,
+  { stars, bodies, deepSkySymbols }: SceneSymbols,
   object: SkyObjectRef,
 ): ScreenCircle | null {
   switch (object.kind) {
@@ -27,10 +25,8 @@ export function findSymbol(
       const disc = bodies.find(({ bodyId }) => bodyId === object.id);
       return disc ? getBodyCircle(disc) : null;
     }
-    case 'star': {
-      const fieldIndex = findFieldIndex(stars, getStarIndex(catalog, object.id));
-      return fieldIndex >= 0 ? getStarCircle(stars, fieldIndex) : null;
-    }
+    case 'star':
+      return stars.find(({ hipId }) => hipId === object.id) ?? null;
     case 'deepSky':
       return deepSkySymbols.find((symbol) => symbol.object.id === object.id) ?? null;
     case 'constellation':
@@ -38,7 +34,11 @@ export function findSymbol(
   }
 }
 
-/** Returns the ring that marks `symbol` when it is selected. */
-export function computeRing({ x, y, radius }: ScreenCircle): ScreenCircle {
-  return { x, y, radius: Math.max(MIN_RING_RADIUS, radius + RING_CLEARANCE) };
+export function computeSelectionRing({ x, y, radius }: ScreenCircle): ScreenCircle {
+  return { x, y, radius: Math.max(SELECTION_RING.minRadius, radius + SELECTION_RING.clearance) };
+}
+
+/** Returns the ring that marks the symbol of the Aim target while the view is on target. */
+export function computeAimRing({ x, y, radius }: ScreenCircle): ScreenCircle {
+  return { x, y, radius: Math.max(AIM_RING.minRadius, radius + AIM_RING.clearance) };
 }

@@ -45,6 +45,8 @@ export interface SceneRequest {
   readonly selectedObject?: SkyObjectRef | null;
   /** Always drawn and labelled. */
   readonly targetObject?: SkyObjectRef | null;
+  /** Keeps labels outside the ring that marks the target: see `computeAimRing`. */
+  readonly hasAimRing?: boolean;
   /** The ends of its drawn legs are always drawn and labelled. */
   readonly starHopPath?: StarHopPath | null;
   /** Areas that labels avoid, such as those of controls. */
@@ -57,13 +59,10 @@ export interface ScreenCircle extends ScreenPoint {
   readonly radius: number;
 }
 
-/** The drawn stars as parallel arrays, of which the first `count` entries are valid, brightest first. */
-export interface StarField {
-  count: number;
-  readonly starIndices: number[];
-  readonly xs: number[];
-  readonly ys: number[];
-  readonly radii: number[];
+export interface SceneStar extends ScreenCircle {
+  readonly starIndex: number;
+  readonly hipId: number;
+  readonly magnitude: number;
 }
 
 /** The Earth's shadow relative to the Moon's centre, in Moon radii and screen axes. */
@@ -104,6 +103,9 @@ export interface SceneLabel {
   /** Null for a compass point or a degree mark. */
   readonly object: SkyObjectRef | null;
   readonly bounds: Rectangle;
+  /** Always false without an `object`. */
+  readonly isBelowHorizon: boolean;
+  /** Under 1 only while the label fades in. */
   readonly opacity: number;
 }
 
@@ -113,12 +115,13 @@ export interface StarHopStrokes {
   readonly currentPoints: ScreenPoint[];
 }
 
-/** One frame, in points. It is valid until its builder builds the next, which reuses the buffers of `stars`. */
+/** One frame, in points. It is valid until its builder builds the next, which reuses the objects of `stars`. */
 export interface SkyScene {
   readonly catalog: Catalog;
   readonly state: SkyState;
   readonly projection: SkyProjection;
-  readonly stars: Readonly<StarField>;
+  /** In no particular order. */
+  readonly stars: readonly SceneStar[];
   /** Farthest first. */
   readonly bodies: readonly BodyDisc[];
   readonly deepSkySymbols: readonly DeepSkySymbol[];

@@ -5,7 +5,7 @@ import { fillViewport, flattenInverseRotation, type LayerContext } from './layer
 
 /** The Milky Way and the glow of cities appear while the Sun sinks through these altitudes. */
 const NIGHTFALL_SUN_ALTITUDES_DEG = { start: -7, end: -17 };
-const MILKY_WAY_OPACITY_IN_CITY = 0.45;
+const MILKY_WAY_OPACITY_IN_CITY = 0.56;
 /** The panorama is dimmed over this range of the projection's scale, in which its pixels become visible. */
 const MILKY_WAY_ZOOM_FADE = { startScale: 1500, endScale: 5000, opacity: 0.55 };
 

@@ -28,7 +28,8 @@ function assignStarCells(
 
 export function drawStars(context: LayerContext): void {
   const { scene, resources, styleResources } = context;
-  const { count, starIndices, xs, ys, radii } = scene.stars;
+  const { stars } = scene;
+  const count = stars.length;
   const { cellsByStarIndex } = styleResources;
   const { starTransforms } = resources;
   if (cellsByStarIndex.length === 0) assignStarCells(scene.catalog.stars, styleResources);
@@ -36,12 +37,13 @@ export function drawStars(context: LayerContext): void {
 
   const cells = new Array<SkRect>(count);
   for (let index = 0; index < count; index++) {
-    const halfSize = radii[index] * STAR_CELL_RADII;
+    const { x, y, radius, starIndex } = stars[index];
+    const halfSize = radius * STAR_CELL_RADII;
     const transform = starTransforms[index];
     transform.scos = (2 * halfSize) / CELL_SIZE_PX;
-    transform.tx = xs[index] - halfSize;
-    transform.ty = ys[index] - halfSize;
-    cells[index] = cellsByStarIndex[starIndices[index]];
+    transform.tx = x - halfSize;
+    transform.ty = y - halfSize;
+    cells[index] = cellsByStarIndex[starIndex];
   }
   drawSprites(context, cells, starTransforms.slice(0, count));
 }

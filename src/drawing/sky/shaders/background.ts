@@ -26,7 +26,7 @@ float3 computeAtmosphere(float3 direction) {
   // Below the horizon the gradient is mirrored and compressed, so that no glow shows through the ground.
   float height = max(direction.z, -4.0 * direction.z);
   float3 color = mix(zenithColor.rgb, horizonColor.rgb, exp(-${HORIZON_FALLOFF} * height));
-  color = mix(color, pollutionColor.rgb, pollutionColor.a * pollutionLevel * exp(-3.5 * height));
+  color = mix(color, pollutionColor.rgb, pollutionColor.a * pollutionLevel * exp(-2.6 * height));
 
   float sunProximity = dot(direction, sunDirection) - 1.0;
   float groundShade = smoothstep(-0.15, 0.0, direction.z);

@@ -33,6 +33,10 @@ float4 computeGlow(float centerDistance) {
   return float4(glowColor.rgb, 1.0) * glowColor.a * glowStrength * falloff * window;
 }
 
+float4 computeLitSideGlow(float2 disc, float centerDistance) {
+  return computeGlow(centerDistance) * (1.0 + 0.6 * dot(disc, light.xy) / max(centerDistance, 1.0));
+}
+
 float4 blendOver(float4 top, float4 bottom) {
   return top + bottom * (1.0 - top.a);
 }
@@ -77,8 +81,7 @@ float3 computeShadowTransmission(float2 disc) {
 half4 main(float2 point) {
   float2 disc = (point - center) / radius;
   float centerDistance = length(disc);
-  // The glow of a crescent is on its lit side.
-  float4 glow = computeGlow(centerDistance) * (1.0 + 0.6 * dot(disc, light.xy) / max(centerDistance, 1.0));
+  float4 glow = computeLitSideGlow(disc, centerDistance);
   float coverage = computeCoverage(1.0 - centerDistance);
   if (coverage == 0.0) return half4(glow);
 
@@ -133,12 +136,16 @@ half4 main(float2 point) {
   float3 albedo = mix(surfaceColor.rgb, detailColor.rgb, computeMarkings(aligned, normal.z));
   // Inside a glow, a deeply shaded side would look like a hole.
   float3 ambient = mix(0.36, 0.72, glowStrength) * detailColor.rgb;
-  float4 globe = float4(albedo * mix(ambient, float3(1.0), smoothstep(-0.3, 0.95, dot(normal, light))), 1.0);
-  globe *= computeCoverage(1.0 - centerDistance);
+  float incidence = dot(normal, light);
+  // From a gibbous phase on, the shading becomes a terminator and the glow shows through the unlit side.
+  float sharpness = 1.0 - smoothstep(0.4, 0.78, light.z);
+  float sunlight = mix(smoothstep(-0.3, 0.95, incidence), smoothstep(-0.2, 0.15, incidence), sharpness);
+  float4 globe = float4(albedo * mix(ambient, float3(1.0), sunlight), 1.0);
+  globe *= computeCoverage(1.0 - centerDistance) * (1.0 - 0.85 * sharpness * (1.0 - sunlight));
 
   float4 rings = computeRings(aligned);
   globe.rgb *= 1.0 - 0.55 * step(aligned.y, 0.0) * computeRings(aligned - float2(0.0, 0.12)).a;
   float4 planet = aligned.y < 0.0 ? blendOver(rings, globe) : blendOver(globe, rings);
-  return half4(blendOver(planet, computeGlow(centerDistance)));
+  return half4(blendOver(planet, computeLitSideGlow(disc, centerDistance)));
 }
 `;

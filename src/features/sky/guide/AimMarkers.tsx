@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 
 import { Icon } from '@/components/Icon';
+import { computeAimRing } from '@/core/sky/scene/symbols';
 import { usePalette } from '@/hooks/usePalette';
 import { RADII } from '@/theme/tokens';
 
@@ -10,14 +11,11 @@ import type { FrameOutput } from '../map/frameLoop';
 import { PulsingRing } from '../map/PulsingRing';
 import { useFrameValue } from '../map/skyViewContext';
 
-const MIN_RING_RADIUS = 34;
-const RING_CLEARANCE = 14;
 const HALO_WIDTH = 7;
 
 function selectRing({ guidance, scene }: FrameOutput) {
   if (guidance?.direction !== 'onTarget' || !guidance.targetPoint) return null;
-  const radius = Math.max(MIN_RING_RADIUS, (scene?.targetSymbol?.radius ?? 0) + RING_CLEARANCE);
-  return { ...guidance.targetPoint, radius };
+  return computeAimRing(scene?.targetSymbol ?? { ...guidance.targetPoint, radius: 0 });
 }
 
 function selectArrow({ guidance }: FrameOutput) {

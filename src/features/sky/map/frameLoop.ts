@@ -179,11 +179,20 @@ export class FrameLoop {
     const camera = this.controller.getCamera();
     const guidance = this.computeGuidance(camera);
     const excludedAreas = listControlAreas(this.controlAreas);
-    if (guidance && guidance.direction !== 'onTarget') excludedAreas.push(getArrowArea(guidance.arrowPoint));
+    const hasAimRing = guidance?.direction === 'onTarget';
+    if (guidance && !hasAimRing) excludedAreas.push(getArrowArea(guidance.arrowPoint));
 
     const limitMagnitude = this.drafts.limitMagnitude ?? request.limitMagnitude;
     const frame = this.renderer.renderFrame(
-      { ...request, state: this.state, camera, limitMagnitude, excludedAreas, animationTimeMs: frameTimeMs },
+      {
+        ...request,
+        state: this.state,
+        camera,
+        limitMagnitude,
+        hasAimRing,
+        excludedAreas,
+        animationTimeMs: frameTimeMs,
+      },
       options,
     );
     this.output.setState({ ...frame, camera, guidance });

@@ -18,6 +18,9 @@ import { useStartAim } from '../useStartAim';
 import { useRevealObject } from './useRevealObject';
 import { useSelectObject } from './useSelectObject';
 
+/** In a lower viewport the sheet scrolls, so the facts come last and the button stays in view. */
+const MIN_REGULAR_VIEWPORT_HEIGHT = 760;
+
 export function ObjectSheet({ object }: { object: SkyObjectRef }) {
   const { sky, viewport } = useSkyView();
   const selectObject = useSelectObject();
@@ -27,6 +30,8 @@ export function ObjectSheet({ object }: { object: SkyObjectRef }) {
   const { title, kindLine, subtitle, facts } = describeSkyObject(sky.catalog, object);
   const { summary, figures } = useMemo(() => describeObservation(sky, object), [object, sky]);
   const overline = object.kind === 'constellation' ? `${kindLine} · ${subtitle}` : kindLine;
+  const isCompact = viewport.height < MIN_REGULAR_VIEWPORT_HEIGHT;
+  const factsText = <AppText tone="secondary">{facts ?? subtitle}</AppText>;
 
   useRevealObject(object, sheetTop);
   useAnnouncement(`${title}. ${overline}`);
@@ -43,9 +48,9 @@ export function ObjectSheet({ object }: { object: SkyObjectRef }) {
         <AppText variant="label" tone="highlight">
           {summary}
         </AppText>
-        <AppText tone="secondary">{facts ?? subtitle}</AppText>
+        {!isCompact && factsText}
       </View>
-      <Divider />
+      {!isCompact && <Divider />}
       <FigureRow figures={figures} />
       <GuideButton
         object={object}
@@ -53,6 +58,7 @@ export function ObjectSheet({ object }: { object: SkyObjectRef }) {
         size="medium"
         onPress={() => startAim(object)}
       />
+      {isCompact && factsText}
     </Sheet>
   );
 }

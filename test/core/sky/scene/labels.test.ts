@@ -1,6 +1,13 @@
 import fc from 'fast-check';
 
-import { intersectsRectangle, intersectsSegment, type Rectangle } from '@/core/labels/geometry';
+import {
+  computeDistance,
+  intersectsRectangle,
+  intersectsSegment,
+  type Rectangle,
+} from '@/core/labels/geometry';
+import { clampValue } from '@/core/math/scalars';
+import { computeAimRing } from '@/core/sky/scene/symbols';
 import type { SceneLabel, SkyScene } from '@/core/sky/scene/types';
 import { generateUniform } from '@test/support/arbitraries';
 import { BETELGEUSE, listLabelTexts, loadSkyFixture, type SkyFixture } from '@test/support/skyScenes';
@@ -130,6 +137,27 @@ it.each([
   const { labels } = sky.buildScene({ center: { altitudeDeg: 20, azimuthDeg }, showLabels: false });
 
   expect(labels.filter(({ role }) => role !== 'degreeMark')).toMatchObject([{ text }]);
+});
+
+it("moves the target's name outside the Aim ring", () => {
+  const buildFrame = sky.createFrameSequence();
+  buildFrame({ targetObject: BETELGEUSE });
+
+  const { labels, targetSymbol } = buildFrame({ targetObject: BETELGEUSE, hasAimRing: true });
+
+  const ring = computeAimRing(targetSymbol!);
+  const { x, y, width, height } = labels.find(({ text }) => text === 'Betelgeuse')!.bounds;
+  const nearestPoint = { x: clampValue(ring.x, x, x + width), y: clampValue(ring.y, y, y + height) };
+  expect(computeDistance(nearestPoint, ring)).toBeGreaterThan(ring.radius + 2);
+});
+
+it.each([
+  ['Sirius', false],
+  ['Canopus', true],
+])('marks whether %s is below the horizon', (name, isBelowHorizon) => {
+  const { labels } = sky.buildScene({ center: { altitudeDeg: 15, azimuthDeg: 165 } });
+
+  expect(labels.find(({ text }) => text === name)).toMatchObject({ isBelowHorizon });
 });
 
 it('has no text in a decorative scene', () => {

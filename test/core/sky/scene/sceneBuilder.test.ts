@@ -1,3 +1,4 @@
+import { Body, Illumination } from 'astronomy-engine';
 import fc from 'fast-check';
 
 import { getStarVector } from '@/core/catalog/catalog';
@@ -51,7 +52,7 @@ describe('stars', () => {
             viewport,
             limitMagnitude: 6.5,
           });
-          const drawnIndices = new Set(scene.stars.starIndices.slice(0, scene.stars.count));
+          const drawnIndices = new Set(scene.stars.map(({ starIndex }) => starIndex));
 
           const missingHipIds = stars.hipIds.filter((_, starIndex) => {
             const directionEnu = transformVector(scene.state.j2000ToEnu, getStarVector(stars, starIndex));
@@ -71,13 +72,13 @@ describe('stars', () => {
   it('draws no star fainter than the limit', () => {
     const { stars } = sky.buildScene({ limitMagnitude: 2 });
 
-    expect(sky.catalog.stars.magnitudes[stars.starIndices[stars.count - 1]]).toBeLessThanOrEqual(2);
+    expect(Math.max(...stars.map(({ magnitude }) => magnitude))).toBeLessThanOrEqual(2);
   });
 
   it('draws only bodies at the lowest limit', () => {
     const scene = sky.buildScene({ center: NEPTUNE, limitMagnitude: -1.5 });
 
-    expect(scene).toMatchObject({ stars: { count: 0 }, deepSkySymbols: [] });
+    expect(scene).toMatchObject({ stars: [], deepSkySymbols: [] });
     expect(findSymbol(scene, NEPTUNE)).not.toBeNull();
   });
 });
@@ -173,8 +174,22 @@ describe('star hop', () => {
   it('draws neither later legs nor their stars', () => {
     const scene = sky.buildScene({ starHopPath: { legs, currentLegIndex: 0 }, limitMagnitude: -1.5 });
 
-    expect(scene).toMatchObject({ stars: { count: 2 }, starHop: { completedPoints: [] } });
+    expect(scene).toMatchObject({ stars: { length: 2 }, starHop: { completedPoints: [] } });
   });
+});
+
+it.each([
+  ['venus', Body.Venus],
+  ['mercury', Body.Mercury],
+  ['moon', Body.Moon],
+] as const)('gives %s its true phase', (id, body) => {
+  const timeUtc = '2026-09-25T02:15:00Z';
+  const { bodies } = sky.buildScene({ center: { kind: 'body', id }, timeUtc });
+
+  expect(bodies.find(({ bodyId }) => bodyId === id)?.phaseAngleRad).toBeCloseTo(
+    (Illumination(body, new Date(timeUtc)).phase_angle * Math.PI) / 180,
+    1,
+  );
 });
 
 describe('enlarged discs', () => {

@@ -12,7 +12,7 @@ export const DIPPERS: AsterismDefinition[] = [
 
 /** Model-compiled. Each polyline lists HIP IDs. */
 export const EXTRA_ASTERISMS: (AsterismDefinition & { polylines: number[][] })[] = [
-  { id: 'OrionsBelt', name: "Orion's Belt", meaning: 'Part of Orion', polylines: [[26727, 26311, 25930]] },
+  { id: 'OrionsBelt', name: 'Orion’s Belt', meaning: 'Part of Orion', polylines: [[26727, 26311, 25930]] },
   {
     id: 'SummerTriangle',
     name: 'Summer Triangle',

@@ -65,7 +65,7 @@ function convertStarFeature(feature: StarFeature, designations: SourceDesignatio
   const { bayer = '', flam = '' } = designations.c === constellationId ? designations : {};
   return {
     hipId: feature.id,
-    name: OMITTED_NAMES.includes(name) ? '' : name,
+    name: OMITTED_NAMES.includes(name) ? '' : name.replaceAll("'", '’'),
     bayer: bayer.replace(/\d/, (digit) => SUPERSCRIPT_DIGITS[Number(digit)]),
     flamsteed: Number(flam),
     constellationId,

@@ -1,10 +1,8 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState } from 'react';
 
-import { Screen, useContentPadding } from '@/components/Screen';
+import { SearchableScreen } from '@/components/SearchableScreen';
 import { StackHeader } from '@/components/StackHeader';
-import { TextField } from '@/components/TextField';
 import { MAX_LINK_LENGTH } from '@/core/places/coordinateParser';
 import type { Place } from '@/core/places/place';
 import { PlaceSearchResults } from '@/features/places/PlaceSearchResults';
@@ -12,7 +10,6 @@ import { PlaceShortcuts } from '@/features/places/PlaceShortcuts';
 import { RecentPlaces } from '@/features/places/RecentPlaces';
 import { type PlacePurpose, usePlaceSelection } from '@/features/places/usePlaceSelection';
 import type { LocationFailure } from '@/services/location';
-import { SPACING } from '@/theme/tokens';
 
 const HEADER_TEXTS: Record<PlacePurpose, { title: string; subtitle: string }> = {
   own: { title: 'Where are you?', subtitle: 'For your sky map and reminders' },
@@ -30,13 +27,6 @@ export function PlacePickerScreen({ route }: Props) {
   const navigation = useNavigation();
   const { selectedPlace, selectPlace } = usePlaceSelection(purpose);
   const [searchText, setSearchText] = useState('');
-  const scrollView = useRef<ScrollView>(null);
-  const contentPadding = useContentPadding();
-
-  function handleSearchChange(text: string) {
-    setSearchText(text);
-    scrollView.current?.scrollTo({ y: 0, animated: false });
-  }
 
   function handleSelect(place: Place) {
     selectPlace(place);
@@ -47,50 +37,28 @@ export function PlacePickerScreen({ route }: Props) {
     navigation.navigate('Coordinates', { purpose });
   }
 
-  const header = (
-    <>
-      <StackHeader {...HEADER_TEXTS[purpose]} />
-      <View style={styles.searchField}>
-        <TextField
-          isSearch
-          label="Search places"
-          placeholder="Town, city or park"
-          maxLength={MAX_LINK_LENGTH}
-          value={searchText}
-          onChangeText={handleSearchChange}
-        />
-      </View>
-    </>
-  );
-
   return (
-    <Screen header={header} isScrollable={false}>
-      <ScrollView
-        ref={scrollView}
-        contentContainerStyle={[styles.content, contentPadding]}
-        keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
-        showsVerticalScrollIndicator={false}
+    <SearchableScreen
+      header={<StackHeader {...HEADER_TEXTS[purpose]} />}
+      label="Search places"
+      placeholder="Town, city or park"
+      maxLength={MAX_LINK_LENGTH}
+      value={searchText}
+      onChangeText={setSearchText}
+    >
+      <PlaceSearchResults
+        searchText={searchText.trim()}
+        selectedPlace={selectedPlace}
+        onSelect={handleSelect}
+        onEnterCoordinates={openCoordinates}
       >
-        <PlaceSearchResults
-          searchText={searchText.trim()}
-          selectedPlace={selectedPlace}
-          onSelect={handleSelect}
+        <PlaceShortcuts
+          purpose={purpose}
+          initialFailure={locationFailure}
           onEnterCoordinates={openCoordinates}
-        >
-          <PlaceShortcuts
-            purpose={purpose}
-            initialFailure={locationFailure}
-            onEnterCoordinates={openCoordinates}
-          />
-          <RecentPlaces selectedPlace={selectedPlace} onSelect={handleSelect} />
-        </PlaceSearchResults>
-      </ScrollView>
-    </Screen>
+        />
+        <RecentPlaces selectedPlace={selectedPlace} onSelect={handleSelect} />
+      </PlaceSearchResults>
+    </SearchableScreen>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: SPACING.lg },
-  searchField: { paddingHorizontal: SPACING.screen, paddingVertical: SPACING.sm },
-});

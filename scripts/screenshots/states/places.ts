@@ -21,6 +21,11 @@ const SETUP_WITH_RECENT_PLACES: AppSetup = {
   },
 };
 
+const SETUP_WITH_STALE_FIX: AppSetup = {
+  ownPlace: { ...MOAB, source: 'gps' },
+  scenario: { location: { status: 'denied' } },
+};
+
 /** Returns the state that shows `expectedText` after `interact` runs in the open picker. */
 function definePickerState(
   name: string,
@@ -74,11 +79,15 @@ export const SCREEN_STATES: ScreenState[] = [
     },
   },
   {
-    name: 'places-stale-location',
-    setup: { ownPlace: { ...MOAB, source: 'gps' }, scenario: { location: { status: 'denied' } } },
+    name: 'places-stale-notice',
+    setup: SETUP_WITH_STALE_FIX,
+    navigate: (page) => waitForText(page, 'Location isn’t updating'),
+  },
+  {
+    name: 'places-stale-picker',
+    setup: SETUP_WITH_STALE_FIX,
     async navigate(page) {
-      await openTab(page, 'Settings');
-      await pressButton(page, /^My location/);
+      await pressButton(page, 'Update location');
       await waitForText(page, 'Use my location');
     },
   },

@@ -18,9 +18,10 @@ export function OnboardingHeader({ stepIndex, stepCount, onBack }: Props) {
   const palette = usePalette();
   const isScreenFocused = useIsFocused();
   const canGoBack = stepIndex > 0;
+  useBackButton(onBack, canGoBack && isScreenFocused);
+
   return (
     <View style={styles.header}>
-      {canGoBack && isScreenFocused && <SystemBackHandler onPress={onBack} />}
       <View style={styles.side}>
         {canGoBack && <RoundButton icon="chevron-back" label="Back" onPress={onBack} />}
       </View>
@@ -44,11 +45,6 @@ export function OnboardingHeader({ stepIndex, stepCount, onBack }: Props) {
       <View style={styles.side} />
     </View>
   );
-}
-
-function SystemBackHandler({ onPress }: { onPress(): void }) {
-  useBackButton(onPress);
-  return null;
 }
 
 const styles = StyleSheet.create({

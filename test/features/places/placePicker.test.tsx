@@ -8,15 +8,20 @@ import { readAssetFile } from '@scripts/support/assetFiles';
 import type { FakeServices } from '@test/fakes/fakeServices';
 import { searchAndPickPlace, searchPlaces } from '@test/support/placePicker';
 import { createUserServices, launchApp, openTab, pressButton } from '@test/support/renderApp';
+import { layOutSky } from '@test/support/skyScreen';
 
-async function openOwnPlacePicker(): Promise<void> {
-  await openTab('Settings');
-  await pressButton(/^My location/);
+/** Opens the picker for a user without a place, which mounts the fewest screens. */
+async function launchPicker(): Promise<FakeServices> {
+  const services = await launchApp(createUserServices({ ownPlace: null }));
+  await pressButton('Choose a place');
+  return services;
 }
 
-async function launchPicker(): Promise<FakeServices> {
+/** Opens the picker for a user whose own place is London. */
+async function launchPickerFromSettings(): Promise<FakeServices> {
   const services = await launchApp();
-  await openOwnPlacePicker();
+  await openTab('Settings');
+  await pressButton(/^My location/);
   return services;
 }
 
@@ -74,9 +79,9 @@ describe('search', () => {
   });
 
   it('retries after the tables fail to load', async () => {
-    const services = await launchApp();
+    const services = await launchApp(createUserServices({ ownPlace: null }));
     services.readAssetBytes.mockRejectedValue(new Error('Read failure'));
-    await openOwnPlacePicker();
+    await pressButton('Choose a place');
     await searchPlaces('tromso');
     await screen.findByText('Couldn’t load places');
 
@@ -140,7 +145,7 @@ describe('browsing from Calendar', () => {
 
 describe('Use my location', () => {
   it('replaces the chosen place with the fix', async () => {
-    const services = await launchPicker();
+    const services = await launchPickerFromSettings();
     services.location.setResult({ status: 'located', observer: MOAB });
 
     await pressButton(/^Use my location/);
@@ -175,7 +180,8 @@ describe('after permission is revoked', () => {
     const services = createUserServices({ ownPlace: { ...MOAB, source: 'gps' } });
     services.location.setResult({ status: 'denied' });
     await launchApp(services);
-    await openOwnPlacePicker();
+    await layOutSky();
+    await pressButton('Update location');
 
     await pressButton(/^Last known location$/);
 
@@ -242,7 +248,7 @@ describe('coordinates', () => {
   });
 
   it('discards a lookup that finishes after the user went back', async () => {
-    const services = await launchPicker();
+    const services = await launchPickerFromSettings();
     let resolveLookup: (timeZone: string) => void;
     services.backend.lookUpTimeZone.mockReturnValue(new Promise((resolve) => (resolveLookup = resolve)));
     await submitCoordinates('-33.87', '151.21');

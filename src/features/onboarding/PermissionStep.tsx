@@ -58,7 +58,7 @@ export function PermissionStep({ onContinue }: { onContinue(): void }) {
         />
       ) : (
         <AppText variant="secondary" tone="muted" isCentered style={styles.note}>
-          Next, your phone asks about location. If you’d rather not share it, you can choose a place instead.
+          Next, your phone asks about location. If you’d rather not share it, you can choose a place.
         </AppText>
       )}
     </OnboardingStep>

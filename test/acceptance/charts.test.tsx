@@ -24,6 +24,7 @@ it('acceptance check 9: a cloudy photo is not matched, and sending it offline qu
 
   await chartPhoto(await openCharts(services), CLOUDY_PHOTO);
   expect(screen.getByRole('heading', { name: "Couldn't match stars" })).toBeVisible();
+  expect(screen.getByText(/Clouds, .+ may be hiding/)).toBeVisible();
 
   await sendPhoto();
   expect(screen.getByText('Queued')).toBeVisible();

@@ -9,8 +9,8 @@ import type { PhotoDecoder } from '@/services/photos';
 
 type ImageSource = Parameters<typeof ImageManipulator.manipulate>[0];
 
-/** The manipulator decodes at full size, which takes 220 MB at this pixel count. */
-const MAX_FULL_DECODE_PIXEL_COUNT = 55e6;
+/** A bitmap of this size takes 112 MB, and rotating it upright takes a second one. */
+const MAX_DECODED_PIXEL_COUNT = 28e6;
 
 async function renderImage(source: ImageSource, resizeSteps: readonly PhotoSize[] = []): Promise<ImageRef> {
   const context = ImageManipulator.manipulate(source);
@@ -22,9 +22,15 @@ async function renderImage(source: ImageSource, resizeSteps: readonly PhotoSize[
   }
 }
 
-/** expo-image subsamples while it decodes, so the full-size bitmap never exists. */
-async function decodeAtHalfSize(uri: string, storedSize: PhotoSize): Promise<ImageRef> {
-  const maxEdgePx = Math.ceil(getLongEdgePx(storedSize) / 2);
+/** Returns a power of two: Android reaches any other size by scaling a larger bitmap. */
+function computeSubsamplingFactor({ widthPx, heightPx }: PhotoSize): number {
+  let factor = 1;
+  while ((widthPx * heightPx) / factor ** 2 > MAX_DECODED_PIXEL_COUNT) factor *= 2;
+  return factor;
+}
+
+/** Unlike the manipulator, expo-image subsamples while it decodes, so the full-size bitmap never exists. */
+async function decodeSubsampledImage(uri: string, maxEdgePx: number): Promise<ImageRef> {
   const subsampledImage = await Image.loadAsync(uri, { maxWidth: maxEdgePx, maxHeight: maxEdgePx });
   return renderImage(subsampledImage).finally(() => subsampledImage.release());
 }
@@ -56,15 +62,20 @@ function readJpegPixels(jpegBytes: Uint8Array, { widthPx, heightPx }: PhotoSize)
 
 export const devicePhotoDecoder: PhotoDecoder = {
   async decodePhoto(uri, storedSize) {
-    const isOversized = storedSize.widthPx * storedSize.heightPx > MAX_FULL_DECODE_PIXEL_COUNT;
-    const image = await (isOversized ? decodeAtHalfSize(uri, storedSize) : renderImage(uri));
+    const subsamplingFactor = computeSubsamplingFactor(storedSize);
+    const maxEdgePx = Math.floor(getLongEdgePx(storedSize) / subsamplingFactor);
+    const image = await (subsamplingFactor > 1 ? decodeSubsampledImage(uri, maxEdgePx) : renderImage(uri));
     return {
       widthPx: image.width,
       heightPx: image.height,
       encodeJpeg: (size, quality) => encodeJpeg(image, size, quality),
       // The manipulator exposes no pixels, so they reach Skia as a JPEG of the highest quality.
       readPixels: async (size) => readJpegPixels(await encodeJpeg(image, size, 1), size),
-      releaseBitmap: () => image.release(),
+      releaseBitmap() {
+        image.release();
+        // `Image.loadAsync` always caches on disk, and that copy would outlive the chart.
+        if (subsamplingFactor > 1) void Image.clearDiskCache();
+      },
     };
   },
 };

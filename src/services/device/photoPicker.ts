@@ -10,12 +10,16 @@ import type { PhotoPicker, PickedPhoto } from '@/services/photos';
 
 function createPickedPhoto(result: ImagePickerResult): PickedPhoto | null {
   if (result.canceled) return null;
-  const file = new File(result.assets[0].uri);
+  const [{ type: mediaType, uri }] = result.assets;
+  const file = new File(uri);
   return {
     uri: file.uri,
     sizeBytes: file.size,
     readBytes: () => file.bytes(),
-    deleteFile: () => file.delete(),
+    deleteFile() {
+      // Android does not copy a file of unknown media type, so its `uri` is the user's original.
+      if (mediaType) file.delete();
+    },
   };
 }
 

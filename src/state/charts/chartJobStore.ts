@@ -79,7 +79,7 @@ export function createChartJobStore(dependencies: Dependencies): StoreApi<ChartJ
   }
 
   async function importChart(chartId: string, pickedPhoto: PickedPhoto, abortSignal?: AbortSignal) {
-    // Loading deletes the files that have no record, so it must end before the first file is written.
+    // Loading reports a file without a record as unreadable, so it must end before the first file is written.
     await loadCharts();
     const result = await importPhoto(services, pickedPhoto, chartId);
     if (result.status === 'failed' && !abortSignal?.aborted) {

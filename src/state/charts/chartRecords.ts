@@ -1,17 +1,18 @@
 import { z } from 'zod';
 
 import type { Chart } from '@/core/charts/chart';
+import { getFileChartId } from '@/core/charts/photoCopies';
 import { coverageGridSchema, photoCameraSchema } from '@/core/solver/solutionSchema';
 import { SOLVE_FAILURE_CAUSES } from '@/core/solver/solveResult';
 import { yieldToEventLoop } from '@/services/scheduling';
-import type { KeyValueStorage } from '@/services/storage';
+import type { Services } from '@/services/services';
 
 import type { Persistence, RecordDefinition } from '../persistence';
 
 export interface StoredCharts {
   /** Newest first. */
   readonly charts: readonly Chart[];
-  /** The charts whose record is corrupt or has a newer format. */
+  /** The charts whose record is corrupt, has a newer format, or is absent although a file exists. */
   readonly unreadableChartIds: readonly string[];
 }
 
@@ -47,9 +48,11 @@ export function sortNewestFirst(charts: readonly Chart[]): Chart[] {
   return [...charts].sort((a, b) => b.createdAtMs - a.createdAtMs);
 }
 
-export async function listStoredChartIds(storage: KeyValueStorage): Promise<string[]> {
-  const keys = await storage.getAllKeys();
-  return keys.filter((key) => key.startsWith(KEY_PREFIX)).map((key) => key.slice(KEY_PREFIX.length));
+/** Returns each ID that has a record or a file. A failed write or a partial restore leaves files without a record. */
+export async function listStoredChartIds({ photoFiles, storage }: Services): Promise<string[]> {
+  const [keys, fileNames] = await Promise.all([storage.getAllKeys(), photoFiles.listFileNames()]);
+  const recordIds = keys.filter((key) => key.startsWith(KEY_PREFIX)).map((key) => key.slice(KEY_PREFIX.length));
+  return [...new Set([...recordIds, ...fileNames.map(getFileChartId)])];
 }
 
 export async function readCharts(

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from 'zustand';
 
 import type { Chart } from '@/core/charts/chart';
+import { getCopyFileName, PHOTO_COPIES } from '@/core/charts/photoCopies';
 import { memoizeLoad } from '@/data/memoizeLoad';
 import type { Services } from '@/services/services';
 
@@ -12,35 +13,34 @@ import {
   sortNewestFirst,
   type StoredCharts,
 } from './chartRecords';
-import { deleteChartFiles, deleteOrphanedFiles } from './photoImport';
 import type { UploadState } from './uploadStore';
 
 /** The saved charts. They are empty until `loadCharts` resolves. */
 export interface ChartState extends StoredCharts {
-  /** Reads the charts once. Rejects if the storage keys cannot be listed; the next call then tries again. */
+  /** Reads the charts once. Rejects if the keys or files cannot be listed; the next call then tries again. */
   loadCharts(): Promise<void>;
   /** Adds `chart`, or replaces the chart with its ID. */
   saveChart(chart: Chart): void;
-  /** Cancels the chart's upload, and deletes its record and files. Never rejects. */
+  /** Cancels the chart's upload, and deletes its record and files. Nothing else deletes a file. Never rejects. */
   deleteChart(chartId: string): Promise<void>;
 }
 
 export function createChartStore(
   persistence: Persistence,
-  { logError, photoFiles, storage }: Services,
+  services: Services,
   uploadStore: StoreApi<UploadState>,
 ): StoreApi<ChartState> {
-  const logDeletionError = (error: unknown) => logError('Deleting chart files', error);
+  function deleteFile(fileName: string): Promise<void> {
+    return services.photoFiles
+      .deleteFile(fileName)
+      .catch((error) => services.logError(`Deleting file "${fileName}"`, error));
+  }
 
   return createStore<ChartState>((set, get) => ({
     charts: [],
     unreadableChartIds: [],
 
-    loadCharts: memoizeLoad(async () => {
-      const chartIds = await listStoredChartIds(storage);
-      set(await readCharts(persistence, chartIds));
-      await deleteOrphanedFiles(photoFiles, chartIds).catch(logDeletionError);
-    }),
+    loadCharts: memoizeLoad(async () => set(await readCharts(persistence, await listStoredChartIds(services)))),
 
     saveChart(chart) {
       // The user agreed to send the photo only because it could not be matched.
@@ -57,7 +57,7 @@ export function createChartStore(
       });
       await Promise.all([
         persistence.removeRecord(getChartRecord(chartId).key),
-        deleteChartFiles(photoFiles, chartId).catch(logDeletionError),
+        ...PHOTO_COPIES.map((copy) => deleteFile(getCopyFileName(chartId, copy))),
       ]);
     },
   }));

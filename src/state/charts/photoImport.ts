@@ -1,10 +1,10 @@
 import type { ChartPhoto, ImportFailureCause } from '@/core/charts/chart';
-import { FULL_COPY, getCopyFileName, getFileChartId, PHOTO_COPIES } from '@/core/charts/photoCopies';
+import { FULL_COPY, getCopyFileName, PHOTO_COPIES } from '@/core/charts/photoCopies';
 import { readPhotoMetadata } from '@/core/charts/photoMetadata';
 import { checkFileSize } from '@/core/photos/photoFile';
 import { PhotoReadError } from '@/core/photos/photoReadError';
 import { limitLongEdge } from '@/core/photos/photoSize';
-import type { DecodedImage, PhotoFiles, PickedPhoto } from '@/services/photos';
+import type { DecodedImage, PickedPhoto } from '@/services/photos';
 import type { Services } from '@/services/services';
 
 export type ImportResult =
@@ -35,21 +35,16 @@ async function saveCopies({ logError, photoFiles }: ImportServices, image: Decod
   }
 }
 
-/** Validates `pickedPhoto`, writes the chart's copies without metadata, and deletes the picker's file. */
-export async function importPhoto(
+async function copyPhoto(
   services: ImportServices,
   pickedPhoto: PickedPhoto,
   chartId: string,
 ): Promise<ImportResult> {
-  async function copyPhoto(): Promise<ImportResult> {
+  try {
     const { metadata, image } = await openPhoto(services, pickedPhoto);
     const photo = { ...metadata, size: limitLongEdge(image, FULL_COPY.maxLongEdgePx) };
     const isSaved = await saveCopies(services, image, chartId);
     return isSaved ? { status: 'imported', photo } : { status: 'failed', cause: 'notSaved' };
-  }
-
-  try {
-    return await copyPhoto().finally(pickedPhoto.deleteFile);
   } catch (error) {
     if (error instanceof PhotoReadError) return { status: 'failed', cause: error.unreadableCause };
     services.logError('Decoding the picked photo', error);
@@ -57,17 +52,18 @@ export async function importPhoto(
   }
 }
 
-export async function deleteChartFiles(photoFiles: PhotoFiles, chartId: string): Promise<void> {
-  await Promise.all(PHOTO_COPIES.map((copy) => photoFiles.deleteFile(getCopyFileName(chartId, copy))));
-}
-
-/** Deletes the files that belong to none of `chartIds`, which an interrupted import or deletion leaves behind. */
-export async function deleteOrphanedFiles(
-  photoFiles: PhotoFiles,
-  chartIds: readonly string[],
-): Promise<void> {
-  const knownIds = new Set(chartIds);
-  for (const fileName of await photoFiles.listFileNames()) {
-    if (!knownIds.has(getFileChartId(fileName))) await photoFiles.deleteFile(fileName);
+/** Validates `pickedPhoto`, writes the chart's copies without metadata, and deletes the picker's file. */
+export async function importPhoto(
+  services: ImportServices,
+  pickedPhoto: PickedPhoto,
+  chartId: string,
+): Promise<ImportResult> {
+  const result = await copyPhoto(services, pickedPhoto, chartId);
+  try {
+    pickedPhoto.deleteFile();
+  } catch (error) {
+    // The system can purge the file first, and that must not discard the copies.
+    services.logError('Deleting the picked file', error);
   }
+  return result;
 }

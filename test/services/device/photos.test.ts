@@ -13,7 +13,7 @@ import { deviceSharing } from '@/services/device/sharing';
 import { contentsByUri } from './mockFileSystem';
 
 jest.mock('expo-file-system', () => jest.requireActual('./mockFileSystem'));
-jest.mock('expo-image', () => ({ Image: { loadAsync: jest.fn() } }));
+jest.mock('expo-image', () => ({ Image: { clearDiskCache: jest.fn(), loadAsync: jest.fn() } }));
 jest.mock('expo-image-manipulator', () => ({
   ImageManipulator: { manipulate: jest.fn() },
   SaveFormat: { JPEG: 'jpeg' },
@@ -26,7 +26,8 @@ jest.mock('expo-image-picker', () => ({
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const PICKED_URI = 'file:///cache/ImagePicker/1.jpeg';
-const PICKER_RESULT = { canceled: false as const, assets: [{ uri: PICKED_URI, width: 4, height: 3 }] };
+const PICKED_ASSET = { type: 'image' as const, uri: PICKED_URI, width: 4, height: 3 };
+const PICKER_RESULT = { canceled: false as const, assets: [PICKED_ASSET] };
 const BYTES = new Uint8Array([1, 2, 3]);
 
 /** Mocks the manipulator with an orange image of `width` × `height`, and records its calls and unreleased objects. */
@@ -79,15 +80,25 @@ describe('devicePhotoPicker', () => {
     });
   });
 
-  it('reads and deletes the picker’s file', async () => {
+  it('reads the picker’s copy', async () => {
     contentsByUri.set(PICKED_URI, BYTES);
     jest.mocked(launchImageLibraryAsync).mockResolvedValue(PICKER_RESULT);
 
     const photo = (await devicePhotoPicker.pickPhoto())!;
 
     expect([photo.uri, photo.sizeBytes, await photo.readBytes()]).toEqual([PICKED_URI, 3, BYTES]);
-    photo.deleteFile();
-    expect(contentsByUri.size).toBe(0);
+  });
+
+  it.each([
+    ['deletes the picker’s copy', PICKED_ASSET, false],
+    ['keeps an original that Android did not copy', { ...PICKED_ASSET, type: null, uri: 'content://files/1' }, true],
+  ])('%s', async (_, asset, isKept) => {
+    contentsByUri.set(asset.uri, BYTES);
+    jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [asset] });
+
+    (await devicePhotoPicker.pickPhoto())!.deleteFile();
+
+    expect(contentsByUri.has(asset.uri)).toBe(isKept);
   });
 
   it('returns a pending pick', async () => {
@@ -126,13 +137,29 @@ describe('devicePhotoDecoder', () => {
     expect(Array.from(rgba.subarray(0, 4), (value) => Math.round(value / 127))).toEqual([2, 1, 0, 2]);
   });
 
+  it('decodes a 24-megapixel photo at full size', async () => {
+    await mockManipulator(5712, 4284).decodePhoto();
+
+    expect(jest.mocked(ImageManipulator.manipulate).mock.calls).toEqual([[PICKED_URI]]);
+  });
+
   it.each([
-    [8160, 6120, []],
-    [16_320, 12_240, [[PICKED_URI, { maxWidth: 8160, maxHeight: 8160 }]]],
-  ])('subsamples only an oversized photo, given %i×%i', async (width, height, expectedCalls) => {
+    [8064, 6048, 4032],
+    [6121, 8161, 4080],
+    [12_000, 9000, 6000],
+    [16_320, 12_240, 4080],
+  ])('subsamples %i×%i to a long edge of %i px while decoding', async (width, height, expectedEdgePx) => {
     await mockManipulator(width, height).decodePhoto();
 
-    expect(jest.mocked(Image.loadAsync).mock.calls).toEqual(expectedCalls);
+    expect(jest.mocked(Image.loadAsync).mock.calls).toEqual([
+      [PICKED_URI, { maxWidth: expectedEdgePx, maxHeight: expectedEdgePx }],
+    ]);
+  });
+
+  it('leaves no copy of a subsampled photo in the image cache', async () => {
+    (await mockManipulator(8064, 6048).decodePhoto()).releaseBitmap();
+
+    expect(Image.clearDiskCache).toHaveBeenCalled();
   });
 
   it('leaves no bitmap or temporary file', async () => {

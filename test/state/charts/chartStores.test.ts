@@ -113,6 +113,21 @@ describe('a new chart', () => {
     expect(countStoredData()).toEqual(NO_DATA);
   });
 
+  it('is kept when the picker’s file cannot be deleted', async () => {
+    const { services, charts, chartJob } = await launchStores();
+    services.photoPicker.pickPhoto.mockResolvedValue({
+      ...services.photoPicker.createPickedPhoto(CLOUDY_PHOTO),
+      deleteFile() {
+        throw new Error('ENOENT');
+      },
+    });
+
+    await chartJob.getState().startNewChart();
+    await waitUntil(() => chartJob.getState().job === null);
+
+    expect(charts.getState().charts).toHaveLength(1);
+  });
+
   it.each(['reading', 'detecting', 'matching'])('leaves nothing when cancelled while %s', async (stage) => {
     const { chartJob, chartPhoto, countStoredData } = await launchStores();
     chartJob.subscribe(({ job, cancelJob }) => {
@@ -189,11 +204,23 @@ describe('stored charts', () => {
     expect(countStoredData()).toEqual({ records: 2, files: 4, chartsUsed: 1 });
   });
 
-  it('lose the files that an interrupted import left without a record', async () => {
+  it('keep the files of a chart whose record was never saved, and report it as unreadable', async () => {
+    const { services, chartPhoto, countStoredData } = await launchStores();
+    services.storage.isDiskFull = true;
+    const { id } = await chartPhoto(CLOUDY_PHOTO);
+
+    const { charts } = await launchStores(services);
+
+    expect(charts.getState().unreadableChartIds).toEqual([id]);
+    expect(countStoredData()).toEqual({ ...NO_DATA, files: 2 });
+  });
+
+  it('lose a file without a record when the user deletes its chart', async () => {
     const services = createFakeServices();
     await services.photoFiles.writeFile(`${randomUUID()}.jpg`, STARRY_PHOTO);
+    const { charts, countStoredData } = await launchStores(services);
 
-    const { countStoredData } = await launchStores(services);
+    await charts.getState().deleteChart(charts.getState().unreadableChartIds[0]);
 
     expect(countStoredData()).toEqual(NO_DATA);
   });

@@ -27,11 +27,11 @@ import { SendPhotoControl } from './SendPhotoControl';
 
 const FAILURE_ADVICE: Record<SolveFailureCause, { message: string; tipIds: PhotoTipId[] }> = {
   tooBright: {
-    message: 'This photo is too bright for stars to show.',
+    message: 'This photo is too bright for stars to show. Daylight, lamps or lit-up clouds can do that.',
     tipIds: ['darkness', 'clearSky', 'width'],
   },
   tooFewStars: {
-    message: 'Too few stars show in this photo.',
+    message: 'Too few stars show. Clouds, haze or a short exposure may be hiding them.',
     tipIds: ['clearSky', 'exposure', 'steadiness'],
   },
   noMatch: {
@@ -94,7 +94,7 @@ function InterruptedSolve({ chart }: { chart: Chart }) {
       <SummaryCard
         chart={chart}
         title={INTERRUPTED_TITLE}
-        message="Starwend was interrupted while charting this photo. It only takes a moment to finish."
+        message="Charting stopped before it finished. If it stops again, your phone may be low on space."
       />
       <Button label="Try again" isBusy={isBusy} onPress={() => retryChart(chart)} />
     </>

@@ -9,7 +9,7 @@ export function UnreadableChartsBanner() {
   const chartIds = useAppStore('charts', (charts) => charts.unreadableChartIds);
   const deleteChart = useAppStore('charts', (charts) => charts.deleteChart);
   const [isConfirming, setIsConfirming] = useState(false);
-  const chartCount = chartIds.length === 1 ? '1 chart' : `${chartIds.length} charts`;
+  const chartCountText = chartIds.length === 1 ? '1 chart' : `${chartIds.length} charts`;
 
   if (chartIds.length === 0) return null;
   return (
@@ -17,13 +17,13 @@ export function UnreadableChartsBanner() {
       <Banner
         icon="warning-outline"
         tone="warning"
-        title={`Couldn’t read ${chartCount}`}
-        message="The saved data is damaged or comes from a newer Starwend. Updating the app may help."
-        action={{ label: `Delete ${chartCount}`, onPress: () => setIsConfirming(true) }}
+        title={`Couldn’t read ${chartCountText}`}
+        message="The saved data is missing, damaged or from a newer Starwend. Your photo library isn’t affected."
+        action={{ label: `Delete ${chartCountText}`, onPress: () => setIsConfirming(true) }}
       />
       {isConfirming && (
         <Dialog
-          title={`Delete ${chartCount}?`}
+          title={`Delete ${chartCountText}?`}
           message="Your other charts and your photo library stay as they are."
           action={{ label: 'Delete', onPress: () => chartIds.forEach(deleteChart) }}
           onClose={() => setIsConfirming(false)}

@@ -4,6 +4,8 @@ import type { CoverageGrid } from '@/core/solver/coverage';
 import type { PhotoCamera } from '@/core/solver/photoCamera';
 import type { SolveFailureCause } from '@/core/solver/solveResult';
 
+import type { ForegroundMask } from './foreground';
+
 /** When a photo was taken, according to its own metadata. */
 export interface CaptureTime {
   /** The camera's wall-clock reading, as if it were UTC. */
@@ -20,7 +22,7 @@ export interface ChartPhoto {
   readonly focalLength35mm: number | null;
 }
 
-/** Lines and labels are not stored: they follow from `camera` and `coverage`. */
+/** Lines and labels are not stored: they follow from `camera`, `coverage` and `foreground`. */
 export interface SolvedOutcome {
   readonly status: 'solved';
   /** Such as "Cygnus and Lyra". */
@@ -28,6 +30,7 @@ export interface SolvedOutcome {
   readonly matchedStarCount: number;
   readonly camera: PhotoCamera;
   readonly coverage: CoverageGrid;
+  readonly foreground: ForegroundMask;
 }
 
 /** A `pending` chart is being solved, or its solve was interrupted. */

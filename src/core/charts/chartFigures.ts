@@ -26,10 +26,12 @@ import type { ScreenPoint } from '@/core/sky/projection';
 import {
   type ChartFit,
   computeFieldCircle,
+  convertChartToPhoto,
   getCoverage,
   getPhotoBounds,
   projectJ2000ToChart,
 } from './chartProjection';
+import { isInForeground } from './foreground';
 
 /** A short piece of a constellation line, in chart coordinates. Pieces follow the lens's distortion and the fade. */
 export interface LineSegment {
@@ -49,6 +51,8 @@ export interface ChartFigure {
 }
 
 const SEGMENTS_PER_LONG_EDGE = 20;
+/** After this many bisections, a segment is shorter than a cell of the foreground mask. */
+const SKYLINE_BISECTION_COUNT = 2;
 
 function interpolateDirections(start: Vector3, end: Vector3, fraction: number): Vector3 {
   return normalizeVector(addVectors(scaleVector(start, 1 - fraction), scaleVector(end, fraction)));
@@ -65,29 +69,58 @@ function clipEndpoint(
   return interpolatePoints(point, otherPoint, Math.max(fractionX, fractionY));
 }
 
-function projectLine(fit: ChartFit, startJ2000: Vector3, endJ2000: Vector3): LineSegment[] {
+/** Returns the points, after `start` and up to `end`, that divide a segment more finely where it crosses the skyline. */
+function subdivideAtSkyline(
+  fit: ChartFit,
+  start: ScreenPoint,
+  end: ScreenPoint,
+  bisectionCount: number,
+): ScreenPoint[] {
+  const isHidden = (point: ScreenPoint) =>
+    isInForeground(fit.foreground, convertChartToPhoto(point), fit.camera);
+  if (bisectionCount === 0 || isHidden(start) === isHidden(end)) return [end];
+  const midpoint = interpolatePoints(start, end, 0.5);
+  return [
+    ...subdivideAtSkyline(fit, start, midpoint, bisectionCount - 1),
+    ...subdivideAtSkyline(fit, midpoint, end, bisectionCount - 1),
+  ];
+}
+
+/** Returns points along the great circle between two stars, with null for each one that the lens cannot see. */
+function listLinePoints(fit: ChartFit, startJ2000: Vector3, endJ2000: Vector3): (ScreenPoint | null)[] {
   const { camera } = fit;
   const maxSegmentDeg =
     (DEGREES_PER_RADIAN * getLongEdgePx(camera)) / camera.focalLengthPx / SEGMENTS_PER_LONG_EDGE;
   const segmentCount = Math.ceil(computeSeparationDeg(startJ2000, endJ2000) / maxSegmentDeg);
-  const bounds = getPhotoBounds(camera);
-  const segments: LineSegment[] = [];
-  let start = projectJ2000ToChart(camera, startJ2000);
+  const points = [projectJ2000ToChart(camera, startJ2000)];
   for (let index = 1; index <= segmentCount; index++) {
+    const start = points[points.length - 1];
     const end = projectJ2000ToChart(
       camera,
       interpolateDirections(startJ2000, endJ2000, index / segmentCount),
     );
+    if (start && end) points.push(...subdivideAtSkyline(fit, start, end, SKYLINE_BISECTION_COUNT));
+    else points.push(end);
+  }
+  return points;
+}
+
+function projectLine(fit: ChartFit, startJ2000: Vector3, endJ2000: Vector3): LineSegment[] {
+  const bounds = getPhotoBounds(fit.camera);
+  const points = listLinePoints(fit, startJ2000, endJ2000);
+  const segments: LineSegment[] = [];
+  for (let index = 1; index < points.length; index++) {
+    const start = points[index - 1];
+    const end = points[index];
     if (start && end && intersectsSegment(bounds, start, end)) {
       segments.push({
         start: clipEndpoint(bounds, start, end),
         end: clipEndpoint(bounds, end, start),
         startsAtStar: index === 1 && containsPoint(bounds, start),
-        endsAtStar: index === segmentCount && containsPoint(bounds, end),
+        endsAtStar: index === points.length - 1 && containsPoint(bounds, end),
         coverage: getCoverage(fit, interpolatePoints(start, end, 0.5)),
       });
     }
-    start = end;
   }
   return segments;
 }

@@ -6,8 +6,9 @@ import { sampleCoverage } from '@/core/solver/coverage';
 import { type PhotoCamera, projectJ2000ToPhoto, unprojectPhotoToJ2000 } from '@/core/solver/photoCamera';
 
 import type { SolvedOutcome } from './chart';
+import { isInForeground } from './foreground';
 
-export type ChartFit = Pick<SolvedOutcome, 'camera' | 'coverage'>;
+export type ChartFit = Pick<SolvedOutcome, 'camera' | 'coverage' | 'foreground'>;
 
 /** Below this coverage, an object is probably behind the ground, a building or a cloud. */
 export const MIN_VISIBLE_COVERAGE = 0.4;
@@ -17,6 +18,10 @@ const PIXEL_CENTER = 0.5;
 /** Chart coordinates are working-size pixels from the photo's top-left corner, not from the first pixel's centre. */
 export function convertPhotoToChart({ xPx, yPx }: PhotoPoint): ScreenPoint {
   return { x: xPx + PIXEL_CENTER, y: yPx + PIXEL_CENTER };
+}
+
+export function convertChartToPhoto({ x, y }: ScreenPoint): PhotoPoint {
+  return { xPx: x - PIXEL_CENTER, yPx: y - PIXEL_CENTER };
 }
 
 export function getPhotoBounds({ widthPx, heightPx }: PhotoSize): Rectangle {
@@ -29,9 +34,10 @@ export function projectJ2000ToChart(camera: PhotoCamera, directionJ2000: Vector3
   return point && convertPhotoToChart(point);
 }
 
-/** Returns 0 where no stars were found near the chart coordinates `point`, and 1 in open sky. */
-export function getCoverage({ camera, coverage }: ChartFit, point: ScreenPoint): number {
-  return sampleCoverage(coverage, { xPx: point.x - PIXEL_CENTER, yPx: point.y - PIXEL_CENTER }, camera);
+/** Returns 1 if the chart coordinates `point` are in open sky, and 0 in the foreground or where no stars were found. */
+export function getCoverage({ camera, coverage, foreground }: ChartFit, point: ScreenPoint): number {
+  const photoPoint = convertChartToPhoto(point);
+  return isInForeground(foreground, photoPoint, camera) ? 0 : sampleCoverage(coverage, photoPoint, camera);
 }
 
 /** Returns the circle on the sky, around the photo's centre, that contains its corners. */

@@ -15,8 +15,8 @@ type OverlayResources = Pick<SkyResources, 'paints' | 'textCache'>;
 
 /** Segments are grouped into this many steps of coverage, so the lines take a few draw calls in all. */
 const FADE_STEP_COUNT = 6;
-/** The opacity where no stars were found. */
-const FADED_OPACITY = { line: 0.1, label: 0.3 };
+/** The opacity at a coverage of 0. */
+const FADED_OPACITY = { line: 0, selectedLine: 0.25, label: 0.3 };
 const UNSELECTED_OPACITY = 0.5;
 
 /** Returns alternating starts and ends, indexed by step of coverage. */
@@ -45,13 +45,19 @@ function drawFigures(
     {
       passFigures: otherFigures,
       stroke: style.line,
+      fadedOpacity: FADED_OPACITY.line,
       opacity: selectedFigures.length > 0 ? UNSELECTED_OPACITY : 1,
     },
-    { passFigures: selectedFigures, stroke: style.selectedLine, opacity: 1 },
+    {
+      passFigures: selectedFigures,
+      stroke: style.selectedLine,
+      fadedOpacity: FADED_OPACITY.selectedLine,
+      opacity: 1,
+    },
   ];
-  for (const { passFigures, stroke, opacity } of passes) {
+  for (const { passFigures, stroke, fadedOpacity, opacity } of passes) {
     groupByCoverage(passFigures).forEach((points, step) => {
-      const stepOpacity = opacity * interpolateLinear(FADED_OPACITY.line, 1, step / FADE_STEP_COUNT);
+      const stepOpacity = interpolateLinear(fadedOpacity, opacity, step / FADE_STEP_COUNT);
       paints.drawSegments(canvas, points, style.lineOutline, stepOpacity);
       paints.drawSegments(canvas, points, stroke, stepOpacity);
     });

@@ -36,6 +36,10 @@ const chartSchema: z.ZodType<Chart> = z.object({
       matchedStarCount: z.int().positive(),
       camera: photoCameraSchema,
       coverage: coverageGridSchema,
+      foreground: z.object({
+        columnCount: z.int().positive(),
+        rowSpans: z.array(z.array(z.tuple([z.number(), z.number()]))).min(1),
+      }),
     }),
   ]),
 });
@@ -51,7 +55,9 @@ export function sortNewestFirst(charts: readonly Chart[]): Chart[] {
 /** Returns each ID that has a record or a file. A failed write or a partial restore leaves files without a record. */
 export async function listStoredChartIds({ photoFiles, storage }: Services): Promise<string[]> {
   const [keys, fileNames] = await Promise.all([storage.getAllKeys(), photoFiles.listFileNames()]);
-  const recordIds = keys.filter((key) => key.startsWith(KEY_PREFIX)).map((key) => key.slice(KEY_PREFIX.length));
+  const recordIds = keys
+    .filter((key) => key.startsWith(KEY_PREFIX))
+    .map((key) => key.slice(KEY_PREFIX.length));
   return [...new Set([...recordIds, ...fileNames.map(getFileChartId)])];
 }
 

@@ -1,6 +1,6 @@
 import type { Chart, ChartOutcome } from '@/core/charts/chart';
 import { composeChartTitle } from '@/core/charts/chartTitle';
-import { excludeForeground } from '@/core/charts/foreground';
+import { detectForeground } from '@/core/charts/foreground';
 import { FULL_COPY, getCopyFileName } from '@/core/charts/photoCopies';
 import { computeWorkingSize, type PhotoPixels } from '@/core/photos/photoSize';
 import { solvePhoto } from '@/core/solver/solvePhoto';
@@ -63,11 +63,13 @@ export function createChartSolver(services: Services, { loadCatalog }: BundledDa
       loadIndex(),
     ]);
     const result = await runInSlices(services, solvePhoto(pixels, index, chart.photo), control);
-    if (result === null) return null;
+    // Detecting the foreground is a slice of its own.
+    await yieldToEventLoop();
+    if (result === null || control.abortSignal.aborted) return null;
     if (result.status === 'failed') return { status: 'failed', cause: result.cause };
 
     const { camera, coverage, matchedStars } = result.solution;
-    const fit = { camera, coverage: excludeForeground(coverage, pixels, matchedStars) };
+    const fit = { camera, coverage, foreground: detectForeground(pixels, matchedStars) };
     const title = composeChartTitle(catalog, fit);
     return { status: 'solved', title, matchedStarCount: matchedStars.length, ...fit };
   };

@@ -40,7 +40,9 @@ export function createChartStore(
     charts: [],
     unreadableChartIds: [],
 
-    loadCharts: memoizeLoad(async () => set(await readCharts(persistence, await listStoredChartIds(services)))),
+    loadCharts: memoizeLoad(async () =>
+      set(await readCharts(persistence, await listStoredChartIds(services))),
+    ),
 
     saveChart(chart) {
       // The user agreed to send the photo only because it could not be matched.

@@ -79,21 +79,33 @@ describe('title', () => {
     expect(composeChartTitle(sky.catalog, fit)).not.toContain('Canis Major');
   });
 
-  it('exists, like a listed object and a thumbnail that the photo fills, for any field', () => {
-    const size = { width: 96, height: 96 };
+  it('exists for any field', () => {
     fc.assert(
       fc.property(anyField, (field) => {
-        const overlay = createOverlay(field);
-        const { width, height } = getVisibleScreenBounds(
-          createThumbnailScene(sky.catalog, overlay.fit, size).view,
-        );
-
-        expect(composeChartTitle(sky.catalog, overlay.fit)).not.toBe('');
-        expect(listChartContents(overlay).objects).not.toHaveLength(0);
-        expect(width * height).toBeCloseTo(size.width * size.height);
+        expect(composeChartTitle(sky.catalog, createChartFit(field))).not.toBe('');
       }),
     );
   });
+});
+
+it('lists at least one object for any field', () => {
+  fc.assert(
+    fc.property(anyField, (field) => {
+      expect(listChartContents(createOverlay(field)).objects).not.toHaveLength(0);
+    }),
+  );
+});
+
+it('fills the thumbnail with the photo for any field', () => {
+  const size = { width: 96, height: 96 };
+  fc.assert(
+    fc.property(anyField, (field) => {
+      const { view } = createThumbnailScene(sky.catalog, createChartFit(field), size);
+
+      const { width, height } = getVisibleScreenBounds(view);
+      expect(width * height).toBeCloseTo(size.width * size.height);
+    }),
+  );
 });
 
 describe('lines', () => {
@@ -118,6 +130,20 @@ describe('lines', () => {
       }),
       { numRuns: 30 },
     );
+  });
+
+  it('stop within half a mask cell of the skyline', () => {
+    const skylineY = 800;
+    const foreground = { columnCount: 1, rowSpans: [[], [[0, 0] as const]] };
+    const { figures } = buildChartOverlay(sky.catalog, { ...createChartFit(ORION), foreground }, null);
+
+    const overshootsPx = figures
+      .flatMap(({ segments }) => segments)
+      .map(({ start, end, coverage }) =>
+        coverage > 0 ? Math.max(start.y, end.y) - skylineY : skylineY - Math.min(start.y, end.y),
+      );
+
+    expect(Math.max(...overshootsPx)).toBeLessThan(12.5);
   });
 
   it('have no coverage where no stars were found', () => {
@@ -254,6 +280,14 @@ describe('a tap', () => {
     const object = findChartObjectAtPoint(overlay, scene, convertChartToScreen(scene.view, midpoint));
 
     expect(object).toEqual({ kind: 'constellation', id: 'Ori' });
+  });
+
+  it('on a line that is hidden by the ground selects nothing', () => {
+    const overlay = createOverlay(ORION, GROUND_COVERAGES);
+    const scene = buildScene(overlay);
+    const { segments } = scene.figures.find(({ figure }) => figure.constellation.id === 'Lep')!;
+
+    expect(findChartObjectAtPoint(overlay, scene, segments[0].end)).toBeNull();
   });
 
   it('on a label selects its object', () => {

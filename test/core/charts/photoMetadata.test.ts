@@ -7,6 +7,8 @@ import { limitLongEdge } from '@/core/photos/photoSize';
 import { MS_PER_HOUR } from '@/core/time/intervals';
 import { runOnHermes } from '@scripts/hermes/runOnHermes';
 
+import { createHeicFile } from './heicFile';
+
 const SIZE = { widthPx: 300, heightPx: 20 };
 const EXIF = {
   IFD2: {
@@ -34,6 +36,12 @@ describe('readPhotoMetadata', () => {
       expect(await readPhotoMetadata(bytes)).toEqual(EXPECTED_METADATA);
     },
   );
+
+  it('reads the metadata of a HEIC, with the size of its primary image and not of a tile', async () => {
+    const { exif } = await sharp(await createImage().withExif(EXIF).jpeg().toBuffer()).metadata();
+
+    expect(await readPhotoMetadata(createHeicFile(SIZE, exif!))).toEqual(EXPECTED_METADATA);
+  });
 
   it.each([
     ['JPEG', createImage().jpeg()],

@@ -91,7 +91,11 @@ describe('devicePhotoPicker', () => {
 
   it.each([
     ['deletes the picker’s copy', PICKED_ASSET, false],
-    ['keeps an original that Android did not copy', { ...PICKED_ASSET, type: null, uri: 'content://files/1' }, true],
+    [
+      'keeps an original that Android did not copy',
+      { ...PICKED_ASSET, type: null, uri: 'content://files/1' },
+      true,
+    ],
   ])('%s', async (_, asset, isKept) => {
     contentsByUri.set(asset.uri, BYTES);
     jest.mocked(launchImageLibraryAsync).mockResolvedValue({ canceled: false, assets: [asset] });

@@ -40,7 +40,10 @@ function listObjectHits(overlay: ChartOverlay, view: ChartView, point: ScreenPoi
 
 function listLineHits({ figures }: ChartScene, point: ScreenPoint): Hit[] {
   return figures.flatMap(({ figure: { constellation }, segments }) => {
-    const distance = Math.min(...segments.map(({ start, end }) => computeSegmentDistance(point, start, end)));
+    const visibleSegments = segments.filter(({ source }) => source.coverage > 0);
+    const distance = Math.min(
+      ...visibleSegments.map(({ start, end }) => computeSegmentDistance(point, start, end)),
+    );
     if (distance > LINE_TAP_RADIUS || constellation.isAsterism) return [];
     const score = distance + POINTS_PER_MAGNITUDE * EQUIVALENT_MAGNITUDES.line;
     return { object: { kind: 'constellation', id: constellation.id }, score };

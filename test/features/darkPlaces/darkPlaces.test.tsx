@@ -1,15 +1,21 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { LONDON, MOAB } from '@dev/samplePlaces';
 import { readAssetFile } from '@scripts/support/assetFiles';
 import { launchCalendar } from '@test/support/calendar';
 import { searchAndPickPlace } from '@test/support/placePicker';
-import { createUserServices, launchApp, openTab, pressButton, pressControl } from '@test/support/renderApp';
+import { createUserServices, flushPromises, launchApp, openTab, pressButton } from '@test/support/renderApp';
+
+/** Unlike `pressButton`, this does not compute the accessible name of every row. */
+async function pressText(text: string | RegExp): Promise<void> {
+  fireEvent.press(await screen.findByText(text));
+  await flushPromises();
+}
 
 async function launchDarkPlaces(services = createUserServices({ ownPlace: MOAB })) {
   await launchCalendar(services);
-  await pressButton('Dark places nearby');
+  await pressText('Dark places nearby');
   await screen.findByText('Darkest only');
   return services;
 }
@@ -52,16 +58,16 @@ describe('Dark Places', () => {
     await launchDarkPlaces(createUserServices({ ownPlace: LONDON }));
     expect(Math.max(...listRowNumbers(/Bortle (\d)/))).toBeGreaterThan(3);
 
-    await pressControl('radio', 'Darkest only');
+    await pressText('Darkest only');
 
     expect(Math.max(...listRowNumbers(/Bortle (\d)/))).toBe(3);
   });
 
   it('shows the Calendar of a place with its Bortle class', async () => {
     await launchDarkPlaces();
-    await pressButton(/^Natural Bridges/);
+    await pressText(/^Natural Bridges/);
 
-    await pressButton('Show Calendar here');
+    await pressText('Show Calendar here');
 
     expect(await screen.findByRole('button', { name: /^Showing: Natural Bridges/ })).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: 'Bortle 1 of 9' })).toBeOnTheScreen();
@@ -69,9 +75,9 @@ describe('Dark Places', () => {
 
   it('opens the platform’s maps app', async () => {
     const services = await launchDarkPlaces();
-    await pressButton(/^Arches/);
+    await pressText(/^Arches/);
 
-    await pressButton('Open in Maps');
+    await pressText('Open in Maps');
 
     const expectedPattern =
       Platform.OS === 'ios' ? /^https:\/\/maps\.apple\.com\/\?q=Arches/ : /^geo:.*Arches/;
@@ -81,9 +87,9 @@ describe('Dark Places', () => {
   it('gives the coordinates if no maps app opens', async () => {
     const services = await launchDarkPlaces();
     services.links.openUrl.mockRejectedValue(new Error('No handler for the URL'));
-    await pressButton(/^Arches/);
+    await pressText(/^Arches/);
 
-    await pressButton('Open in Maps');
+    await pressText('Open in Maps');
 
     expect(screen.getByText(/Look up 38\.\d\d° N, 109\.\d\d° W/)).toBeOnTheScreen();
   });
@@ -102,7 +108,7 @@ describe('Dark Places', () => {
   it('recovers from a failed asset read', async () => {
     const services = await launchCalendar();
     services.readAssetBytes.mockRejectedValue(new Error('Simulated read error'));
-    await pressButton('Dark places nearby');
+    await pressText('Dark places nearby');
     await screen.findByText('Couldn’t load the dark places');
     services.readAssetBytes.mockImplementation(readAssetFile);
 

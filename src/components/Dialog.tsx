@@ -49,11 +49,11 @@ export function Dialog({ title, message, action, closeLabel = 'Cancel', onClose,
               {message}
             </AppText>
             {children}
-            <View style={styles.actions}>
-              {action && <Button label={action.label} onPress={action.onPress} />}
-              <Button label={closeLabel} variant={action ? 'plain' : 'primary'} onPress={onClose} />
-            </View>
           </ScrollView>
+          <View style={styles.actions}>
+            {action && <Button label={action.label} onPress={action.onPress} />}
+            <Button label={closeLabel} variant={action ? 'plain' : 'primary'} onPress={onClose} />
+          </View>
         </View>
       </KeyboardAvoidingView>
     </Overlay>
@@ -64,11 +64,12 @@ const styles = StyleSheet.create({
   container: { flex: 1, justifyContent: 'center', pointerEvents: 'box-none' },
   dialog: {
     flexShrink: 1,
-    margin: SPACING.xl,
+    marginHorizontal: SPACING.xl,
+    marginVertical: SPACING.sm,
     borderRadius: RADII.sheet,
     borderWidth: 1,
     overflow: 'hidden',
   },
-  content: { gap: SPACING.sm, padding: SPACING.lg },
-  actions: { gap: SPACING.xs, marginTop: SPACING.md },
+  content: { gap: SPACING.sm, padding: SPACING.lg, paddingBottom: SPACING.sm },
+  actions: { gap: SPACING.xs, padding: SPACING.lg, paddingTop: SPACING.md },
 });

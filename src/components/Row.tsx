@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { type AccessibilityProps, StyleSheet, View } from 'react-native';
+import { type AccessibilityProps, StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '@/theme/tokens';
 
@@ -7,6 +7,8 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { IconBadge } from './IconBadge';
 import { Touchable } from './Touchable';
+
+const MAX_FONT_SCALE_WITH_ICON = 1.5;
 
 export interface RowProps extends AccessibilityProps {
   title: string;
@@ -23,7 +25,7 @@ export interface RowProps extends AccessibilityProps {
 export function Row({ title, subtitle, icon, leading, trailing, onPress, ...accessibilityProps }: RowProps) {
   const content = (
     <>
-      {icon ? <IconBadge name={icon} /> : leading}
+      {icon ? <RowIcon name={icon} /> : leading}
       <View style={styles.text}>
         <AppText variant="row">{title}</AppText>
         {Boolean(subtitle) && (
@@ -49,6 +51,12 @@ export function Row({ title, subtitle, icon, leading, trailing, onPress, ...acce
       {trailing === undefined && <Icon name="chevron-forward" size={16} tone="muted" />}
     </Touchable>
   );
+}
+
+/** Large text takes the decorative icon's width, so that a long word is not broken. */
+function RowIcon({ name }: { name: IconName }) {
+  const { fontScale } = useWindowDimensions();
+  return fontScale <= MAX_FONT_SCALE_WITH_ICON && <IconBadge name={name} />;
 }
 
 const styles = StyleSheet.create({

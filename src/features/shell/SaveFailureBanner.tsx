@@ -21,7 +21,7 @@ export function SaveFailureBanner() {
         icon="warning-outline"
         tone="warning"
         title="Couldn’t save your changes"
-        message="Your phone may be out of space. Free some up, then try again before you close Starwend."
+        message="Your phone may be full. Free up space and try again before you close the app."
         action={{ label: 'Try again', onPress: retryFailedWrites }}
         onDismiss={() => setIsDismissed(true)}
       />

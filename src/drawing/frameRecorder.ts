@@ -5,7 +5,7 @@ import type { Viewport } from '@/core/sky/projection';
 import type { SkiaModule } from './skiaModule';
 
 /** Records one frame. The caller disposes of the picture, as `useLivePicture` does. */
-export type RecordFrame = (viewport: Viewport, draw: (canvas: SkCanvas) => void) => SkPicture;
+type RecordFrame = (viewport: Viewport, draw: (canvas: SkCanvas) => void) => SkPicture;
 
 export function createFrameRecorder({ Skia }: SkiaModule): RecordFrame {
   const recorder = Skia.PictureRecorder();

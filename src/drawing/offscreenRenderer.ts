@@ -2,7 +2,7 @@ import type { SkCanvas, SkSurface } from '@shopify/react-native-skia';
 
 import { requireSkiaObject, type SkiaModule } from './skiaModule';
 
-export interface ImageOptions {
+interface ImageOptions {
   /** In points. */
   readonly width: number;
   readonly height: number;

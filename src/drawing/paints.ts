@@ -2,7 +2,7 @@ import type { SkCanvas, SkColor, SkPaint, SkPoint } from '@shopify/react-native-
 
 import type { SkiaModule } from './skiaModule';
 
-export interface Stroke {
+interface Stroke {
   readonly color: string;
   readonly width: number;
   readonly opacity: number;

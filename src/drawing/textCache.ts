@@ -6,7 +6,7 @@ import type { LabelFont } from '@/theme/skyStyleTypes';
 import { loadSkiaData, requireSkiaObject, type SkiaModule } from './skiaModule';
 import { castToSkiaTransforms } from './spriteTransforms';
 
-export interface ShapedText {
+interface ShapedText {
   /** Its origin is the left end of the baseline. */
   readonly blob: SkTextBlob;
   readonly width: number;

@@ -2,7 +2,7 @@ import type { BodyId } from '@/core/astronomy/bodies';
 
 import type { HexColor } from './skyStyleTypes';
 
-export interface BodyColors {
+interface BodyColors {
   readonly surface: HexColor;
   /** The bands of a planet, the limb of the Sun, or the Moon inside the Earth's umbra. */
   readonly detail: HexColor;

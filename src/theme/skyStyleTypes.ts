@@ -15,7 +15,7 @@ export interface AtmosphereStop {
   readonly twilight: HexColor;
 }
 
-export interface MilkyWayStyle {
+interface MilkyWayStyle {
   readonly outerColor: HexColor;
   readonly coreColor: HexColor;
   /** The fraction of the photograph's own colour that is kept. */
@@ -37,7 +37,7 @@ export interface StrokeStyle {
   readonly opacity: number;
 }
 
-export interface GroundStyle {
+interface GroundStyle {
   readonly color: HexColor;
   readonly opacity: number;
   /** The fraction of the horizon's colour in the farthest ridge. */

@@ -5,7 +5,9 @@ import { SYDNEY } from '@dev/samplePlaces';
 
 function createPreviewingStore(place: Place | null) {
   const store = createSkyStore();
-  store.getState().previewEvent({ title: 'Full Moon', timeMs: 0, place, object: null }, { altitudeDeg: 30, azimuthDeg: 0 });
+  store
+    .getState()
+    .previewEvent({ title: 'Full Moon', timeMs: 0, place, object: null }, { altitudeDeg: 30, azimuthDeg: 0 });
   return store;
 }
 
@@ -35,10 +37,13 @@ it('ends the preview of another place even if the previewed time is to be kept',
   expect(store.getState().preview).toBeNull();
 });
 
-it.each(['1899-12-31T21:00:00Z', '2101-01-01T03:00:00Z'])('clamps a preview of %s to the supported years', (timeUtc) => {
-  const store = createSkyStore();
+it.each(['1899-12-31T21:00:00Z', '2101-01-01T03:00:00Z'])(
+  'clamps a preview of %s to the supported years',
+  (timeUtc) => {
+    const store = createSkyStore();
 
-  store.getState().previewTime(Date.parse(timeUtc));
+    store.getState().previewTime(Date.parse(timeUtc));
 
-  expect(isSupportedTime(store.getState().preview!.timeMs)).toBe(true);
-});
+    expect(isSupportedTime(store.getState().preview!.timeMs)).toBe(true);
+  },
+);

@@ -1,4 +1,5 @@
 import Slider from '@react-native-community/slider';
+import * as skia from '@shopify/react-native-skia';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { State } from 'react-native-gesture-handler';
@@ -13,9 +14,12 @@ import { createLevelOrientation } from '@/core/sky/camera';
 import { projectEnuToScreen, type ScreenPoint, unprojectScreenToEnu } from '@/core/sky/projection';
 import type { SceneRequest, SkyScene } from '@/core/sky/scene/types';
 import { getObjectDirectionEnu } from '@/core/sky/skyState';
+import { memoizeLoad } from '@/data/memoizeLoad';
 import type { SkyDrawingOptions } from '@/drawing/sky/drawSky';
+import * as skyResources from '@/drawing/sky/resources';
 import * as skyRenderer from '@/drawing/sky/skyRenderer';
 import { LONDON } from '@dev/samplePlaces';
+import { readAssetFile } from '@scripts/support/assetFiles';
 import type { FakeServices } from '@test/fakes/fakeServices';
 
 import { createUserServices, launchApp, pressButton, type UserSetup } from './renderApp';
@@ -26,23 +30,28 @@ const FRAME_INTERVAL_MS = 200;
 /** Longer than any camera transition or label fade. */
 const SETTLE_DURATION_MS = 1500;
 
-interface RecordedFrame {
+interface RecordedFrame extends skyRenderer.SkyFrame {
   readonly request: SceneRequest;
   readonly options: SkyDrawingOptions;
-  readonly scene: SkyScene;
 }
 
 let recordedFrames: RecordedFrame[] = [];
 
 /** Runs each test of the file on fake timers, and records the frames that the real renderer draws. */
 export function setUpSkyTests(): void {
+  // Rasterizing the sprite atlas takes a quarter of a test's time, so the launches of a file share their resources.
+  const { loadSkyResources } = skyResources;
+  const loadSharedResources = memoizeLoad(() => loadSkyResources(skia, readAssetFile));
+  jest.spyOn(skyResources, 'loadSkyResources').mockImplementation(loadSharedResources);
+  beforeAll(() => loadSharedResources());
+
   const { createSkyRenderer } = skyRenderer;
   jest.spyOn(skyRenderer, 'createSkyRenderer').mockImplementation((resources, catalog) => {
     const renderer = createSkyRenderer(resources, catalog);
     return {
       renderFrame(request, options) {
         const frame = renderer.renderFrame(request, options);
-        recordedFrames.push({ request, options, scene: frame.scene });
+        recordedFrames.push({ request, options, ...frame });
         return frame;
       },
     };
@@ -50,7 +59,8 @@ export function setUpSkyTests(): void {
 
   beforeEach(() => {
     jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
-    global.requestAnimationFrame = (callback) => Number(setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS));
+    global.requestAnimationFrame = (callback) =>
+      Number(setTimeout(() => callback(performance.now()), FRAME_INTERVAL_MS));
     global.cancelAnimationFrame = (requestId) => clearTimeout(requestId ?? undefined);
     jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
     recordedFrames = [];

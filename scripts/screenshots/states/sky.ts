@@ -65,6 +65,9 @@ export const SCREEN_STATES: ScreenState[] = [
   createPanelState('daytime', [], 'Daylight hides these stars', { timeUtc: '2027-01-08T19:00:00Z' }),
   createPanelState('frozen', ['Freeze'], 'Unfreeze'),
   createPanelState('no-sensors', [], 'No motion sensors', { scenario: { pose: 'unavailable' } }),
+  createPanelState('estimated-time-zone', [], 'Time zone estimated', {
+    ownPlace: { ...LONDON, timeZone: 'Etc/GMT', isTimeZoneEstimated: true },
+  }),
   createPanelState('no-place', [], 'Where are you?', { ownPlace: null }),
   createPanelState('loading', [], 'Placing the stars', {
     scenario: { faults: { pendingAssetPrefix: 'data/stars' } },

@@ -21,7 +21,7 @@ import { STAR_FACTS } from './facts/starFacts';
 import type { SkyObjectRef } from './skyObject';
 
 /** The user-facing text about an object that does not depend on time or place. */
-export interface SkyObjectDescription {
+interface SkyObjectDescription {
   readonly title: string;
   /** Such as "Red supergiant star · Orion". */
   readonly kindLine: string;

@@ -27,7 +27,7 @@ interface ObjectFigure {
 }
 
 /** The user-facing text about an object at one place and instant. */
-export interface ObservationText {
+interface ObservationText {
   /** Such as "Very bright, low in the southwest". */
   readonly summary: string;
   /** The magnitude (except for a constellation), the position, and the next rise or set. */

@@ -90,7 +90,7 @@ function createDeepSkyPredicate(catalog: Catalog, id: string): VisibilityPredica
   });
   return (snapshot) =>
     !needsBinoculars &&
-    snapshot.bortle <= minDarkBortle &&
+    snapshot.site.bortle <= minDarkBortle &&
     snapshot.bodies.sun.altitudeDeg < NAUTICAL_DUSK_ALTITUDE_DEG &&
     isDirectionVisible(snapshot, direction, moonlessLimit - DEEP_SKY_MAGNITUDE_TOLERANCE) &&
     computeSeparationDeg(direction, snapshot.bodies.moon.directionJ2000) >= MIN_DEEP_SKY_MOON_SEPARATION_DEG;

@@ -1,11 +1,8 @@
-import type { BodyId } from '@/core/astronomy/bodies';
-import { type BodyPosition, computeBodyPositions } from '@/core/astronomy/bodyPositions';
-import { computeJ2000ToEnuRotation } from '@/core/astronomy/earthOrientation';
 import type { Ephemeris } from '@/core/astronomy/ephemeris';
 import { computeLimitingMagnitude } from '@/core/astronomy/limitingMagnitude';
 import type { ObservingSite } from '@/core/astronomy/observingSite';
 import type { Catalog } from '@/core/catalog/catalog';
-import type { Matrix3 } from '@/core/math/matrix3';
+import { computeSkyState, type SkyState } from '@/core/sky/skyState';
 import { MS_PER_MINUTE, type TimeInterval } from '@/core/time/intervals';
 
 export interface ObservingContext {
@@ -14,28 +11,23 @@ export interface ObservingContext {
   readonly site: ObservingSite;
 }
 
-/** The state of the sky at one instant, as far as it decides what the naked eye sees. */
-export interface SkySnapshot {
-  readonly timeMs: number;
-  readonly bortle: number;
-  readonly j2000ToEnu: Matrix3;
-  readonly bodies: Record<BodyId, BodyPosition>;
-  /** At the zenith. */
+export interface SkySnapshot extends SkyState {
+  /** The magnitude of the faintest star that the naked eye sees at the zenith. */
   readonly limitingMagnitude: number;
 }
 
 const SNAPSHOT_STEP_MS = 15 * MS_PER_MINUTE;
 
 export function createSkySnapshot({ ephemeris, site }: ObservingContext, timeMs: number): SkySnapshot {
-  const { bortle } = site;
-  const bodies = computeBodyPositions(ephemeris, site, timeMs);
+  const state = computeSkyState(ephemeris, site, timeMs);
+  const { bodies } = state;
   const limitingMagnitude = computeLimitingMagnitude({
-    bortle,
+    bortle: site.bortle,
     sunAltitudeDeg: bodies.sun.altitudeDeg,
     moonAltitudeDeg: bodies.moon.altitudeDeg,
     moonMagnitude: bodies.moon.magnitude,
   });
-  return { timeMs, bortle, bodies, limitingMagnitude, j2000ToEnu: computeJ2000ToEnuRotation(site, timeMs) };
+  return { ...state, limitingMagnitude };
 }
 
 /** Returns a snapshot for each quarter hour of the clock in `interval` that is not before `nowMs`. */

@@ -32,7 +32,7 @@ const DRAG_INSTRUCTIONS: Record<AimDirection, string> = {
   down: 'Drag the sky up',
 };
 
-export interface AimQuery extends AimScene {
+interface AimQuery extends AimScene {
   readonly isFrozen: boolean;
 }
 

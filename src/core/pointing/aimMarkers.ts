@@ -33,7 +33,7 @@ const TURN_VIEW_ALTITUDE_RANGE_DEG = [85, 70] as const;
 const TURN_TARGET_ALTITUDE_RANGE_DEG = [86, 82] as const;
 
 /** Edges in points from the viewport's top-left corner. */
-export interface ArrowBounds {
+interface ArrowBounds {
   readonly left: number;
   readonly top: number;
   readonly right: number;

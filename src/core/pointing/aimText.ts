@@ -8,7 +8,7 @@ import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import type { AimGuidance } from './aimGuidance';
 import { isNearSun } from './sunProximity';
 
-export interface AimNotice {
+interface AimNotice {
   readonly text: string;
   readonly isWarning: boolean;
 }

@@ -16,7 +16,7 @@ const MOTION_THRESHOLD_RATIO = 2.5;
 /** The increase of the convergence rate, in 1/s, per degree of mean error above the motion threshold. */
 const MOTION_RATE_PER_DEG = 16;
 
-export interface AttitudeFilter {
+interface AttitudeFilter {
   /** Returns the filtered attitude after `sample`. `intervalMs` is the mean time between samples. */
   filterSample(sample: Quaternion, intervalMs: number): Quaternion;
 }

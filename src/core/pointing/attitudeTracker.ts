@@ -12,7 +12,7 @@ const JITTER_MARGIN_MS = 8;
 const STREAM_TIMEOUT_MS = 500;
 const STREAM_END_INTERPOLATION_MS = 150;
 
-export interface AttitudeTracker {
+interface AttitudeTracker {
   addSample(sample: Quaternion): void;
   /** Returns the attitude to draw at the monotonic `frameTimeMs`, or null before the first sample. */
   advanceToTime(frameTimeMs: number): Quaternion | null;

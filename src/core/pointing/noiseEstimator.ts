@@ -12,7 +12,7 @@ const WHITE_NOISE_COVARIANCE = -4;
 const MIN_NOISE_DEG = 0.1;
 const MAX_NOISE_DEG = 6;
 
-export interface NoiseEstimator {
+interface NoiseEstimator {
   /** Adds `sample` and returns the RMS angle of the noise in recent samples, over all three axes. */
   estimateNoiseDeg(sample: Quaternion): number;
 }

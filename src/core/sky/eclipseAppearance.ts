@@ -14,7 +14,7 @@ import {
 import type { SkyState } from './skyState';
 
 /** The cross-section of the Earth's shadow at the Moon's distance, as the observer sees it. */
-export interface EarthShadow {
+interface EarthShadow {
   readonly directionEnu: Vector3;
   readonly umbraRadiusDeg: number;
   readonly penumbraRadiusDeg: number;

@@ -1,13 +1,7 @@
-import { getObjectName } from '@/core/catalog/description';
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
 
 import { computeAltitudeSine, isInsideViewport, type ScreenPoint } from './projection';
 import type { SkyScene } from './scene/types';
-
-export interface NotableObject {
-  readonly object: SkyObjectRef;
-  readonly name: string;
-}
 
 const MAX_COUNT_PER_KIND = 5;
 
@@ -27,7 +21,7 @@ function listNamedStars(scene: SkyScene): SkyObjectRef[] {
  * Lists, for screen readers, what is drawn in view and above the horizon: the Sun, Moon and planets, then up to
  * five each of named stars, constellations and deep-sky objects. The most prominent of each kind come first.
  */
-export function listNotableObjects(scene: SkyScene): NotableObject[] {
+export function listNotableObjects(scene: SkyScene): SkyObjectRef[] {
   const { bodies } = scene.state;
   const isInView = (point: ScreenPoint) => isVisible(scene, point);
   const bodyIds = scene.bodies
@@ -41,11 +35,10 @@ export function listNotableObjects(scene: SkyScene): NotableObject[] {
     .map(({ object }) => object)
     .sort((a, b) => a.magnitude - b.magnitude);
 
-  const objects: SkyObjectRef[] = [
+  return [
     ...bodyIds.map((id) => ({ kind: 'body', id }) as const),
     ...listNamedStars(scene),
     ...constellationIds.slice(0, MAX_COUNT_PER_KIND).map((id) => ({ kind: 'constellation', id }) as const),
     ...deepSkyObjects.slice(0, MAX_COUNT_PER_KIND).map(({ id }) => ({ kind: 'deepSky', id }) as const),
   ];
-  return objects.map((object) => ({ object, name: getObjectName(scene.catalog, object) }));
 }

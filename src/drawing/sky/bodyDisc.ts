@@ -11,7 +11,7 @@ import type { SkyStyle } from '@/theme/skyStyleTypes';
 import type { SkyResources } from './resources';
 import type { Uniforms } from './shaders/shaderProgram';
 
-export interface DiscLighting {
+interface DiscLighting {
   /** The RGBA colour of the Moon's unlit side without earthshine. */
   readonly skyColor: ArrayLike<number>;
   readonly earthshine: number;

@@ -14,7 +14,7 @@ export type BodyGlyph =
       readonly litSide: 'left' | 'right';
     };
 
-export interface GlyphOptions {
+interface GlyphOptions {
   /** The width and height in points. */
   readonly size: number;
   readonly pixelRatio: number;

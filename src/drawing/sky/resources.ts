@@ -43,7 +43,7 @@ export interface SkyResources {
   readonly starTransforms: SpriteTransform[];
   /** Returns the paint that applies the style's colour matrix to the Sun, Moon and planets. */
   getBodyPaint(style: SkyStyle): SkPaint;
-  /** Disposes of the previous result if the arguments differ from the previous call's. */
+  /** New arguments dispose of the previous atlas. A picture that drew it keeps its own reference. */
   getStyleResources(style: SkyStyle, starShape: StarShape): StyleResources;
 }
 

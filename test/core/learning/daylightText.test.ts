@@ -8,5 +8,7 @@ it('returns null after civil dusk', async () => {
 });
 
 it('gives the date on which the stars return after the midnight sun', async () => {
-  expect(describeDaylight(await loadObservedSky(TROMSO, '2027-06-21T22:00:00Z'))).toMatch(/come out Aug 1\d at/);
+  expect(describeDaylight(await loadObservedSky(TROMSO, '2027-06-21T22:00:00Z'))).toMatch(
+    /come out Aug 1\d at/,
+  );
 });

@@ -1,3 +1,4 @@
+import { getObjectName } from '@/core/catalog/description';
 import { listNotableObjects } from '@/core/sky/notableObjects';
 import { loadSkyFixture, type SkyFixture, type SkyView } from '@test/support/skyScenes';
 
@@ -8,7 +9,7 @@ beforeAll(async () => {
 });
 
 function listNames(view?: SkyView): string[] {
-  return listNotableObjects(sky.buildScene(view)).map(({ name }) => name);
+  return listNotableObjects(sky.buildScene(view)).map((object) => getObjectName(sky.catalog, object));
 }
 
 it('lists the stars, constellations and deep-sky objects in view', () => {

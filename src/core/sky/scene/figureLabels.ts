@@ -31,7 +31,7 @@ interface RetainedAnchor {
   readonly directionJ2000: Vector3;
 }
 
-export type AddFigureLabels = (
+type AddFigureLabels = (
   context: FrameContext,
   collector: LabelCollector,
   figures: readonly ProjectedFigure[],

@@ -22,7 +22,7 @@ import { computeSelectionRing, findSymbol } from './symbols';
 import type { LabelMetrics, SceneRequest, SkyScene } from './types';
 
 /** Culls, projects and labels the sky. It keeps its stars and label positions between frames: use one per view. */
-export interface SceneBuilder {
+interface SceneBuilder {
   /** Throws a `RangeError` if `request` refers to an object that is not in the catalog. */
   buildScene(request: SceneRequest, labelMetrics: LabelMetrics): SkyScene;
 }

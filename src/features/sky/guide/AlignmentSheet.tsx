@@ -32,8 +32,8 @@ export function AlignmentSheet({ onClose }: { onClose(): void }) {
   return (
     <Sheet title="Sky looks off?" onClose={onClose}>
       <AppText tone="secondary">
-        Magnets and metal pull your phone’s compass off course. Take off any magnetic case, step away from
-        cars and railings, and wave the phone in a figure eight.
+        Magnets and metal confuse the compass. Take off any magnetic case, step away from cars and railings,
+        and wave the phone in a figure eight.
       </AppText>
       {correctionDeg !== null && (
         <Banner

@@ -32,7 +32,7 @@ export function InViewSheet({ onClose }: { onClose(): void }) {
         </AppText>
       ) : (
         <RowGroup>
-          {notableObjects.map(({ object }) => (
+          {notableObjects.map((object) => (
             <PositionRow key={getObjectKey(object)} sky={sky} object={object} onPress={handleSelect} />
           ))}
         </RowGroup>

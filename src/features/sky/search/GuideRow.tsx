@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     justifyContent: 'flex-end',
-    columnGap: SPACING.xs,
+    columnGap: SPACING.sm,
   },
   /** With large text the button no longer fits beside this width, and moves below the row. */
   row: { flexGrow: 1, flexBasis: '60%' },

@@ -9,10 +9,9 @@ import { findChromiumPath, type Preview, startPreview } from '@scripts/browser/p
 import { printJsonLine, runCommand } from '@scripts/support/commandLine';
 import { importModule, listModuleNames } from '@scripts/support/modules';
 
-import { openScreenState, type ScreenState } from './screenState';
+import { openScreenState, type ScreenState, STATE_DIRECTORY } from './screenState';
 import { scaleText } from './textScale';
 
-const STATE_DIRECTORY = path.join(__dirname, 'states');
 const PIXEL_RATIO = 2;
 const USAGE =
   'Usage: npm run screenshots -- DIRECTORY [NAME_PREFIX...] ' +

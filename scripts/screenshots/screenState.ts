@@ -1,7 +1,11 @@
+import path from 'node:path';
+
 import type { Page } from 'playwright-core';
 
 import { type AppSetup, openApp, type OpenedApp } from '@scripts/browser/openApp';
 import type { Preview } from '@scripts/browser/preview';
+
+export const STATE_DIRECTORY = path.join(__dirname, 'states');
 
 /** Longer than a fade and a sheet's spring. */
 const SETTLE_DURATION_MS = 700;

@@ -21,6 +21,9 @@ import { computeViewOffset } from './levelView';
 /** The distance by which the arrow stops short of a target that is on the screen. */
 const ARROW_GAP_POINTS = 48;
 
+/** A bound nearer to the centre than this does not stop the arrow, which slides along it instead. */
+const MIN_REACH_POINTS = 80;
+
 /** The height over which the arrow moves aside as it approaches `excludedCorner` from below. */
 const CORNER_EASING_POINTS = 60;
 
@@ -88,7 +91,7 @@ function computeWaypointEnu(viewDirection: Vector3, target: HorizontalPosition):
 /** Returns the multiple of `step` at which a coordinate that starts at `origin` leaves [`minimum`, `maximum`]. */
 function computeExitDistance(origin: number, step: number, minimum: number, maximum: number): number {
   if (step === 0) return Infinity;
-  return ((step > 0 ? maximum : minimum) - origin) / step;
+  return Math.max(MIN_REACH_POINTS, step > 0 ? maximum - origin : origin - minimum) / Math.abs(step);
 }
 
 function avoidCorner(point: ScreenPoint, corner: ScreenPoint | undefined): ScreenPoint {
@@ -113,16 +116,20 @@ export function computeAimMarkers(scene: AimScene): AimMarkers {
   const stepY = -Math.cos(angleRad);
 
   const { left, top, right, bottom } = arrowBounds;
-  const originX = clampValue(viewport.width / 2, left, right);
-  const originY = clampValue(viewport.height / 2, top, bottom);
+  const centerX = viewport.width / 2;
+  const centerY = viewport.height / 2;
   const distance = Math.min(
-    computeExitDistance(originX, stepX, left, right),
-    computeExitDistance(originY, stepY, top, bottom),
-    Math.max(0, Math.hypot(targetPoint.x - originX, targetPoint.y - originY) - ARROW_GAP_POINTS),
+    computeExitDistance(centerX, stepX, left, right),
+    computeExitDistance(centerY, stepY, top, bottom),
+    Math.max(0, Math.hypot(targetPoint.x - centerX, targetPoint.y - centerY) - ARROW_GAP_POINTS),
   );
+  const arrowPoint = {
+    x: clampValue(centerX + stepX * distance, left, right),
+    y: clampValue(centerY + stepY * distance, top, bottom),
+  };
   return {
     arrowAngleDeg: normalizeDegrees(angleRad * DEGREES_PER_RADIAN),
-    arrowPoint: avoidCorner({ x: originX + stepX * distance, y: originY + stepY * distance }, excludedCorner),
+    arrowPoint: avoidCorner(arrowPoint, excludedCorner),
     targetPoint: isInsideViewport(targetPoint, viewport) ? targetPoint : null,
   };
 }

@@ -93,6 +93,18 @@ describe('the arrow', () => {
     expect(arrowPoint.y - targetPoint!.y).toBeCloseTo(48);
   });
 
+  it('reaches a side edge when tall controls move its bounds above the centre', () => {
+    const query = {
+      camera: { orientation: FACING_SOUTH, fovDeg: 90 },
+      target: { altitudeDeg: -5, azimuthDeg: 250 },
+      viewport: VIEWPORT,
+      arrowBounds: { ...ARROW_BOUNDS, bottom: 380 },
+      isFrozen: false,
+    };
+
+    expect(computeAimGuidance(query, null).arrowPoint).toEqual({ x: expect.closeTo(360), y: 380 });
+  });
+
   it('stays inside its bounds', () => {
     fc.assert(
       fc.property(poseArbitrary, positionArbitrary, (pose, target) => {

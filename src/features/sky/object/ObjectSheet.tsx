@@ -1,5 +1,5 @@
 import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/AppText';
 import { Divider } from '@/components/Divider';
@@ -18,7 +18,7 @@ import { useStartAim } from '../useStartAim';
 import { useRevealObject } from './useRevealObject';
 import { useSelectObject } from './useSelectObject';
 
-/** In a lower viewport the sheet scrolls, so the facts come last and the button stays in view. */
+/** In a shorter viewport, or with larger text, the sheet scrolls, so the facts come last and the button stays in view. */
 const MIN_REGULAR_VIEWPORT_HEIGHT = 760;
 
 export function ObjectSheet({ object }: { object: SkyObjectRef }) {
@@ -30,7 +30,7 @@ export function ObjectSheet({ object }: { object: SkyObjectRef }) {
   const { title, kindLine, subtitle, facts } = describeSkyObject(sky.catalog, object);
   const { summary, figures } = useMemo(() => describeObservation(sky, object), [object, sky]);
   const overline = object.kind === 'constellation' ? `${kindLine} · ${subtitle}` : kindLine;
-  const isCompact = viewport.height < MIN_REGULAR_VIEWPORT_HEIGHT;
+  const isCompact = viewport.height / PixelRatio.getFontScale() < MIN_REGULAR_VIEWPORT_HEIGHT;
   const factsText = <AppText tone="secondary">{facts ?? subtitle}</AppText>;
 
   useRevealObject(object, sheetTop);

@@ -39,7 +39,7 @@ export function getCaptureTimeMs({ captureTime }: ChartPhoto): number | null {
 export function explainMissingBodies(photo: ChartPhoto): string {
   const prefix = 'Planets and the Moon aren’t marked because this photo';
   if (photo.captureTime === null) {
-    return `${prefix} doesn’t say when it was taken. The camera’s original usually does.`;
+    return `${prefix} doesn’t say when it was taken. Try the original.`;
   }
   if (photo.captureTime.utcOffsetMs === null) return `${prefix} has a time but no time zone.`;
   if (getCaptureTimeMs(photo) === null) return `${prefix}’s date looks wrong.`;

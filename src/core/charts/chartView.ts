@@ -20,8 +20,8 @@ function computeFitScale({ width, height }: Viewport, { widthPx, heightPx }: Pho
 
 /** Centres a photo that is smaller than the viewport, and keeps a larger one covering it. */
 function clampOffset(offset: number, viewportLength: number, photoLength: number): number {
-  const slack = viewportLength - photoLength;
-  return slack >= 0 ? slack / 2 : clampValue(offset, slack, 0);
+  const freeLength = viewportLength - photoLength;
+  return freeLength >= 0 ? freeLength / 2 : clampValue(offset, freeLength, 0);
 }
 
 export function panView(view: ChartView, deltaX: number, deltaY: number): ChartView {

@@ -21,7 +21,7 @@ const PHOTO_TIPS = {
   clearSky: {
     icon: 'cloud-outline',
     title: 'Find a clear patch',
-    subtitle: 'Point away from clouds, lamps and the Moon',
+    subtitle: 'Avoid clouds, lamps and the Moon',
   },
   darkness: {
     icon: 'time-outline',

@@ -53,7 +53,7 @@ export function createChartJobStore(dependencies: Dependencies): StoreApi<ChartJ
     importFailure: null,
     startNewChart,
     retryChart(chart) {
-      if (!isBusy()) void runJob(chart.id, (abortSignal) => solveAndSave(chart, abortSignal));
+      if (!isBusy()) void runJob(chart.id, (abortSignal) => solveAndSaveChart(chart, abortSignal));
     },
     cancelJob() {
       if (store.getState().job) abortController.abort();
@@ -96,7 +96,7 @@ export function createChartJobStore(dependencies: Dependencies): StoreApi<ChartJ
     return chart;
   }
 
-  async function solveAndSave(chart: Chart, abortSignal: AbortSignal): Promise<void> {
+  async function solveAndSaveChart(chart: Chart, abortSignal: AbortSignal): Promise<void> {
     const outcome = await solveChart(chart, {
       abortSignal,
       onProgress: (progress) => store.setState({ job: { chartId: chart.id, progress } }),
@@ -119,7 +119,7 @@ export function createChartJobStore(dependencies: Dependencies): StoreApi<ChartJ
       if (!pickedPhoto) return null;
       void runJob(chartId, async (abortSignal) => {
         const chart = await importChart(chartId, pickedPhoto, abortSignal);
-        if (chart) await solveAndSave(chart, abortSignal);
+        if (chart) await solveAndSaveChart(chart, abortSignal);
       });
     } catch (error) {
       logError('Picking a photo', error);

@@ -29,7 +29,7 @@ async function readWorkingPixels({ photoDecoder, photoFiles }: Services, chart: 
   return image.readPixels(computeWorkingSize(image)).finally(image.releaseBitmap);
 }
 
-async function runInSlices(
+async function runSolverInSlices(
   { clock }: Services,
   steps: Generator<SolveProgress, SolveResult>,
   { abortSignal, onProgress }: SolveControl,
@@ -62,7 +62,7 @@ export function createChartSolver(services: Services, { loadCatalog }: BundledDa
       loadCatalog(),
       loadIndex(),
     ]);
-    const result = await runInSlices(services, solvePhoto(pixels, index, chart.photo), control);
+    const result = await runSolverInSlices(services, solvePhoto(pixels, index, chart.photo), control);
     // Detecting the foreground is a slice of its own.
     await yieldToEventLoop();
     if (result === null || control.abortSignal.aborted) return null;

@@ -86,12 +86,12 @@ describe('pixels', () => {
     expect(computeChannelMaxima(readPixels())).toEqual({ red: 255, green: 0, blue: 0 });
   });
 
-  it('show bright lines in the sky and faint ones on the ground', async () => {
+  it('show lines in the sky and none on the ground', async () => {
     const pixels = (await showChart({ showNames: false })).readPixels();
     const groundPixels = { ...pixels, bytes: pixels.bytes.subarray(0.75 * pixels.bytes.length) };
 
     expect(computeChannelMaxima(pixels).red).toBeGreaterThan(PHOTO_LEVEL + 100);
-    expect(computeChannelMaxima(groundPixels).red).toBeLessThan(PHOTO_LEVEL + 30);
+    expect(computeChannelMaxima(groundPixels).red).toBe(PHOTO_LEVEL);
   });
 });
 
@@ -99,7 +99,7 @@ describe('gestures', () => {
   it('draw one frame however many events precede it', async () => {
     const { controller, runFrames } = await showChart();
 
-    for (let index = 0; index < 10; index++) controller.zoomBy(1.1, VIEWPORT_CENTER);
+    for (let index = 0; index < 10; index++) controller.zoomChart(1.1, VIEWPORT_CENTER);
 
     expect(runFrames()).toBe(1);
   });
@@ -107,8 +107,8 @@ describe('gestures', () => {
   it('move a star with a pinch and a pan', async () => {
     const { controller, runFrames, starPoint } = await showChart();
 
-    controller.zoomBy(4, starPoint);
-    controller.panBy(60, 80);
+    controller.zoomChart(4, starPoint);
+    controller.panChart(60, 80);
     runFrames();
 
     expect(controller.findObjectAt({ x: starPoint.x + 60, y: starPoint.y + 80 })).toEqual(BETELGEUSE);
@@ -128,7 +128,7 @@ describe('gestures', () => {
 
   it('centre a listed object in one frame with Reduce Motion', async () => {
     const { controller, runFrames } = await showChart({ reducesMotion: true });
-    controller.zoomBy(5, { x: 0, y: 0 });
+    controller.zoomChart(5, { x: 0, y: 0 });
 
     controller.centerObject(BETELGEUSE);
 

@@ -27,14 +27,14 @@ async function launchStores(services = createFakeServices()) {
   }
 
   const countStoredData = () => ({
-    records: [...services.storage.values.keys()].filter((key) => key.startsWith('chart/')).length,
-    files: services.photoFiles.filesByUri.size,
+    recordCount: [...services.storage.values.keys()].filter((key) => key.startsWith('chart/')).length,
+    fileCount: services.photoFiles.filesByUri.size,
     chartsUsed: entitlement.getState().chartsUsed,
   });
   return { services, charts, chartJob, chartPhoto, countStoredData };
 }
 
-const NO_DATA = { records: 0, files: 0, chartsUsed: 0 };
+const NO_DATA = { recordCount: 0, fileCount: 0, chartsUsed: 0 };
 
 describe('a new chart', () => {
   it.each([
@@ -48,7 +48,7 @@ describe('a new chart', () => {
       const chart = await chartPhoto(photo);
 
       expect(chart.outcome.status).toBe(status);
-      expect(countStoredData()).toEqual({ records: 1, files: 2, chartsUsed });
+      expect(countStoredData()).toEqual({ recordCount: 1, fileCount: 2, chartsUsed });
     },
   );
 
@@ -135,7 +135,7 @@ describe('a new chart', () => {
     });
 
     await chartPhoto(STARRY_PHOTO);
-    await waitUntil(() => countStoredData().files === 0 || countStoredData().chartsUsed > 0);
+    await waitUntil(() => countStoredData().fileCount === 0 || countStoredData().chartsUsed > 0);
 
     expect(countStoredData()).toEqual(NO_DATA);
   });
@@ -201,7 +201,7 @@ describe('stored charts', () => {
     const { charts } = await launchStores(services);
 
     expect(charts.getState()).toMatchObject({ charts: [intactChart], unreadableChartIds: [id] });
-    expect(countStoredData()).toEqual({ records: 2, files: 4, chartsUsed: 1 });
+    expect(countStoredData()).toEqual({ recordCount: 2, fileCount: 4, chartsUsed: 1 });
   });
 
   it('keep the files of a chart whose record was never saved, and report it as unreadable', async () => {
@@ -212,7 +212,7 @@ describe('stored charts', () => {
     const { charts } = await launchStores(services);
 
     expect(charts.getState().unreadableChartIds).toEqual([id]);
-    expect(countStoredData()).toEqual({ ...NO_DATA, files: 2 });
+    expect(countStoredData()).toEqual({ ...NO_DATA, fileCount: 2 });
   });
 
   it('lose a file without a record when the user deletes its chart', async () => {

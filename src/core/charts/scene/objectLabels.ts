@@ -123,5 +123,6 @@ export function addObjectLabel(
       sides: POINT_LABEL_SIDES,
       acceptsBounds,
     });
-  if (!addLabel((bounds) => avoidsFigureLines(bounds, figures))) addLabel();
+  const isClearOfLines = addLabel((bounds) => avoidsFigureLines(bounds, figures));
+  if (!isClearOfLines) addLabel();
 }

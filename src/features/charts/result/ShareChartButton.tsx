@@ -23,6 +23,7 @@ export function ShareChartButton({ overlay, resources, image, layers }: Props) {
   async function shareChart() {
     setStatus('sharing');
     try {
+      // Rendering blocks the thread, so the disabled button is shown first.
       await yieldToEventLoop();
       const sharedLayers = isOriginalPhoto(layers) ? ALL_LAYERS : layers;
       await services.sharing.shareJpeg(renderSharedChart(resources, image, overlay, sharedLayers));

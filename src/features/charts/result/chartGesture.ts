@@ -14,23 +14,21 @@ export function createChartGesture(
   onTap: (object: SkyObjectRef | null) => void,
 ) {
   const pan = Gesture.Pan()
-    .withTestId('chart-pan')
     .runOnJS(true)
     .averageTouches(true)
-    .onChange(({ changeX, changeY }) => controller.panBy(changeX, changeY))
+    .onChange(({ changeX, changeY }) => controller.panChart(changeX, changeY))
     .onEnd(({ velocityX, velocityY }) => controller.startFling(velocityX, velocityY));
   const pinch = Gesture.Pinch()
-    .withTestId('chart-pinch')
     .runOnJS(true)
-    .onChange(({ scaleChange, focalX, focalY }) => controller.zoomBy(scaleChange, { x: focalX, y: focalY }));
+    .onChange(({ scaleChange, focalX, focalY }) =>
+      controller.zoomChart(scaleChange, { x: focalX, y: focalY }),
+    );
   const doubleTap = Gesture.Tap()
-    .withTestId('chart-double-tap')
     .runOnJS(true)
     .numberOfTaps(2)
     .maxDelay(DOUBLE_TAP_DELAY_MS)
     .onStart((point) => controller.toggleZoom(point));
   const tap = Gesture.Tap()
-    .withTestId('chart-tap')
     .runOnJS(true)
     .maxDistance(MAX_TAP_DISTANCE)
     .onStart((point) => onTap(controller.findObjectAt(point)));

@@ -15,6 +15,7 @@ import { findChartObjectAtPoint } from '@/core/charts/scene/hitTest';
 import { createChartSceneBuilder } from '@/core/charts/scene/sceneBuilder';
 import type { ChartScene, ChartSceneRequest } from '@/core/charts/scene/types';
 import type { ScreenPoint, Viewport } from '@/core/sky/projection';
+import { MS_PER_SECOND } from '@/core/time/intervals';
 import { type ChartAppearance, createLabelMeasurer, drawOverlay } from '@/drawing/chart/drawOverlay';
 import { drawPhoto } from '@/drawing/chart/drawPhoto';
 import { createFrameRecorder } from '@/drawing/frameRecorder';
@@ -28,7 +29,7 @@ interface ChartViewOptions extends Omit<ChartSceneRequest, 'view'>, ChartAppeara
 const ANIMATION_DURATION_MS = 360;
 const EASING_EXPONENT = 3;
 /** With this, a fling starts at the finger's speed. */
-const FLING_DURATION_S = ANIMATION_DURATION_MS / 1000 / EASING_EXPONENT;
+const FLING_DURATION_S = ANIMATION_DURATION_MS / MS_PER_SECOND / EASING_EXPONENT;
 const DOUBLE_TAP_ZOOM = 3;
 /** A double tap zooms out from this zoom or a higher one. */
 const MIN_ZOOMED_IN_ZOOM = 1.5;
@@ -87,8 +88,9 @@ export function createChartViewController(
   }
 
   function animateView(end: ChartView): void {
-    setView(options?.reducesMotion ? end : view);
-    if (!options?.reducesMotion) animation = { start: view, end };
+    if (options?.reducesMotion) return setView(end);
+    animation = { start: view, end };
+    requestFrame();
   }
 
   return {
@@ -97,8 +99,8 @@ export function createChartViewController(
       options = nextOptions;
       requestFrame();
     },
-    panBy: (deltaX: number, deltaY: number) => setView(panView(view, deltaX, deltaY)),
-    zoomBy: (factor: number, focus: ScreenPoint) => setView(zoomView(view, factor, focus)),
+    panChart: (deltaX: number, deltaY: number) => setView(panView(view, deltaX, deltaY)),
+    zoomChart: (factor: number, focus: ScreenPoint) => setView(zoomView(view, factor, focus)),
     /** The velocity is in points per second. */
     startFling(velocityX: number, velocityY: number): void {
       if (options?.reducesMotion) return;

@@ -56,7 +56,7 @@ export function SolvingView({ chart }: { chart?: Chart }) {
   const cancelJob = useAppStore('chartJob', (chartJob) => chartJob.cancelJob);
   const [viewport, handleLayout] = useLayoutSize();
 
-  function cancelAndLeave() {
+  function handleCancel() {
     navigation.goBack();
     cancelJob();
   }
@@ -75,7 +75,7 @@ export function SolvingView({ chart }: { chart?: Chart }) {
       </View>
       <View style={[styles.controls, contentPadding]}>
         <SolveProgressCard />
-        <Button label="Cancel" variant="secondary" onPress={cancelAndLeave} />
+        <Button label="Cancel" variant="secondary" onPress={handleCancel} />
       </View>
     </Screen>
   );

@@ -7,16 +7,16 @@ const DOCUMENT_URI = 'file:///document/charts/';
 const CACHE_URI = 'file:///cache/';
 
 async function decodeWithSharp(bytes: Uint8Array): Promise<DecodedImage> {
-  const image = sharp(bytes, { autoOrient: true });
-  const { width, height } = (await image.metadata()).autoOrient;
+  const openImage = () => sharp(bytes, { autoOrient: true });
+  const { width, height } = (await openImage().metadata()).autoOrient;
   const resizeImage = ({ widthPx, heightPx }: PhotoSize) =>
-    image.clone().flatten().resize(widthPx, heightPx, { fit: 'fill' }).toColorspace('srgb');
+    openImage().flatten().resize(widthPx, heightPx, { fit: 'fill' }).toColorspace('srgb');
   return {
     widthPx: width,
     heightPx: height,
     encodeJpeg: (size, quality) =>
       resizeImage(size)
-        .jpeg({ quality: Math.round(100 * quality) })
+        .jpeg({ quality: Math.round(100 * quality), optimizeCoding: false })
         .toBuffer(),
     readPixels: async (size) => ({
       ...size,

@@ -10,6 +10,13 @@ export const STARRY_PHOTO = readFileSync(path.join(PROJECT_DIRECTORY, 'dev/photo
 export const CLOUDY_PHOTO = readFileSync(path.join(PROJECT_DIRECTORY, 'dev/photos/cloudy.jpg'));
 export const STARRY_PHOTO_TITLE = 'Aquila and Cygnus';
 
+/** Returns a small photo whose solve fails at once. */
+export function createBlankPhoto(): Promise<Buffer> {
+  return sharp({ create: { width: 160, height: 120, channels: 3, background: 'black' } })
+    .jpeg()
+    .toBuffer();
+}
+
 export function addGpsMetadata(photo: Uint8Array): Promise<Buffer> {
   const gpsTags = {
     GPSLatitudeRef: 'N',

@@ -7,7 +7,7 @@ import { readAssetFile } from '@scripts/support/assetFiles';
 import type { FakeServices } from '@test/fakes/fakeServices';
 import {
   addGpsMetadata,
-  CLOUDY_PHOTO,
+  createBlankPhoto,
   setNextPick,
   STARRY_PHOTO,
   STARRY_PHOTO_TITLE,
@@ -18,6 +18,12 @@ import { createUserServices, openTab, pressButton, pressControl, restartApp } fr
 const EMPTY_STATE_TITLE = 'Name the stars in your photos';
 const PURCHASE_BUTTON = 'Start my free week';
 const SOLVED_ROW = new RegExp(`^${STARRY_PHOTO_TITLE}, .+, \\d+ stars matched$`);
+const FAILED_ROW = /^Couldn't match stars/;
+
+async function openFailedChart(): Promise<FakeServices> {
+  const photo = await createBlankPhoto();
+  return chartPhoto(await openCharts(), photo);
+}
 
 async function restartOnCharts(services: FakeServices): Promise<void> {
   await restartApp(services);
@@ -95,12 +101,12 @@ describe('starting a chart', () => {
   });
 
   it('opens the paywall for the retry of a failed chart once the free chart is used', async () => {
-    const services = await chartPhoto(await openCharts(), CLOUDY_PHOTO);
+    const services = await openFailedChart();
     await pressButton('Back');
     await chartPhoto(services, STARRY_PHOTO);
     await pressButton('Back');
 
-    await pressButton(/^Couldn't match stars/);
+    await pressButton(FAILED_ROW);
     await pressButton('Try this photo again');
 
     expect(await screen.findByRole('button', { name: PURCHASE_BUTTON })).toBeVisible();
@@ -188,15 +194,15 @@ describe('deleting', () => {
   ])(
     'from a row’s accessibility action and then "%s" leaves %i charts',
     async (buttonName, expectedCount) => {
-      await chartPhoto(await openCharts(), STARRY_PHOTO);
+      await openFailedChart();
       await pressButton('Back');
 
-      fireEvent(screen.getByRole('button', { name: SOLVED_ROW }), 'accessibilityAction', {
+      fireEvent(screen.getByRole('button', { name: FAILED_ROW }), 'accessibilityAction', {
         nativeEvent: { actionName: 'delete' },
       });
       await pressButton(buttonName);
 
-      expect(screen.queryAllByRole('button', { name: SOLVED_ROW })).toHaveLength(expectedCount);
+      expect(screen.queryAllByRole('button', { name: FAILED_ROW })).toHaveLength(expectedCount);
     },
   );
 
@@ -213,7 +219,7 @@ describe('deleting', () => {
   });
 
   it('cancels a queued upload', async () => {
-    const { backend, network } = await chartPhoto(await openCharts(), CLOUDY_PHOTO);
+    const { backend, network } = await openFailedChart();
     await act(async () => network.setConnectionType('none'));
     await sendPhoto();
 
@@ -228,7 +234,7 @@ describe('deleting', () => {
 
 describe('sending a photo', () => {
   it('states the retention period, and sends nothing without consent', async () => {
-    const { backend } = await chartPhoto(await openCharts(), CLOUDY_PHOTO);
+    const { backend } = await openFailedChart();
 
     await pressButton('Send this photo');
     expect(screen.getByText(new RegExp(`after ${RETENTION_DAYS} days`))).toBeOnTheScreen();
@@ -238,7 +244,7 @@ describe('sending a photo', () => {
   });
 
   it('shows "Sending" on a cellular connection that the user allowed', async () => {
-    const { backend, network } = await chartPhoto(await openCharts(), CLOUDY_PHOTO);
+    const { backend, network } = await openFailedChart();
     backend.uploadChartPhoto.mockReturnValue(new Promise(() => {}));
     await act(async () => network.setConnectionType('cellular'));
 
@@ -250,7 +256,7 @@ describe('sending a photo', () => {
   });
 
   it('shows "Not sent" after a 4xx, and "Sent" after a retry', async () => {
-    const { backend } = await chartPhoto(await openCharts(), CLOUDY_PHOTO);
+    const { backend } = await openFailedChart();
     backend.uploadChartPhoto.mockResolvedValueOnce({ status: 'rejected', httpStatus: 403 });
 
     await sendPhoto();
@@ -261,7 +267,7 @@ describe('sending a photo', () => {
   });
 
   it('sends a queued photo at the next launch, without its GPS metadata', async () => {
-    const photo = await addGpsMetadata(CLOUDY_PHOTO);
+    const photo = await addGpsMetadata(await createBlankPhoto());
     const services = await chartPhoto(await openCharts(), photo);
     services.backend.uploadChartPhoto.mockResolvedValueOnce({ status: 'retryLater' });
     await sendPhoto();

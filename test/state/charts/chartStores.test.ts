@@ -9,7 +9,7 @@ import { createAppModel } from '@/state/appModel';
 import { getChartRecord } from '@/state/charts/chartRecords';
 import { serializeRecord } from '@/state/persistence';
 import { createFakeServices } from '@test/fakes/fakeServices';
-import { CLOUDY_PHOTO, setNextPick, STARRY_PHOTO } from '@test/support/chartPhotos';
+import { CLOUDY_PHOTO, createBlankPhoto, setNextPick, STARRY_PHOTO } from '@test/support/chartPhotos';
 
 async function waitUntil(predicate: () => boolean): Promise<void> {
   while (!predicate()) await yieldToEventLoop();
@@ -116,7 +116,7 @@ describe('a new chart', () => {
   it('is kept when the picker’s file cannot be deleted', async () => {
     const { services, charts, chartJob } = await launchStores();
     services.photoPicker.pickPhoto.mockResolvedValue({
-      ...services.photoPicker.createPickedPhoto(CLOUDY_PHOTO),
+      ...services.photoPicker.createPickedPhoto(await createBlankPhoto()),
       deleteFile() {
         throw new Error('ENOENT');
       },
@@ -161,7 +161,7 @@ describe('stored charts', () => {
 
   it('are not read at launch', async () => {
     const { services, chartPhoto } = await launchStores();
-    const { id } = await chartPhoto(CLOUDY_PHOTO);
+    const { id } = await chartPhoto(await createBlankPhoto());
     const getItem = jest.spyOn(services.storage, 'getItem');
 
     await createAppModel(services);
@@ -195,7 +195,7 @@ describe('stored charts', () => {
   ])('keep every record and file when one record is %s', async (_, text) => {
     const { services, chartPhoto, countStoredData } = await launchStores();
     const intactChart = await chartPhoto(STARRY_PHOTO);
-    const { id } = await chartPhoto(CLOUDY_PHOTO);
+    const { id } = await chartPhoto(await createBlankPhoto());
     services.storage.values.set(getChartRecord(id).key, text);
 
     const { charts } = await launchStores(services);
@@ -207,7 +207,7 @@ describe('stored charts', () => {
   it('keep the files of a chart whose record was never saved, and report it as unreadable', async () => {
     const { services, chartPhoto, countStoredData } = await launchStores();
     services.storage.isDiskFull = true;
-    const { id } = await chartPhoto(CLOUDY_PHOTO);
+    const { id } = await chartPhoto(await createBlankPhoto());
 
     const { charts } = await launchStores(services);
 

@@ -18,7 +18,7 @@ export function UnreadableChartsBanner() {
         icon="warning-outline"
         tone="warning"
         title={`Couldn’t read ${chartCountText}`}
-        message="The saved data is missing, damaged or from a newer Starwend. Your photo library isn’t affected."
+        message="The saved data is missing, damaged or from a newer Starwend. Updating the app may help."
         action={{ label: `Delete ${chartCountText}`, onPress: () => setIsConfirming(true) }}
       />
       {isConfirming && (

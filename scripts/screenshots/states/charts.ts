@@ -98,15 +98,10 @@ const goBack = createPress('Back');
 
 export const SCREEN_STATES: ScreenState[] = [
   defineState('empty', [waitForImages]),
-  defineState('solving', [
-    pauseWhenMatching,
-    pickSample,
-    createWait('Matching them to the sky'),
-    waitForImages,
-  ]),
+  defineState('solving', [pauseWhenMatching, pickSample, createWait('Matching the stars'), waitForImages]),
   defineState('result', [solveSample]),
   defineState('result-zoomed', [solveSample, (page) => locateChartPhoto(page).dblclick()]),
-  defineState('result-object', [solveSample, createPress(/^Vega/), createWait('Find it in the sky')]),
+  defineState('result-object', [solveSample, createPress(/^Jupiter/), createWait('Find it in the sky')]),
   defineState('result-constellation', [
     solveSample,
     createPress(/^Cygnus/),

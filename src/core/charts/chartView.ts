@@ -1,4 +1,4 @@
-import type { Rectangle } from '@/core/labels/geometry';
+import { containsPoint, type Rectangle } from '@/core/labels/geometry';
 import { clampValue, interpolateLinear } from '@/core/math/scalars';
 import type { PhotoSize } from '@/core/photos/photoSize';
 import type { ScreenPoint, Viewport } from '@/core/sky/projection';
@@ -10,9 +10,13 @@ export interface ChartView {
   readonly scale: number;
   readonly offsetX: number;
   readonly offsetY: number;
+  /** The height of the viewport's lower part that a sheet covers. The photo can move out from under it. */
+  readonly bottomInset: number;
 }
 
 export const MAX_ZOOM = 10;
+/** In points. Leaves room for the selection's ring. */
+const SHEET_CLEARANCE = 20;
 
 function computeFitScale({ width, height }: Viewport, { widthPx, heightPx }: PhotoSize): number {
   return Math.min(width / widthPx, height / heightPx);
@@ -25,21 +29,18 @@ function clampOffset(offset: number, viewportLength: number, photoLength: number
 }
 
 export function panView(view: ChartView, deltaX: number, deltaY: number): ChartView {
-  const { viewport, photoSize, scale } = view;
+  const { viewport, photoSize, scale, bottomInset } = view;
   return {
     ...view,
     offsetX: clampOffset(view.offsetX + deltaX, viewport.width, scale * photoSize.widthPx),
-    offsetY: clampOffset(view.offsetY + deltaY, viewport.height, scale * photoSize.heightPx),
+    offsetY: clampOffset(view.offsetY + deltaY, viewport.height - bottomInset, scale * photoSize.heightPx),
   };
 }
 
 /** Returns the view that shows the whole photo. */
 export function createFitView(viewport: Viewport, photoSize: PhotoSize): ChartView {
-  return panView(
-    { viewport, photoSize, scale: computeFitScale(viewport, photoSize), offsetX: 0, offsetY: 0 },
-    0,
-    0,
-  );
+  const scale = computeFitScale(viewport, photoSize);
+  return panView({ viewport, photoSize, scale, offsetX: 0, offsetY: 0, bottomInset: 0 }, 0, 0);
 }
 
 /** Returns the centred view in which the photo just fills the viewport. */
@@ -47,7 +48,7 @@ export function createCoverView(viewport: Viewport, photoSize: PhotoSize): Chart
   const scale = Math.max(viewport.width / photoSize.widthPx, viewport.height / photoSize.heightPx);
   const offsetX = (viewport.width - scale * photoSize.widthPx) / 2;
   const offsetY = (viewport.height - scale * photoSize.heightPx) / 2;
-  return { viewport, photoSize, scale, offsetX, offsetY };
+  return { viewport, photoSize, scale, offsetX, offsetY, bottomInset: 0 };
 }
 
 /** Returns the magnification relative to `createFitView`, from 1 to `MAX_ZOOM`. */
@@ -73,10 +74,19 @@ export function convertChartToScreen(
   return { x: scale * x + offsetX, y: scale * y + offsetY };
 }
 
-/** Moves `chartPoint` as near to the viewport's centre as the photo's edges allow. */
+/** Moves `chartPoint` as near to the centre of the uncovered viewport as the photo's edges allow. */
 export function centerView(view: ChartView, chartPoint: ScreenPoint): ChartView {
   const { x, y } = convertChartToScreen(view, chartPoint);
-  return panView(view, view.viewport.width / 2 - x, view.viewport.height / 2 - y);
+  return panView(view, view.viewport.width / 2 - x, (view.viewport.height - view.bottomInset) / 2 - y);
+}
+
+/** Centres `chartPoint` if it is outside the viewport, or under or close to the sheet. */
+export function revealPoint(view: ChartView, chartPoint: ScreenPoint): ChartView {
+  const { width, height } = view.viewport;
+  const openBounds = { x: 0, y: 0, width, height: height - view.bottomInset - SHEET_CLEARANCE };
+  return containsPoint(openBounds, convertChartToScreen(view, chartPoint))
+    ? view
+    : centerView(view, chartPoint);
 }
 
 export function interpolateViews(start: ChartView, end: ChartView, fraction: number): ChartView {

@@ -8,6 +8,7 @@ import {
   getZoom,
   MAX_ZOOM,
   panView,
+  revealPoint,
   zoomView,
 } from '@/core/charts/chartView';
 
@@ -30,6 +31,12 @@ it.each([
   [1000, MAX_ZOOM],
 ])('limits a zoom by %p to %p', (factor, expectedZoom) => {
   expect(getZoom(zoomView(FIT_VIEW, factor, { x: 0, y: 0 }))).toBe(expectedZoom);
+});
+
+it('does not move to reveal a point that is in view', () => {
+  const view = zoomView(FIT_VIEW, 4, { x: 200, y: 250 });
+
+  expect(revealPoint(view, { x: 700, y: 500 })).toBe(view);
 });
 
 it('shows as much of the photo as fits after any gestures', () => {

@@ -126,11 +126,24 @@ describe('gestures', () => {
     expect(controller.findObjectAt(starPoint)).toEqual(BETELGEUSE);
   });
 
-  it('centre a listed object in one frame with Reduce Motion', async () => {
+  it('lift a selected object above its sheet, and return when the sheet closes', async () => {
+    const { controller, runFrames, starPoint } = await showChart();
+    const uncoveredHeight = 100;
+
+    controller.revealObject(BETELGEUSE, CHART_VIEWPORT.height - uncoveredHeight);
+    runFrames();
+    expect(controller.findObjectAt({ x: starPoint.x, y: uncoveredHeight / 2 })).toEqual(BETELGEUSE);
+
+    controller.revealObject(null, 0);
+    runFrames();
+    expect(controller.findObjectAt(starPoint)).toEqual(BETELGEUSE);
+  });
+
+  it('centre an object that is out of view in one frame with Reduce Motion', async () => {
     const { controller, runFrames } = await showChart({ reducesMotion: true });
     controller.zoomChart(5, { x: 0, y: 0 });
 
-    controller.centerObject(BETELGEUSE);
+    controller.revealObject(BETELGEUSE, 0);
 
     expect(runFrames()).toBe(1);
     expect(controller.findObjectAt(VIEWPORT_CENTER)).toEqual(BETELGEUSE);

@@ -15,22 +15,27 @@ import { createChartGesture } from './chartGesture';
 import { createChartViewController } from './chartViewController';
 import type { LoadedOverlay } from './useChartOverlay';
 
-export interface ChartSelection {
-  readonly object: SkyObjectRef;
-  /** An object that was chosen from the list may be out of view, so the photo moves to it. */
-  readonly source: 'photo' | 'list';
-}
-
 interface Props extends Pick<LoadedOverlay, 'overlay' | 'resources'> {
   image: SkImage | null;
   viewport: Viewport;
   layers: ChartLayers;
-  selection: ChartSelection | null;
+  selectedObject: SkyObjectRef | null;
+  /** The height of the canvas that the selected object's sheet covers. */
+  bottomInset: number;
   onTap(object: SkyObjectRef | null): void;
 }
 
 /** The photo and its overlay, with pinch, pan, double tap and tap. React does not render during a gesture. */
-export function ChartCanvas({ overlay, resources, image, viewport, layers, selection, onTap }: Props) {
+export function ChartCanvas({
+  overlay,
+  resources,
+  image,
+  viewport,
+  layers,
+  selectedObject,
+  bottomInset,
+  onTap,
+}: Props) {
   const style = getChartStyle(useNightMode());
   const reducesMotion = useReducedMotion();
   const { picture, showPicture } = useLivePicture();
@@ -40,7 +45,6 @@ export function ChartCanvas({ overlay, resources, image, viewport, layers, selec
   );
 
   useEffect(() => {
-    const selectedObject = selection?.object ?? null;
     controller.setOptions({
       ...layers,
       selectedObject,
@@ -50,11 +54,12 @@ export function ChartCanvas({ overlay, resources, image, viewport, layers, selec
       reducesMotion,
     });
     return () => controller.setOptions(null);
-  }, [controller, image, layers, reducesMotion, selection, style]);
+  }, [controller, image, layers, reducesMotion, selectedObject, style]);
 
-  useEffect(() => {
-    if (selection?.source === 'list') controller.centerObject(selection.object);
-  }, [controller, selection]);
+  useEffect(
+    () => controller.revealObject(selectedObject, bottomInset),
+    [bottomInset, controller, selectedObject],
+  );
 
   return (
     <GestureDetector gesture={createChartGesture(controller, onTap)}>

@@ -11,15 +11,16 @@ import { useStartAim } from '@/features/sky/useStartAim';
 interface Props {
   overlay: ChartOverlay;
   object: SkyObjectRef;
+  onTopChange(top: number): void;
   onClose(): void;
 }
 
-export function ChartObjectSheet({ overlay, object, onClose }: Props) {
+export function ChartObjectSheet({ overlay, object, onTopChange, onClose }: Props) {
   const startAim = useStartAim();
   const { title, kindLine, subtitle, brightness, facts } = describeSkyObject(overlay.catalog, object);
   const magnitude = findChartObject(overlay, object)?.magnitude;
   return (
-    <Sheet isModal={false} overline={kindLine} title={title} onClose={onClose}>
+    <Sheet isModal={false} overline={kindLine} title={title} onTopChange={onTopChange} onClose={onClose}>
       <AppText tone="secondary">{facts ?? subtitle}</AppText>
       {magnitude !== undefined && (
         <AppText variant="secondary" tone="muted">

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { Banner } from '@/components/Banner';
@@ -15,7 +15,7 @@ import { useTimeFormat } from '@/hooks/useTimeFormat';
 import { SPACING } from '@/theme/tokens';
 
 import { DeleteChartButton } from '../DeleteChartButton';
-import { ChartCanvas, type ChartSelection } from './ChartCanvas';
+import { ChartCanvas } from './ChartCanvas';
 import { ChartContentsList } from './ChartContentsList';
 import { ChartObjectSheet } from './ChartObjectSheet';
 import { ALL_LAYERS, LayerToggles } from './LayerToggles';
@@ -34,13 +34,21 @@ export function SolvedChartView({ chart, outcome }: { chart: Chart; outcome: Sol
   const loadedOverlay = useChartOverlay(chart.photo, outcome);
   const [viewport, handleLayout] = useLayoutSize();
   const [layers, setLayers] = useState(ALL_LAYERS);
-  const [selection, setSelection] = useState<ChartSelection | null>(null);
+  const [selectedObject, setSelectedObject] = useState<SkyObjectRef | null>(null);
+  const [sheetOverlap, setSheetOverlap] = useState(0);
+  const frame = useRef<View>(null);
   const { title, matchedStarCount, camera } = outcome;
   useAnnouncement(title);
 
   function selectTappedObject(object: SkyObjectRef | null) {
     if (object) haptics.playHaptic('medium');
-    setSelection(object && { object, source: 'photo' });
+    setSelectedObject(object);
+  }
+
+  function measureSheetOverlap(sheetTop: number) {
+    frame.current?.measure((x, y, width, height, pageX, pageY) =>
+      setSheetOverlap(Math.max(0, pageY + height - sheetTop)),
+    );
   }
 
   const shareButton = loadedOverlay.value && photo.value && (
@@ -58,6 +66,7 @@ export function SolvedChartView({ chart, outcome }: { chart: Chart; outcome: Sol
       }
     >
       <View
+        ref={frame}
         accessible
         role="img"
         aria-label={`Your photo of ${title}`}
@@ -76,7 +85,8 @@ export function SolvedChartView({ chart, outcome }: { chart: Chart; outcome: Sol
             image={photo.value ?? null}
             viewport={viewport}
             layers={layers}
-            selection={selection}
+            selectedObject={selectedObject}
+            bottomInset={selectedObject ? sheetOverlap : 0}
             onTap={selectTappedObject}
           />
         )}
@@ -105,19 +115,16 @@ export function SolvedChartView({ chart, outcome }: { chart: Chart; outcome: Sol
           />
         )}
         {loadedOverlay.value && (
-          <ChartContentsList
-            {...loadedOverlay.value}
-            photo={chart.photo}
-            onSelect={(object) => setSelection({ object, source: 'list' })}
-          />
+          <ChartContentsList {...loadedOverlay.value} photo={chart.photo} onSelect={setSelectedObject} />
         )}
         <DeleteChartButton chartId={chart.id} />
       </ScrollView>
-      {loadedOverlay.value && selection && (
+      {loadedOverlay.value && selectedObject && (
         <ChartObjectSheet
           overlay={loadedOverlay.value.overlay}
-          object={selection.object}
-          onClose={() => setSelection(null)}
+          object={selectedObject}
+          onTopChange={measureSheetOverlap}
+          onClose={() => setSelectedObject(null)}
         />
       )}
     </Screen>

@@ -3,12 +3,12 @@ import type { SkImage, SkPicture } from '@shopify/react-native-skia';
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import { type ChartOverlay, findObjectCenter } from '@/core/charts/chartOverlay';
 import {
-  centerView,
   type ChartView,
   createFitView,
   getZoom,
   interpolateViews,
   panView,
+  revealPoint,
   zoomView,
 } from '@/core/charts/chartView';
 import { findChartObjectAtPoint } from '@/core/charts/scene/hitTest';
@@ -88,9 +88,17 @@ export function createChartViewController(
   }
 
   function animateView(end: ChartView): void {
-    if (options?.reducesMotion) return setView(end);
+    const isStationary =
+      end.scale === view.scale && end.offsetX === view.offsetX && end.offsetY === view.offsetY;
+    if (isStationary || options?.reducesMotion) return setView(end);
     animation = { start: view, end };
     requestFrame();
+  }
+
+  /** A constellation's lines in view take precedence over its centre, so a tap on one does not move it away. */
+  function findFocusPoint(object: SkyObjectRef): ScreenPoint | undefined {
+    const segments = lastScene?.figures.find(({ figure }) => figure.constellation.id === object.id)?.segments;
+    return segments?.[Math.floor(segments.length / 2)].source.start ?? findObjectCenter(overlay, object);
   }
 
   return {
@@ -110,9 +118,11 @@ export function createChartViewController(
       const zoom = getZoom(view);
       animateView(zoomView(view, (zoom < MIN_ZOOMED_IN_ZOOM ? DOUBLE_TAP_ZOOM : 1) / zoom, focus));
     },
-    centerObject(object: SkyObjectRef): void {
-      const center = findObjectCenter(overlay, object);
-      if (center) animateView(centerView(view, center));
+    /** Moves the photo so that `object`, if any, shows above a sheet that covers `bottomInset` points. */
+    revealObject(object: SkyObjectRef | null, bottomInset: number): void {
+      const insetView = panView({ ...view, bottomInset }, 0, 0);
+      const point = object && findFocusPoint(object);
+      animateView(point ? revealPoint(insetView, point) : insetView);
     },
     findObjectAt: (point: ScreenPoint) => lastScene && findChartObjectAtPoint(overlay, lastScene, point),
   };

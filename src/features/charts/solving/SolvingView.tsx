@@ -22,7 +22,7 @@ const READING_PERCENT = 10;
 function describeStage(progress: SolveProgress | null): string {
   if (progress === null) return 'Reading your photo';
   if (progress.stage === 'detecting') return 'Looking for stars';
-  return 'Matching them to the sky';
+  return 'Matching the stars';
 }
 
 function SolveProgressCard() {
@@ -82,7 +82,7 @@ export function SolvingView({ chart }: { chart?: Chart }) {
 }
 
 const styles = StyleSheet.create({
-  photo: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  photo: { flex: 1, alignItems: 'center', justifyContent: 'center', overflow: 'hidden' },
   controls: { gap: SPACING.md, marginTop: SPACING.sm },
   progress: { gap: SPACING.md },
   track: { height: 4, borderRadius: RADII.pill },

@@ -13,6 +13,7 @@ export interface PhotoPoint {
 
 /** An upright photo as rows of 8-bit RGBA pixels, from the top and without padding. */
 export interface PhotoPixels extends PhotoSize {
+  /** Its `byteOffset` is a multiple of 4. */
   readonly rgba: Uint8Array;
 }
 

@@ -71,7 +71,12 @@ export function projectJ2000ToPhoto(
   direction: Vector3,
   size: PhotoSize = camera,
 ): PhotoPoint | null {
-  const { x, y, z } = transformVector(camera.j2000ToCamera, direction);
+  // The fit calls this in its hot loop, so it inlines `transformVector`.
+  const { x: j2000X, y: j2000Y, z: j2000Z } = direction;
+  const axes = camera.j2000ToCamera;
+  const x = axes[0].x * j2000X + axes[0].y * j2000Y + axes[0].z * j2000Z;
+  const y = axes[1].x * j2000X + axes[1].y * j2000Y + axes[1].z * j2000Z;
+  const z = axes[2].x * j2000X + axes[2].y * j2000Y + axes[2].z * j2000Z;
   if (z < MIN_AXIS_COSINE) return null;
 
   const squaredPinholeRadius = (x * x + y * y) / (z * z);

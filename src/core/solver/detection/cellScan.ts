@@ -5,6 +5,7 @@ import { CHANNEL_COUNT, type SummedAreaTable } from './summedAreaTable';
 /** A band-pass filter whose response is the mean of an inner box minus the mean of an outer box. */
 export interface BoxFilter {
   readonly innerRadiusPx: number;
+  /** The product of the two box areas and 765, the largest pixel sum, must fit a 32-bit integer. */
   readonly outerRadiusPx: number;
   /** The sampling interval of the scan. */
   readonly stepPx: number;
@@ -22,20 +23,22 @@ export interface CellScan {
   readonly maxXs: Uint16Array;
   readonly maxYs: Uint16Array;
   readonly meanAbsoluteResponses: Float32Array;
+  scannedRowCount: number;
 }
 
 const SAMPLES_PER_CELL_SIDE = 8;
-/** The ratio of the standard deviation to the mean absolute value of Gaussian noise. */
-const DEVIATION_PER_MEAN_ABSOLUTE = Math.sqrt(Math.PI / 2);
 /** Compression and clipping leave flat areas, in which a step of one level is not a star. */
-const MIN_NOISE = 0.25;
+export const MIN_NOISE = 0.25;
 const CLUTTER_RADIUS_CELLS = 2;
 
+/** Returns the number of cells, with a fraction, that fit `lengthPx` without the filter's margins. */
+function countCells({ outerRadiusPx, stepPx }: BoxFilter, lengthPx: number): number {
+  return Math.max(0, lengthPx - 2 * outerRadiusPx) / (SAMPLES_PER_CELL_SIDE * stepPx);
+}
+
 export function allocateCellScan({ widthPx, heightPx }: SummedAreaTable, filter: BoxFilter): CellScan {
-  const countCells = (lengthPx: number) =>
-    Math.max(0, Math.ceil((lengthPx - 2 * filter.outerRadiusPx) / (SAMPLES_PER_CELL_SIDE * filter.stepPx)));
-  const columnCount = countCells(widthPx);
-  const rowCount = countCells(heightPx);
+  const columnCount = Math.ceil(countCells(filter, widthPx));
+  const rowCount = Math.ceil(countCells(filter, heightPx));
   const cellCount = columnCount * rowCount;
   return {
     filter,
@@ -45,11 +48,12 @@ export function allocateCellScan({ widthPx, heightPx }: SummedAreaTable, filter:
     maxXs: new Uint16Array(cellCount),
     maxYs: new Uint16Array(cellCount),
     meanAbsoluteResponses: new Float32Array(cellCount),
+    scannedRowCount: 0,
   };
 }
 
 /** Fills one cell of `scan`. This is the hot loop of detection, so it inlines `computeBoxMean`. */
-export function scanCell(table: SummedAreaTable, scan: CellScan, column: number, row: number): void {
+function scanCell(table: SummedAreaTable, scan: CellScan, column: number, row: number): void {
   const { sums, widthPx, heightPx } = table;
   const { innerRadiusPx, outerRadiusPx, stepPx } = scan.filter;
   const stride = widthPx + 1;
@@ -57,8 +61,8 @@ export function scanCell(table: SummedAreaTable, scan: CellScan, column: number,
   const outerSide = 2 * outerRadiusPx + 1;
   const innerHeight = innerSide * stride;
   const outerHeight = outerSide * stride;
-  const innerWeight = 1 / (CHANNEL_COUNT * innerSide * innerSide);
-  const outerWeight = 1 / (CHANNEL_COUNT * outerSide * outerSide);
+  const innerArea = innerSide * innerSide;
+  const outerArea = outerSide * outerSide;
   const cellSizePx = SAMPLES_PER_CELL_SIDE * stepPx;
   const startX = outerRadiusPx + column * cellSizePx;
   const startY = outerRadiusPx + row * cellSizePx;
@@ -81,8 +85,10 @@ export function scanCell(table: SummedAreaTable, scan: CellScan, column: number,
         sums[innerRight + innerHeight] - sums[innerRight] - sums[innerLeft + innerHeight] + sums[innerLeft];
       const outerSum =
         sums[outerRight + outerHeight] - sums[outerRight] - sums[outerLeft + outerHeight] + sums[outerLeft];
-      const response = innerSum * innerWeight - outerSum * outerWeight;
-      absoluteSum += response < 0 ? -response : response;
+      const response = (innerSum * outerArea - outerSum * innerArea) | 0;
+      // The sign of noise is unpredictable, so the absolute value is computed without a branch.
+      const signMask = response >> 31;
+      absoluteSum += (response ^ signMask) - signMask;
       if (response > maxResponse) {
         maxResponse = response;
         maxX = x;
@@ -93,28 +99,21 @@ export function scanCell(table: SummedAreaTable, scan: CellScan, column: number,
 
   const cellIndex = row * scan.columnCount + column;
   const sampleCount = Math.ceil((endX - startX) / stepPx) * Math.ceil((endY - startY) / stepPx);
-  scan.maxResponses[cellIndex] = maxResponse;
+  const responseScale = CHANNEL_COUNT * innerArea * outerArea;
+  scan.maxResponses[cellIndex] = maxResponse / responseScale;
   scan.maxXs[cellIndex] = maxX;
   scan.maxYs[cellIndex] = maxY;
-  scan.meanAbsoluteResponses[cellIndex] = absoluteSum / sampleCount;
+  scan.meanAbsoluteResponses[cellIndex] = absoluteSum / sampleCount / responseScale;
 }
 
-/**
- * Returns whether the noise around a cell is below `limit`. The noise is the median of the standard deviations
- * of the 3×3 cells, which a star does not raise and foliage or a lit facade does.
- */
-export function isNoiseBelow(scan: CellScan, column: number, row: number, limit: number): boolean {
-  if (limit <= MIN_NOISE) return false;
-  const { columnCount, rowCount, meanAbsoluteResponses } = scan;
-  const meanAbsoluteLimit = limit / DEVIATION_PER_MEAN_ABSOLUTE;
-  let voteBalance = 0;
-  for (let y = row - 1; y <= row + 1; y++) {
-    for (let x = column - 1; x <= column + 1; x++) {
-      if (x < 0 || y < 0 || x >= columnCount || y >= rowCount) continue;
-      voteBalance += meanAbsoluteResponses[y * columnCount + x] < meanAbsoluteLimit ? 1 : -1;
-    }
+/** Fills the remaining rows of cells that lie within the first `accumulatedRowCount` pixel rows of `table`. */
+export function advanceScan(table: SummedAreaTable, scan: CellScan, accumulatedRowCount: number): void {
+  const { filter, columnCount, rowCount } = scan;
+  const endRow =
+    accumulatedRowCount === table.heightPx ? rowCount : Math.floor(countCells(filter, accumulatedRowCount));
+  for (; scan.scannedRowCount < endRow; scan.scannedRowCount++) {
+    for (let column = 0; column < columnCount; column++) scanCell(table, scan, column, scan.scannedRowCount);
   }
-  return voteBalance > 0;
 }
 
 /** Returns the mean absolute response, above 0, in a square ring of cells around `point` that excludes its own light. */

@@ -1,9 +1,9 @@
 import { getLongEdgePx, type PhotoPixels, type PhotoPoint } from '@/core/photos/photoSize';
 
-import { mapYields } from '../mapYields';
 import { sortByScore } from '../ranking';
-import { allocateCellScan, type BoxFilter, type CellScan, measureClutter, scanCell } from './cellScan';
-import { computeCentroid, findCellMaximum, type Maximum, measurePeak, type Peak } from './peaks';
+import { advanceScan, allocateCellScan, type BoxFilter, type CellScan, measureClutter } from './cellScan';
+import { listRowMaxima, type Maximum } from './maxima';
+import { computeCentroid, measurePeak, type Peak } from './peaks';
 import { accumulateRows, allocateSummedAreaTable, type SummedAreaTable } from './summedAreaTable';
 
 export interface Detection extends PhotoPoint {
@@ -28,25 +28,39 @@ const CLUTTER_FILTER_INDEX = 1;
 /** Each tile keeps its strongest peaks, so neither city lights nor a darker zenith crowd out the other stars. */
 const TILES_PER_LONG_EDGE = 14;
 const MAX_DETECTIONS_PER_TILE = 4;
-const ROWS_PER_SLICE = 64;
-/** Building the table, applying each filter and selecting the peaks. */
-const PASS_COUNT = FILTERS.length + 2;
+const ROWS_PER_SLICE = 32;
+/** The completed fractions of detection after the scan and after the search for maxima. */
+const PROGRESS_AFTER_SCAN = 0.7;
+const PROGRESS_AFTER_MAXIMA = 0.85;
 
-/** Adds the maxima of one filter to `tiles`. */
-function* collectMaxima(table: SummedAreaTable, scan: CellScan, tiles: Maximum[][]): Generator<number, void> {
-  const { columnCount, rowCount } = scan;
-  const tileSizePx = getLongEdgePx(table) / TILES_PER_LONG_EDGE;
-  // The search for maxima runs one row behind the scan, because the noise estimate needs the row below.
-  for (let row = 0; row <= rowCount; row++) {
-    for (let column = 0; row < rowCount && column < columnCount; column++) scanCell(table, scan, column, row);
-    for (let column = 0; row > 0 && column < columnCount; column++) {
-      const maximum = findCellMaximum(table, scan, column, row - 1);
-      if (!maximum) continue;
-      const tileRow = Math.floor(maximum.yPx / tileSizePx);
-      tiles[tileRow * TILES_PER_LONG_EDGE + Math.floor(maximum.xPx / tileSizePx)].push(maximum);
-    }
-    yield (1 + FILTERS.indexOf(scan.filter) + row / (rowCount + 1)) / PASS_COUNT;
+/** Builds `table` and fills `scans` in one pass from the top, so that each row is scanned while it is in the cache. */
+function* scanPhoto(pixels: PhotoPixels, table: SummedAreaTable, scans: readonly CellScan[]): Generator<number, void> {
+  for (let startRow = 0; startRow < pixels.heightPx; startRow += ROWS_PER_SLICE) {
+    yield (PROGRESS_AFTER_SCAN * startRow) / pixels.heightPx;
+    const endRow = Math.min(startRow + ROWS_PER_SLICE, pixels.heightPx);
+    accumulateRows(table, pixels, startRow, endRow);
+    for (const scan of scans) advanceScan(table, scan, endRow);
   }
+}
+
+function addToTiles(tiles: readonly Maximum[][], tileSizePx: number, maxima: readonly Maximum[]): void {
+  for (const maximum of maxima) {
+    const tileRow = Math.floor(maximum.yPx / tileSizePx);
+    tiles[tileRow * TILES_PER_LONG_EDGE + Math.floor(maximum.xPx / tileSizePx)].push(maximum);
+  }
+}
+
+/** Returns the maxima of all `scans`, grouped by tile. */
+function* collectMaxima(table: SummedAreaTable, scans: readonly CellScan[]): Generator<number, Maximum[][]> {
+  const tileSizePx = getLongEdgePx(table) / TILES_PER_LONG_EDGE;
+  const tiles = Array.from({ length: TILES_PER_LONG_EDGE ** 2 }, (): Maximum[] => []);
+  for (const scan of scans) {
+    for (let row = 0; row < scan.rowCount; row++) {
+      yield PROGRESS_AFTER_SCAN;
+      addToTiles(tiles, tileSizePx, listRowMaxima(table, scan, row));
+    }
+  }
+  return tiles;
 }
 
 /** Several filters, or neighbouring cells, may find the same star. */
@@ -75,16 +89,16 @@ function* selectDetections(
   table: SummedAreaTable,
   clutterScan: CellScan,
   tiles: readonly Maximum[][],
-): Generator<void, Detection[]> {
+): Generator<number, Detection[]> {
   const peaks: Peak[] = [];
   for (const maxima of tiles) {
-    yield;
+    yield PROGRESS_AFTER_MAXIMA;
     peaks.push(...selectTilePeaks(table, maxima));
   }
   const distinctPeaks: Peak[] = [];
   const detections: Detection[] = [];
   for (const peak of sortByScore(peaks, ({ strength }) => -strength)) {
-    yield;
+    yield PROGRESS_AFTER_MAXIMA;
     if (overlapsAny(peak, distinctPeaks)) continue;
     distinctPeaks.push(peak);
     const { xPx, yPx } = computeCentroid(table, peak);
@@ -96,15 +110,8 @@ function* selectDetections(
 /** Returns the star-like points of a photo, brightest first. Yields the completed fraction between slices. */
 export function* detectStars(pixels: PhotoPixels): Generator<number, Detection[]> {
   const table = allocateSummedAreaTable(pixels);
-  for (let row = 0; row < pixels.heightPx; row += ROWS_PER_SLICE) {
-    yield row / pixels.heightPx / PASS_COUNT;
-    accumulateRows(table, pixels, row, Math.min(row + ROWS_PER_SLICE, pixels.heightPx));
-  }
   const scans = FILTERS.map((filter) => allocateCellScan(table, filter));
-  const tiles = Array.from({ length: TILES_PER_LONG_EDGE ** 2 }, (): Maximum[] => []);
-  for (const scan of scans) yield* collectMaxima(table, scan, tiles);
-  return yield* mapYields(
-    selectDetections(table, scans[CLUTTER_FILTER_INDEX], tiles),
-    () => 1 - 1 / PASS_COUNT,
-  );
+  yield* scanPhoto(pixels, table, scans);
+  const tiles = yield* collectMaxima(table, scans);
+  return yield* selectDetections(table, scans[CLUTTER_FILTER_INDEX], tiles);
 }

@@ -1,13 +1,8 @@
 import type { PhotoPoint } from '@/core/photos/photoSize';
 
-import { type BoxFilter, type CellScan, isNoiseBelow } from './cellScan';
-import { computeBoxMean, containsBox, type SummedAreaTable } from './summedAreaTable';
-
-/** A local maximum of a filter's response, at a whole pixel. */
-export interface Maximum extends PhotoPoint {
-  readonly filter: BoxFilter;
-  readonly response: number;
-}
+import type { BoxFilter } from './cellScan';
+import type { Maximum } from './maxima';
+import { computeBoxMean, type SummedAreaTable } from './summedAreaTable';
 
 /** A maximum that looks like a star. */
 export interface Peak extends PhotoPoint {
@@ -18,12 +13,10 @@ export interface Peak extends PhotoPoint {
   readonly strength: number;
 }
 
-const MIN_SIGNAL_TO_NOISE = 5;
-/** The scan may miss a peak's centre by half a step, which costs up to this share of the response. */
-const MIN_SAMPLED_SHARE = 0.6;
-/** A ridge keeps this share of a peak's contrast at each of these multiples of the ring's radius. */
+/** A ridge keeps this share of a peak's contrast on the ring and at these multiples of its radius. */
 const MIN_RIDGE_SHARE = 0.3;
-const RIDGE_RADIUS_FACTORS = [0.5, 1.4];
+const RIDGE_INNER_RADIUS_FACTOR = 0.5;
+const RIDGE_OUTER_RADIUS_FACTOR = 1.4;
 /** The distance between the filter's outer box and the boxes of the ring. */
 const RING_GAP_PX = 2;
 const RING_SAMPLE_COUNT = 16;
@@ -40,29 +33,8 @@ const RING_ANGLES_RAD = Array.from(
 const RING_COSINES = RING_ANGLES_RAD.map(Math.cos);
 const RING_SINES = RING_ANGLES_RAD.map(Math.sin);
 
-/** Returns the pixel with the highest response within half a step of the sampled pixel. */
-function refineMaximum(
-  table: SummedAreaTable,
-  filter: BoxFilter,
-  sampledX: number,
-  sampledY: number,
-): Maximum {
-  const { innerRadiusPx, outerRadiusPx, stepPx } = filter;
-  const halfStepPx = stepPx >> 1;
-  let maximum = { xPx: sampledX, yPx: sampledY, filter, response: 0 };
-  for (let y = sampledY - halfStepPx; y <= sampledY + halfStepPx; y += halfStepPx) {
-    for (let x = sampledX - halfStepPx; x <= sampledX + halfStepPx; x += halfStepPx) {
-      if (!containsBox(table, x, y, outerRadiusPx)) continue;
-      const response =
-        computeBoxMean(table, x, y, innerRadiusPx) - computeBoxMean(table, x, y, outerRadiusPx);
-      if (response > maximum.response) maximum = { xPx: x, yPx: y, filter, response };
-    }
-  }
-  return maximum;
-}
-
 /** Returns the luminance of the box in one direction from `center`, or NaN if it does not fit the photo. */
-function sampleAround(
+function sampleRing(
   table: SummedAreaTable,
   center: Maximum,
   directionIndex: number,
@@ -72,39 +44,36 @@ function sampleAround(
   const radiusPx = radiusFactor * (outerRadiusPx + innerRadiusPx + RING_GAP_PX);
   const x = center.xPx + Math.round(radiusPx * RING_COSINES[directionIndex]);
   const y = center.yPx + Math.round(radiusPx * RING_SINES[directionIndex]);
-  return containsBox(table, x, y, innerRadiusPx) ? computeBoxMean(table, x, y, innerRadiusPx) : NaN;
+  return computeBoxMean(table, x, y, innerRadiusPx);
+}
+
+/** Returns the luminances, in ascending order, of the boxes of the ring around `center` that fit the photo. */
+function sampleSortedRing(table: SummedAreaTable, center: Maximum): number[] {
+  const sortedRing: number[] = [];
+  for (let directionIndex = 0; directionIndex < RING_SAMPLE_COUNT; directionIndex++) {
+    const luminance = sampleRing(table, center, directionIndex, 1);
+    if (Number.isNaN(luminance)) continue;
+    let position = sortedRing.length;
+    for (; position > 0 && sortedRing[position - 1] > luminance; position--) {
+      sortedRing[position] = sortedRing[position - 1];
+    }
+    sortedRing[position] = luminance;
+  }
+  return sortedRing;
 }
 
 /** Returns whether a line brighter than `minLuminance`, such as a star trail, leads away from `center`. */
-function hasRidge(
-  table: SummedAreaTable,
-  center: Maximum,
-  ring: readonly number[],
-  minLuminance: number,
-): boolean {
-  return ring.some(
-    (luminance, directionIndex) =>
-      luminance > minLuminance &&
-      RIDGE_RADIUS_FACTORS.every(
-        (factor) => sampleAround(table, center, directionIndex, factor) > minLuminance,
-      ),
-  );
-}
-
-/** Returns a cell's maximum if it stands out from the noise, otherwise null. */
-export function findCellMaximum(
-  table: SummedAreaTable,
-  scan: CellScan,
-  column: number,
-  row: number,
-): Maximum | null {
-  const { filter } = scan;
-  const cellIndex = row * scan.columnCount + column;
-  const responseBound = scan.maxResponses[cellIndex] / MIN_SAMPLED_SHARE;
-  if (!isNoiseBelow(scan, column, row, responseBound / MIN_SIGNAL_TO_NOISE)) return null;
-
-  const maximum = refineMaximum(table, filter, scan.maxXs[cellIndex], scan.maxYs[cellIndex]);
-  return isNoiseBelow(scan, column, row, maximum.response / MIN_SIGNAL_TO_NOISE) ? maximum : null;
+function hasRidge(table: SummedAreaTable, center: Maximum, minLuminance: number): boolean {
+  for (let directionIndex = 0; directionIndex < RING_SAMPLE_COUNT; directionIndex++) {
+    if (
+      sampleRing(table, center, directionIndex, 1) > minLuminance &&
+      sampleRing(table, center, directionIndex, RIDGE_INNER_RADIUS_FACTOR) > minLuminance &&
+      sampleRing(table, center, directionIndex, RIDGE_OUTER_RADIUS_FACTOR) > minLuminance
+    ) {
+      return true;
+    }
+  }
+  return false;
 }
 
 /**
@@ -112,17 +81,16 @@ export function findCellMaximum(
  * Leaves, windows, wires and cloud edges have an uneven surrounding.
  */
 export function measurePeak(table: SummedAreaTable, maximum: Maximum): Peak | null {
-  const ring = RING_ANGLES_RAD.map((_, directionIndex) => sampleAround(table, maximum, directionIndex, 1));
-  const sortedRing = ring.filter((luminance) => luminance >= 0).sort((a, b) => a - b);
+  const sortedRing = sampleSortedRing(table, maximum);
   if (sortedRing.length < RING_SAMPLE_COUNT / 2) return null;
   const { xPx, yPx, filter } = maximum;
   const background = sortedRing[sortedRing.length >> 1];
   const spread = sortedRing[sortedRing.length - 1 - RING_OUTLIER_COUNT] - sortedRing[RING_OUTLIER_COUNT];
   const contrast = computeBoxMean(table, xPx, yPx, filter.innerRadiusPx) - background;
   if (contrast <= MIN_CONTRAST_TO_RING_SPREAD * spread) return null;
-  if (hasRidge(table, maximum, ring, background + MIN_RIDGE_SHARE * contrast)) return null;
+  if (hasRidge(table, maximum, background + MIN_RIDGE_SHARE * contrast)) return null;
 
-  return { xPx, yPx, filter, background, strength: (contrast - spread) * filter.weight };
+  return { filter, background, strength: (contrast - spread) * filter.weight, xPx, yPx };
 }
 
 /** Returns the luminance-weighted centre of a peak. */

@@ -20,28 +20,27 @@ export function accumulateRows(
   endRow: number,
 ): void {
   const stride = widthPx + 1;
+  // One read per pixel. All supported processors are little-endian, so red is the lowest byte.
+  const packedPixels = new Int32Array(rgba.buffer, rgba.byteOffset, endRow * widthPx);
   for (let row = startRow; row < endRow; row++) {
     const endIndex = (row + 2) * stride;
-    let byteOffset = 4 * row * widthPx;
+    let pixelIndex = row * widthPx;
     let rowSum = 0;
     for (let index = endIndex - widthPx; index < endIndex; index++) {
-      rowSum += rgba[byteOffset] + rgba[byteOffset + 1] + rgba[byteOffset + 2];
+      const pixel = packedPixels[pixelIndex++];
+      rowSum = (rowSum + (pixel & 0xff) + ((pixel >> 8) & 0xff) + ((pixel >> 16) & 0xff)) | 0;
       sums[index] = sums[index - stride] + rowSum;
-      byteOffset += 4;
     }
   }
 }
 
-/** Returns the mean luminance (0 to 255) of the square within `radiusPx` of pixel `x`, `y`, which must fit the photo. */
+/** Returns the mean luminance (0 to 255) of the square within `radiusPx` of pixel `x`, `y`, or NaN if it crosses an edge. */
 export function computeBoxMean(table: SummedAreaTable, x: number, y: number, radiusPx: number): number {
-  const { sums } = table;
-  const stride = table.widthPx + 1;
+  const { sums, widthPx, heightPx } = table;
+  if (x < radiusPx || y < radiusPx || x + radiusPx >= widthPx || y + radiusPx >= heightPx) return NaN;
+  const stride = widthPx + 1;
   const side = 2 * radiusPx + 1;
   const top = (y - radiusPx) * stride + x - radiusPx;
   const bottom = top + side * stride;
   return (sums[bottom + side] - sums[bottom] - sums[top + side] + sums[top]) / (CHANNEL_COUNT * side * side);
-}
-
-export function containsBox(size: PhotoSize, x: number, y: number, radiusPx: number): boolean {
-  return x >= radiusPx && y >= radiusPx && x < size.widthPx - radiusPx && y < size.heightPx - radiusPx;
 }

@@ -1,6 +1,6 @@
 import { computeDistancePx, type PhotoPoint, type PhotoSize } from '@/core/photos/photoSize';
 
-import { findNearestIndex } from './starMatches';
+import { createPointLookup, findNearestIndex } from './nearestPoint';
 
 /** The test is repeated for these numbers of brightest catalog stars and these match radii. */
 const STAR_COUNTS = [8, 12, 20, 40, 100];
@@ -34,7 +34,7 @@ function computeLocalDensity(
   return (count - 1) / (Math.PI * radiusPx * radiusPx);
 }
 
-function testDepth(
+function listLog10ChancesByRadius(
   size: PhotoSize,
   stars: readonly PhotoPoint[],
   detections: readonly PhotoPoint[],
@@ -48,7 +48,8 @@ function testDepth(
     ),
   );
   const meanDensity = densities.reduce((sum, density) => sum + density, 0) / stars.length;
-  const nearestDetections = stars.map((star) => detections[findNearestIndex(detections, star)]);
+  const lookup = createPointLookup(detections);
+  const nearestDetections = stars.map((star) => detections[findNearestIndex(lookup, star)]);
 
   return MATCH_RADII_PX.map((radiusPx) => {
     const matched = new Set(
@@ -73,7 +74,7 @@ export function computeLog10Chance(
   freeMatchCount: number,
 ): number {
   const log10Chances = STAR_COUNTS.flatMap((starCount) =>
-    testDepth(
+    listLog10ChancesByRadius(
       size,
       frameStars.slice(0, starCount),
       detections.slice(0, DETECTIONS_PER_STAR * starCount),

@@ -12,6 +12,7 @@ import { type Lens, type PhotoCamera, projectJ2000ToPhoto } from '../photoCamera
 import type { LensPrior } from './cameraParameters';
 import { computeLog10Chance } from './chance';
 import { estimateCamera, improveCamera, type Observation } from './fitCamera';
+import { createPointLookup } from './nearestPoint';
 import { computeResidualRmsPx, matchStars, type StarMatch } from './starMatches';
 
 /** A camera and the stars that it was fitted to. */
@@ -97,6 +98,7 @@ export function* growFit(
   detections: readonly PhotoPoint[],
 ): Generator<number, FrameFit | null> {
   const matchRadiusPx = getMatchRadiusPx(seed.camera);
+  const lookup = createPointLookup(detections);
   let previous = seed;
   for (let round = 1; ; round++) {
     let { camera } = previous;
@@ -105,7 +107,7 @@ export function* growFit(
       MIN_FRAME_STAR_COUNT + FRAME_STARS_PER_MATCH * previous.inliers.length,
     );
     yield starCount;
-    const candidates = matchStars(listFrameStars(camera, stars, starCount), detections, (match) =>
+    const candidates = matchStars(listFrameStars(camera, stars, starCount), lookup, (match) =>
       isCandidateMatch(previous, match),
     );
     if (candidates.length < MIN_MATCH_COUNT) return null;
@@ -115,7 +117,7 @@ export function* growFit(
     }
     yield starCount;
     const frameStars = listFrameStars(camera, stars, starCount);
-    const matches = matchStars(frameStars, detections, ({ residualPx }) => residualPx <= matchRadiusPx);
+    const matches = matchStars(frameStars, lookup, ({ residualPx }) => residualPx <= matchRadiusPx);
     if (matches.length < MIN_MATCH_COUNT) return null;
     if (
       round === MAX_ROUND_COUNT ||

@@ -1,7 +1,8 @@
-import { computeDistancePx, type PhotoPoint } from '@/core/photos/photoSize';
+import { computeDistancePx } from '@/core/photos/photoSize';
 
 import type { FrameStar } from '../frameStars';
 import type { Observation } from './fitCamera';
+import { findNearestIndex, type PointLookup } from './nearestPoint';
 
 export interface StarMatch extends Observation {
   readonly starIndex: number;
@@ -11,33 +12,16 @@ export interface StarMatch extends Observation {
   readonly residualPx: number;
 }
 
-/** Returns the index of the point nearest to `target`. `points` must not be empty. */
-export function findNearestIndex(points: readonly PhotoPoint[], { xPx, yPx }: PhotoPoint): number {
-  let nearestIndex = 0;
-  let minSquaredDistance = Infinity;
-  for (let index = 0; index < points.length; index++) {
-    const point = points[index];
-    const deltaX = point.xPx - xPx;
-    const deltaY = point.yPx - yPx;
-    const squaredDistance = deltaX * deltaX + deltaY * deltaY;
-    if (squaredDistance < minSquaredDistance) {
-      minSquaredDistance = squaredDistance;
-      nearestIndex = index;
-    }
-  }
-  return nearestIndex;
-}
-
 /** Pairs each star with its nearest detection if `isPlausible`. Of stars that share a detection, the brightest gets it. */
 export function matchStars(
   frameStars: readonly FrameStar[],
-  detections: readonly PhotoPoint[],
+  detections: PointLookup,
   isPlausible: (match: StarMatch) => boolean,
 ): StarMatch[] {
   const matchByDetection = new Map<number, StarMatch>();
   frameStars.forEach((star, starRank) => {
     const detectionRank = findNearestIndex(detections, star);
-    const point = detections[detectionRank];
+    const point = detections.points[detectionRank];
     const { direction, starIndex } = star;
     const match = {
       point,

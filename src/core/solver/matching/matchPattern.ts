@@ -1,5 +1,6 @@
 import type { Vector3 } from '@/core/math/vector3';
 
+import { findLowerBound } from '../ranking';
 import { getBucketIndex, getRatioBin, SIZE_UNITS_PER_CHORD, type SolverIndex } from '../solverIndex';
 import type { Pattern } from './patterns';
 import { type Correspondence, createProbes, matchProbes, type Probe } from './probes';
@@ -18,18 +19,6 @@ export interface PatternMatches {
   readonly candidateCount: number;
   /** For each confirmed candidate, the triangle's three correspondences and then those of the probes. */
   readonly confirmed: readonly Correspondence[][];
-}
-
-/** Returns the first index in [`start`, `end`) of ascending `values` whose value is at least `minimum`, or `end`. */
-function findLowerBound(values: Uint16Array, start: number, end: number, minimum: number): number {
-  let low = start;
-  let high = end;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (values[middle] < minimum) low = middle + 1;
-    else high = middle;
-  }
-  return low;
 }
 
 /** Looks a pattern up in the index and tests its probes on each candidate. `directions` are the detections' unit vectors. */

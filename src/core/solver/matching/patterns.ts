@@ -3,7 +3,6 @@ import { addVectors, scaleVector, type Vector3 } from '@/core/math/vector3';
 import { selectSmallest, sortByScore } from '../ranking';
 import {
   computeSquaredDistance,
-  findBrighterNeighbors,
   listTriangles,
   type TriangleShape,
   type Triple,
@@ -22,7 +21,8 @@ const PROBE_RADIUS_FRACTION = 0.4;
 const PROBE_RANK_EXPONENT = 2;
 /** Centroid noise makes the shape of a smaller triangle too uncertain. */
 const MIN_LONGEST_SIDE_PX = 40;
-const ISOLATION_NEIGHBOR_COUNT = 2;
+/** An anchor is the faintest vertex of its triangles, so it needs two brighter points. */
+const FIRST_ANCHOR_INDEX = 2;
 const ANCHORS_PER_SLICE = 64;
 
 /** Prefers detections that are bright, so likely in the catalog, and near, so little affected by lens errors. */
@@ -50,17 +50,31 @@ export function listPatterns(
     .map((shape) => ({ vertices: shape.vertices, probes: selectProbes(points, shape) }));
 }
 
+/** Returns the squared distance from a point to the second nearest of the brighter points. */
+function computeSquaredIsolationRadius(points: readonly Vector3[], anchorIndex: number): number {
+  const { x, y } = points[anchorIndex];
+  let nearest = Infinity;
+  let secondNearest = Infinity;
+  for (let index = 0; index < anchorIndex; index++) {
+    const deltaX = points[index].x - x;
+    const deltaY = points[index].y - y;
+    const squaredDistance = deltaX * deltaX + deltaY * deltaY;
+    if (squaredDistance >= secondNearest) continue;
+    secondNearest = Math.max(nearest, squaredDistance);
+    nearest = Math.min(nearest, squaredDistance);
+  }
+  return secondNearest;
+}
+
 /**
  * Returns the indices of `points` in descending order of the radius within which each is among the brightest.
  * Large triangles then come first, and a patch of city lights gets no more anchors than an equal area of sky.
  */
 export function* rankAnchors(points: readonly Vector3[]): Generator<void, number[]> {
   const anchors: { index: number; squaredRadius: number }[] = [];
-  for (let index = ISOLATION_NEIGHBOR_COUNT; index < points.length; index++) {
+  for (let index = FIRST_ANCHOR_INDEX; index < points.length; index++) {
     if (index % ANCHORS_PER_SLICE === 0) yield;
-    const neighbors = findBrighterNeighbors(points, index, ISOLATION_NEIGHBOR_COUNT);
-    const farthest = points[neighbors[ISOLATION_NEIGHBOR_COUNT - 1]];
-    anchors.push({ index, squaredRadius: computeSquaredDistance(points[index], farthest) });
+    anchors.push({ index, squaredRadius: computeSquaredIsolationRadius(points, index) });
   }
   return sortByScore(anchors, ({ squaredRadius }) => -squaredRadius).map(({ index }) => index);
 }

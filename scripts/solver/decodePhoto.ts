@@ -67,8 +67,10 @@ export async function decodePhoto(bytes: Uint8Array): Promise<DecodedPhoto> {
   }
 }
 
-/** Rejects with a `PhotoReadError`, or with the file system's error. */
+/** Rejects with a `PhotoReadError`, or with another error if `filePath` is not a readable file. */
 export async function readPhoto(filePath: string): Promise<DecodedPhoto> {
-  checkFileSize((await stat(filePath)).size);
+  const stats = await stat(filePath);
+  if (!stats.isFile()) throw new Error(`filePath must be a regular file, received ${filePath}`);
+  checkFileSize(stats.size);
   return decodePhoto(await readFile(filePath));
 }

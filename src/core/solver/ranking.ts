@@ -25,7 +25,12 @@ export function sortByScore<Item>(items: readonly Item[], computeScore: (item: I
 }
 
 /** Returns the first index in [`start`, `end`) of ascending `values` whose value is at least `minimum`, or `end`. */
-export function findLowerBound(values: ArrayLike<number>, start: number, end: number, minimum: number): number {
+export function findLowerBound(
+  values: ArrayLike<number>,
+  start: number,
+  end: number,
+  minimum: number,
+): number {
   let low = start;
   let high = end;
   while (low < high) {

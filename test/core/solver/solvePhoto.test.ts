@@ -12,7 +12,12 @@ import { renderSkyPhoto, type SkyPhotoOptions } from '@scripts/solver/renderedPh
 import { renderSources } from '@scripts/solver/renderSources';
 import { runToCompletion } from '@scripts/solver/runToCompletion';
 import { solveOnHermes } from '@scripts/solver/solveOnHermes';
-import { type PointSource, sampleRandomSources } from '@scripts/solver/starField';
+import {
+  createFieldCamera,
+  type PointSource,
+  sampleRandomSources,
+  sampleStarSources,
+} from '@scripts/solver/starField';
 import { readAssetFile } from '@scripts/support/assetFiles';
 import { createSeededRandom } from '@scripts/support/seededRandom';
 
@@ -55,6 +60,11 @@ function createSparseOptions(visibleStarCount: number): Partial<SkyPhotoOptions>
   return { seed: 4, visibleStarCount, missingShare: 0, falseStarCount: 0 };
 }
 
+function listProgressReports(): SolveProgress[] {
+  const { pixels } = renderPhoto(createSparseOptions(12));
+  return Array.from(solvePhoto(pixels, index));
+}
+
 function addCityLights(sources: PointSource[]): PointSource[] {
   const lights = sampleRandomSources(createSeededRandom(1), { widthPx: 1600, heightPx: 480 }, 300);
   return [
@@ -70,6 +80,22 @@ function addReflection(sources: PointSource[]): PointSource[] {
     .slice(0, 30)
     .map(({ xPx, yPx, brightness }) => ({ xPx, yPx: 2 * 599.5 - yPx, brightness: brightness + 1 }));
   return [...sky, ...reflection.filter(({ yPx }) => yPx > HORIZON_Y)];
+}
+
+/** Renders `exposureCount` stacked exposures, between which the sky turns by `stepDeg`. */
+function renderDottedTrails(exposureCount: number, stepDeg: number): PhotoPixels {
+  const size = { widthPx: 1200, heightPx: 900 };
+  const random = createSeededRandom(1);
+  const exposures = Array.from({ length: exposureCount }, (_, exposureIndex) => {
+    const center = { raDeg: 80 + exposureIndex * stepDeg, decDeg: 30 };
+    const camera = createFieldCamera(size, { center, fovDeg: 68, rotationDeg: 20 });
+    return sampleStarSources(random, camera, index.stars, {
+      visibleStarCount: 40,
+      missingShare: 0,
+      falseStarCount: 0,
+    });
+  });
+  return renderSources(random, size, exposures.flat());
 }
 
 function roundNumbers(value: unknown): unknown {
@@ -128,17 +154,18 @@ describe('solvePhoto', () => {
     expect(coverageGridSchema.parse(stored.coverage)).toEqual(solution.coverage);
   });
 
-  it('reports rising progress, and the detected stars once matching starts', () => {
-    const reports: SolveProgress[] = [];
-    runToCompletion(solvePhoto(renderPhoto(createSparseOptions(12)).pixels, index), (report) =>
-      reports.push(report),
-    );
-    const fractions = reports.map(({ fraction }) => fraction);
+  it('reports progress that never decreases', () => {
+    const fractions = listProgressReports().map(({ fraction }) => fraction);
 
     expect(fractions).toEqual([...fractions].sort((a, b) => a - b));
-    expect([
-      ...new Set(reports.map(({ stage, detectedStars }) => `${stage} ${detectedStars.length}`)),
-    ]).toEqual(['detecting 0', 'matching 12']);
+  });
+
+  it('reports the detected stars once matching starts', () => {
+    const summaries = listProgressReports().map(
+      ({ stage, detectedStars }) => `${stage} ${detectedStars.length}`,
+    );
+
+    expect([...new Set(summaries)]).toEqual(['detecting 0', 'matching 12']);
   });
 
   it('refuses seven stars', () => {
@@ -155,6 +182,16 @@ describe('solvePhoto', () => {
     expect(solvePixels(renderSources(createSeededRandom(1), size, [], { skyLevel }))).toMatchObject({
       status: 'failed',
       cause,
+    });
+  });
+
+  it.each([
+    [2, 3],
+    [5, 2],
+  ])('refuses star trails of %d dots %d° apart', (exposureCount, stepDeg) => {
+    expect(solvePixels(renderDottedTrails(exposureCount, stepDeg))).toMatchObject({
+      status: 'failed',
+      cause: 'noMatch',
     });
   });
 

@@ -45,7 +45,7 @@ describe('npm run solve', () => {
     await sharp(path.join(directory, 'sample.jpg')).resize(2400).toFile(path.join(directory, 'large.jpg'));
     writeFileSync(path.join(directory, 'text.jpg'), 'not a photo');
     writeFileSync(path.join(directory, 'corrupt.heic'), '\0\0\0\x0cftypheic\0\0\0\x08meta\0\0\0\x08mdat');
-    const fileNames = ['large.jpg', 'text.jpg', 'corrupt.heic', 'missing.jpg', 'cloudy.jpg'];
+    const fileNames = ['large.jpg', 'text.jpg', 'corrupt.heic', 'missing.jpg', '.', 'cloudy.jpg'];
     ({ lines } = runScript(
       'solve',
       fileNames.map((fileName) => path.join(directory, fileName)),
@@ -57,6 +57,7 @@ describe('npm run solve', () => {
       { status: 'solved', widthPx: 2400, heightPx: 3200 },
       { status: 'unreadable', cause: 'unsupportedFormat' },
       { status: 'unreadable', cause: 'undecodable' },
+      { status: 'unreadable', cause: 'inaccessible' },
       { status: 'unreadable', cause: 'inaccessible' },
       { status: 'failed', cause: 'tooFewStars' },
     ]);

@@ -34,7 +34,11 @@ const PROGRESS_AFTER_SCAN = 0.7;
 const PROGRESS_AFTER_MAXIMA = 0.85;
 
 /** Builds `table` and fills `scans` in one pass from the top, so that each row is scanned while it is in the cache. */
-function* scanPhoto(pixels: PhotoPixels, table: SummedAreaTable, scans: readonly CellScan[]): Generator<number, void> {
+function* scanPhoto(
+  pixels: PhotoPixels,
+  table: SummedAreaTable,
+  scans: readonly CellScan[],
+): Generator<number, void> {
   for (let startRow = 0; startRow < pixels.heightPx; startRow += ROWS_PER_SLICE) {
     yield (PROGRESS_AFTER_SCAN * startRow) / pixels.heightPx;
     const endRow = Math.min(startRow + ROWS_PER_SLICE, pixels.heightPx);

@@ -48,7 +48,8 @@ function refineMaximum(
   let maxY = sampledY;
   for (let y = sampledY - halfStepPx; y <= sampledY + halfStepPx; y += halfStepPx) {
     for (let x = sampledX - halfStepPx; x <= sampledX + halfStepPx; x += halfStepPx) {
-      const response = computeBoxMean(table, x, y, innerRadiusPx) - computeBoxMean(table, x, y, outerRadiusPx);
+      const response =
+        computeBoxMean(table, x, y, innerRadiusPx) - computeBoxMean(table, x, y, outerRadiusPx);
       if (response > maxResponse) {
         maxResponse = response;
         maxX = x;

@@ -11,8 +11,11 @@ const PARTIAL_FIT = { maxExplainedShare: 0.7, minResidual: 0.4 };
 const MIN_FULL_FRAME_SHARE = 0.7;
 /** A fit that matches a smaller share of all detections is a minor feature of the photo. */
 const MIN_MAJOR_SHARE = 0.1;
-/** A minor fit that finds fewer of the frame's bright stars rests on a strip of sky, as in a view of a city. */
-const MIN_OPEN_SKY_SHARE = 0.5;
+/** The width of a strip along an edge, as a share of the frame, that is too little sky to extrapolate from. */
+const EDGE_STRIP_SHARE = 1 / 6;
+/** Faint stars often match lights by chance, so only the brightest matches locate the sky, and one may be false. */
+const SKY_LOCATING_MATCH_COUNT = 8;
+const MAX_FALSE_MATCH_COUNT = 1;
 
 /** Returns the matched share of the brightest catalog stars in the frame, or of the brightest detections. */
 function computeBrightShare({ matches }: FrameFit, rankKey: 'starRank' | 'detectionRank'): number {
@@ -33,6 +36,21 @@ function isMinorFit({ matches, detectionCount }: FrameFit): boolean {
   return matches.length < MIN_MAJOR_SHARE * detectionCount;
 }
 
+/** Returns whether the sky is only a strip along one edge, as above a city seen from a hill. */
+function isConfinedToEdge({ camera, matches }: FrameFit): boolean {
+  const points = matches.slice(0, SKY_LOCATING_MATCH_COUNT).map(({ point }) => point);
+  const distancesByEdge = [
+    points.map(({ xPx }) => xPx / camera.widthPx),
+    points.map(({ xPx }) => 1 - xPx / camera.widthPx),
+    points.map(({ yPx }) => yPx / camera.heightPx),
+    points.map(({ yPx }) => 1 - yPx / camera.heightPx),
+  ];
+  return distancesByEdge.some(
+    (distances) =>
+      distances.filter((distance) => distance > EDGE_STRIP_SHARE).length <= MAX_FALSE_MATCH_COUNT,
+  );
+}
+
 /** Returns whether `fit` may be the sky's reflection in water, which is mirrored and shows fewer stars. */
 export function mayBeReflection(fit: FrameFit): boolean {
   return (
@@ -45,8 +63,8 @@ export function isUsableFit(fit: FrameFit): boolean {
   const isPartial =
     computeExplainedShare(fit) < PARTIAL_FIT.maxExplainedShare &&
     computeRelativeResidual(fit) > PARTIAL_FIT.minResidual;
-  const minSkyShare = fit.camera.isMirrored ? MIN_FULL_FRAME_SHARE : MIN_OPEN_SKY_SHARE;
-  const isIncidental = isMinorFit(fit) && computeBrightShare(fit, 'starRank') < minSkyShare;
+  const isReflection = fit.camera.isMirrored && mayBeReflection(fit);
+  const isIncidental = isMinorFit(fit) && (isReflection || isConfinedToEdge(fit));
   return fit.residualRmsPx < MAX_RESIDUAL_RMS_PX && !isPartial && !isIncidental;
 }
 

@@ -12,18 +12,29 @@ export interface PointLookup {
 
 export function createPointLookup(points: readonly PhotoPoint[]): PointLookup {
   const sortedIndices = sortByScore(Array.from(points.keys()), (index) => points[index].xPx);
-  return { points, sortedIndices, sortedXs: new Float64Array(sortedIndices.map((index) => points[index].xPx)) };
+  return {
+    points,
+    sortedIndices,
+    sortedXs: new Float64Array(sortedIndices.map((index) => points[index].xPx)),
+  };
 }
 
 /** Returns the index of the point nearest to `target`. The lookup must not be empty. */
-export function findNearestIndex({ points, sortedIndices, sortedXs }: PointLookup, target: PhotoPoint): number {
+export function findNearestIndex(
+  { points, sortedIndices, sortedXs }: PointLookup,
+  target: PhotoPoint,
+): number {
   const { xPx, yPx } = target;
   const pointCount = points.length;
   const startPosition = findLowerBound(sortedXs, 0, pointCount - 1, xPx);
   let nearestIndex = 0;
   let minSquaredDistance = Infinity;
   for (let step = -1; step <= 1; step += 2) {
-    for (let position = step < 0 ? startPosition - 1 : startPosition; position >= 0 && position < pointCount; position += step) {
+    for (
+      let position = step < 0 ? startPosition - 1 : startPosition;
+      position >= 0 && position < pointCount;
+      position += step
+    ) {
       const deltaX = sortedXs[position] - xPx;
       if (deltaX * deltaX >= minSquaredDistance) break;
       const deltaY = points[sortedIndices[position]].yPx - yPx;

@@ -1,12 +1,7 @@
 import { addVectors, scaleVector, type Vector3 } from '@/core/math/vector3';
 
 import { selectSmallest, sortByScore } from '../ranking';
-import {
-  computeSquaredDistance,
-  listTriangles,
-  type TriangleShape,
-  type Triple,
-} from './triangles';
+import { computeSquaredDistance, listTriangles, type TriangleShape, type Triple } from './triangles';
 
 /** Three detections, and the nearby detections (probes) that confirm or refute a catalog triangle for them. */
 export interface Pattern {

@@ -52,7 +52,7 @@ function computeHeightRatio({ middleRatio, shortestRatio }: TriangleShape): numb
 }
 
 /** Returns the indices, nearest first, of the `count` points before `index` that are nearest to that point. */
-export function findBrighterNeighbors(points: readonly Vector3[], index: number, count: number): number[] {
+function findBrighterNeighbors(points: readonly Vector3[], index: number, count: number): number[] {
   const target = points[index];
   return selectSmallest(
     points.slice(0, index).map((point) => computeSquaredDistance(point, target)),

@@ -3,6 +3,7 @@ import type { PhotoPoint, PhotoSize } from '@/core/photos/photoSize';
 
 import type { Detection } from '../detection/detectStars';
 import type { FrameFit } from '../fitting/growFit';
+import { hasDottedTrails } from '../fitting/starTrails';
 import { mapYields } from '../mapYields';
 import { matchPattern } from '../matching/matchPattern';
 import { listPatterns, type Pattern, rankAnchors } from '../matching/patterns';
@@ -93,5 +94,6 @@ export function* searchSky(
     );
     if (isSearchFinished(search)) break;
   }
-  return getSearchResult(search);
+  const fit = getSearchResult(search);
+  return fit && !hasDottedTrails(fit, detections) ? fit : null;
 }

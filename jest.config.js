@@ -1,3 +1,7 @@
+const NODE_DIRECTORIES = ['browser', 'core', 'data', 'scripts', 'server'];
+/** Tests that need React Native or Skia but cover no platform branch, so one platform suffices. */
+const PLATFORM_INDEPENDENT_DIRECTORIES = ['drawing', 'state', 'theme'];
+
 const moduleNameMapper = {
   '^@/(.*)$': '<rootDir>/src/$1',
   '^@server/(.*)$': '<rootDir>/server/src/$1',
@@ -23,13 +27,13 @@ function defineNodeProject(displayName, directories, options = {}) {
   };
 }
 
-function definePhoneProject(platform) {
+function definePhoneProject(platform, ignoredDirectories) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testEnvironment: '<rootDir>/test/support/phoneEnvironment.js',
     testMatch: ['<rootDir>/test/**/*.test.{ts,tsx}'],
-    testPathIgnorePatterns: ['<rootDir>/test/(core|data|scripts|server|browser)/'],
+    testPathIgnorePatterns: ignoredDirectories.map((directory) => `<rootDir>/test/${directory}/`),
     transformIgnorePatterns: [
       '/node_modules/(?!react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@gorhom|exifreader)',
       '/node_modules/@react-native/babel-preset/',
@@ -52,6 +56,9 @@ function definePhoneProject(platform) {
 }
 
 module.exports = {
+  // The default leaves one core idle, which on two cores doubles the run time.
+  maxWorkers: '100%',
+  workerIdleMemoryLimit: '1500MB',
   testTimeout: 120_000,
   projects: [
     defineNodeProject('node', ['core', 'data', 'scripts']),
@@ -59,7 +66,7 @@ module.exports = {
     defineNodeProject('chromium', ['browser'], {
       globalSetup: '<rootDir>/test/support/setupBrowserTests.ts',
     }),
-    definePhoneProject('ios'),
-    definePhoneProject('android'),
+    definePhoneProject('ios', NODE_DIRECTORIES),
+    definePhoneProject('android', [...NODE_DIRECTORIES, ...PLATFORM_INDEPENDENT_DIRECTORIES]),
   ],
 };

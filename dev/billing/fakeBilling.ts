@@ -43,7 +43,7 @@ export interface FakeBillingConfiguration {
   readonly isOfferCodeAccepted: boolean;
 }
 
-export const DEFAULT_FAKE_BILLING_CONFIGURATION: FakeBillingConfiguration = {
+const DEFAULT_FAKE_BILLING_CONFIGURATION: FakeBillingConfiguration = {
   entitlementSource: 'none',
   installedVersion: '2.0.0',
   expiresAtMs: null,

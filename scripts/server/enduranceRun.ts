@@ -70,7 +70,7 @@ async function runOnStorage(storage: TemporaryStorage, options: EnduranceOptions
       dropConnections: storage.dropConnections,
       async killAndRestartServer() {
         await options.inspectServer?.(server);
-        await server.kill('SIGKILL');
+        await server.killProcess('SIGKILL');
         server = await startServerProcess({ ...storage.environment, PORT: new URL(server.url).port });
       },
     });
@@ -78,7 +78,7 @@ async function runOnStorage(storage: TemporaryStorage, options: EnduranceOptions
     await options.inspectServer?.(server);
     return { ...faultCounts, ...(await auditPhotos(storage, photoIds, createPhoto)), failedLookupCount };
   } finally {
-    await server.kill();
+    await server.killProcess();
   }
 }
 

@@ -15,7 +15,7 @@ interface ScriptProcess {
   /** Rejects with standard error if the process exits before its standard output matches `pattern`. */
   waitForOutput(pattern: RegExp): Promise<RegExpExecArray>;
   /** Sends `signal` and returns `exitCode`. */
-  kill(signal?: NodeJS.Signals): Promise<number | null>;
+  killProcess(signal?: NodeJS.Signals): Promise<number | null>;
 }
 
 export interface ServerProcess extends ScriptProcess {
@@ -47,12 +47,12 @@ export function spawnScript(scriptArguments: string[], environment: Environment)
     });
   }
 
-  function kill(signal?: NodeJS.Signals): Promise<number | null> {
+  function killProcess(signal?: NodeJS.Signals): Promise<number | null> {
     child.kill(signal);
     return exitCode;
   }
 
-  return { pid: child.pid, output, exitCode, waitForOutput, kill };
+  return { pid: child.pid, output, exitCode, waitForOutput, killProcess };
 }
 
 /** Starts a server on loopback, on a free port unless `environment` sets `PORT`. */

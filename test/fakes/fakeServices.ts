@@ -3,6 +3,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { Platform } from 'react-native';
 
+import type { FormatPreferences } from '@/services/deviceInfo';
 import type { Services } from '@/services/services';
 import { createFakeBilling } from '@dev/billing/fakeBilling';
 import { createAdjustableClock, createFixedClock } from '@dev/standIns/adjustableClock';
@@ -52,7 +53,7 @@ export function createFakeServices() {
         formFactor: 'phone',
         appVersion: '2.0.0',
       },
-      getFormatPreferences: jest.fn(() => ({ uses24HourClock: true, usesMiles: false })),
+      getFormatPreferences: jest.fn((): FormatPreferences => ({ uses24HourClock: true, usesMiles: false })),
     },
     display: { setKeepAwake: jest.fn(), setSystemBarsHidden: jest.fn(), hideSplashScreen: jest.fn() },
     haptics: { playHaptic: jest.fn() },

@@ -108,7 +108,7 @@ describe('the log', () => {
     await postBody(`${server.url}/v1/events`, 'application/json', '{"lat": 47.1234,}');
     await postJson(`${server.url}/v1/events?lat=47.1234`, SAMPLE_USAGE_EVENT);
     await postPhoto(server.url, createUploadParts({ '47.1234': '11.5678' }));
-    await server.kill();
+    await server.killProcess();
 
     const log = server.output.stdout + server.output.stderr;
     expect(new Set(log.match(/(?<="status":)\d+/g))).toEqual(new Set(['200', '400', '404', '429', '503']));

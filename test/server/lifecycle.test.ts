@@ -61,7 +61,7 @@ describe('cleanup', () => {
     const [killedServer, runningServer] = await Promise.all([fixture.startServer(), fixture.startServer()]);
     startPartialUpload(killedServer.url);
     const [stalePath] = await waitForFileCount(fixture.storage, 1);
-    await killedServer.kill('SIGKILL');
+    await killedServer.killProcess('SIGKILL');
     await setFileAge(stalePath, 3 * MS_PER_MINUTE);
     const activeUpload = startPartialUpload(runningServer.url);
     await waitForFileCount(fixture.storage, 2);
@@ -89,7 +89,7 @@ describe('SIGTERM', () => {
     const upload = startPartialUpload(server.url);
     await waitForFileCount(fixture.storage, 1);
 
-    const exitCode = server.kill('SIGTERM');
+    const exitCode = server.killProcess('SIGTERM');
     await server.waitForOutput(/Shutting down/);
     upload.finish();
 

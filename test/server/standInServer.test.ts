@@ -59,7 +59,7 @@ describe('the stand-in server', () => {
     const serverProcess = spawnScript(['dev/standInServer/main.ts'], { PORT: '0' });
     const [url] = await serverProcess.waitForOutput(/http:\/\/127\.0\.0\.1:\d+/);
 
-    const { body } = await sendRequest(url + LOOKUP_PATH).finally(() => serverProcess.kill());
+    const { body } = await sendRequest(url + LOOKUP_PATH).finally(() => serverProcess.killProcess());
 
     expect(body).toEqual({ timeZone: 'Australia/Sydney' });
   });

@@ -8,7 +8,7 @@ export async function searchPlaces(searchText: string): Promise<void> {
 }
 
 /** In the open place picker, searches for `searchText` and presses the one row whose name matches `rowName`. */
-export async function searchAndPickPlace(searchText: string, rowName: RegExp): Promise<void> {
+export async function searchAndPickPlace(searchText: string, rowName: string | RegExp): Promise<void> {
   await searchPlaces(searchText);
   await pressButton(rowName);
 }

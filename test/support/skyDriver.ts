@@ -11,7 +11,7 @@ import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import type { Place } from '@/core/places/place';
 import { computeMagneticDeclinationDeg } from '@/core/pointing/magneticDeclination';
 import { createLevelOrientation } from '@/core/sky/camera';
-import { projectEnuToScreen, type ScreenPoint, unprojectScreenToEnu } from '@/core/sky/projection';
+import { projectEnuToScreen, type ScreenPoint } from '@/core/sky/projection';
 import type { SceneRequest, SkyScene } from '@/core/sky/scene/types';
 import { getObjectDirectionEnu } from '@/core/sky/skyState';
 import { memoizeLoad } from '@/data/memoizeLoad';
@@ -21,6 +21,7 @@ import * as skyRenderer from '@/drawing/sky/skyRenderer';
 import { LONDON } from '@dev/samplePlaces';
 import { readAssetFile } from '@scripts/support/assetFiles';
 import type { FakeServices } from '@test/fakes/fakeServices';
+import { unprojectScreenToEnu } from '@test/support/unprojection';
 
 import { createUserServices, launchApp, pressButton, type UserSetup } from './renderApp';
 import { SKY_VIEWPORT, startSkyLayout } from './skyScreen';

@@ -1,5 +1,5 @@
 import { RADIANS_PER_DEGREE } from '@/core/math/angles';
-import { type Matrix3, transformVector, transposeMatrix } from '@/core/math/matrix3';
+import { type Matrix3, transformVector } from '@/core/math/matrix3';
 import type { Vector3 } from '@/core/math/vector3';
 
 /** The size of the drawing area, in points. */
@@ -72,11 +72,6 @@ export function unprojectScreenToCamera(
   const planeY = (viewport.height / 2 - point.y) / scale;
   const factor = 2 / (1 + planeX * planeX + planeY * planeY);
   return { x: planeX * factor, y: planeY * factor, z: 1 - factor };
-}
-
-/** The inverse of `projectEnuToScreen`. */
-export function unprojectScreenToEnu(projection: SkyProjection, point: ScreenPoint): Vector3 {
-  return transformVector(transposeMatrix(projection.enuToCamera), unprojectScreenToCamera(projection, point));
 }
 
 /** Returns the sine of the altitude of the direction that is drawn at `point`. */

@@ -1,7 +1,7 @@
 import { createObservingSite } from '@/core/astronomy/observingSite';
+import type { ObservedSky } from '@/core/catalog/observation';
 import type { ObservingContext } from '@/core/learning/skySnapshot';
 import type { Place } from '@/core/places/place';
-import type { ObservedSky } from '@/core/catalog/observation';
 import { computeSkyState } from '@/core/sky/skyState';
 import { loadCatalog } from '@/data/catalog';
 import { readAssetFile } from '@scripts/support/assetFiles';

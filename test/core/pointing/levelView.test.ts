@@ -2,7 +2,12 @@ import fc from 'fast-check';
 
 import { convertHorizontalToEnu, type HorizontalPosition } from '@/core/astronomy/coordinates';
 import { computeRotationAngleDeg } from '@/core/math/quaternion';
-import { computeDraggedPosition, computeFramingPosition, findLevelPosition, getStartingPosition } from '@/core/pointing/levelView';
+import {
+  computeDraggedPosition,
+  computeFramingPosition,
+  findLevelPosition,
+  getStartingPosition,
+} from '@/core/pointing/levelView';
 import {
   computeEnuToCamera,
   createLevelOrientation,
@@ -10,8 +15,9 @@ import {
   MAX_FOV_DEG,
   MIN_FOV_DEG,
 } from '@/core/sky/camera';
-import { createProjection, projectEnuToScreen, unprojectScreenToEnu } from '@/core/sky/projection';
+import { createProjection, projectEnuToScreen } from '@/core/sky/projection';
 import { generateUniform } from '@test/support/arbitraries';
+import { unprojectScreenToEnu } from '@test/support/unprojection';
 
 import { createPose, positionArbitrary, VIEWPORT } from './poses';
 
@@ -141,13 +147,21 @@ describe('computeFramingPosition', () => {
   it('draws a target on the centre line at the requested height', () => {
     const targetArbitrary = positionArbitrary.filter(({ altitudeDeg }) => altitudeDeg > -25);
     fc.assert(
-      fc.property(targetArbitrary, generateUniform(0, VIEWPORT.height / 2), fovArbitrary, (target, screenY, fovDeg) => {
-        const projection = createLevelProjection(computeFramingPosition(target, screenY, VIEWPORT, fovDeg), fovDeg);
+      fc.property(
+        targetArbitrary,
+        generateUniform(0, VIEWPORT.height / 2),
+        fovArbitrary,
+        (target, screenY, fovDeg) => {
+          const projection = createLevelProjection(
+            computeFramingPosition(target, screenY, VIEWPORT, fovDeg),
+            fovDeg,
+          );
 
-        const point = projectEnuToScreen(projection, convertHorizontalToEnu(target));
+          const point = projectEnuToScreen(projection, convertHorizontalToEnu(target));
 
-        expect(point).toEqual({ x: expect.closeTo(VIEWPORT.width / 2), y: expect.closeTo(screenY) });
-      }),
+          expect(point).toEqual({ x: expect.closeTo(VIEWPORT.width / 2), y: expect.closeTo(screenY) });
+        },
+      ),
     );
   });
 });

@@ -7,9 +7,9 @@ import {
   createProjection,
   isInsideViewport,
   projectEnuToScreen,
-  unprojectScreenToEnu,
 } from '@/core/sky/projection';
 import { generateUniform } from '@test/support/arbitraries';
+import { unprojectScreenToEnu } from '@test/support/unprojection';
 
 const VIEWPORT = { width: 390, height: 844 };
 const FACING_SOUTH = createProjection(

@@ -16,8 +16,9 @@ async function restoreServices(release: string): Promise<FakeServices> {
   const services = createFakeServices();
   services.billing.updateConfiguration({ storeStatus: 'offline' });
   const records = JSON.parse(readFileSync(path.join(FIXTURE_DIRECTORY, release, 'records.json'), 'utf8'));
-  for (const [key, record] of Object.entries(records))
+  for (const [key, record] of Object.entries(records)) {
     services.storage.values.set(key, JSON.stringify(record));
+  }
   const photoDirectory = path.join(FIXTURE_DIRECTORY, release, 'photos');
   for (const fileName of readdirSync(photoDirectory)) {
     await services.photoFiles.writeFile(fileName, readFileSync(path.join(photoDirectory, fileName)));

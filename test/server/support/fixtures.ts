@@ -25,7 +25,7 @@ export function setUpStorage(registerServerTeardown: jest.Lifecycle = afterEach)
   beforeAll(async () => {
     storage = await createTemporaryStorage(clusterUrl);
   });
-  registerServerTeardown(() => Promise.all(servers.splice(0).map((server) => server.kill('SIGKILL'))));
+  registerServerTeardown(() => Promise.all(servers.splice(0).map((server) => server.killProcess('SIGKILL'))));
   afterEach(() => emptyStorage(storage));
   afterAll(() => storage.dispose());
 

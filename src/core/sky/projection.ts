@@ -1,5 +1,5 @@
 import { RADIANS_PER_DEGREE } from '@/core/math/angles';
-import { type Matrix3, transformVector } from '@/core/math/matrix3';
+import type { Matrix3 } from '@/core/math/matrix3';
 import type { Vector3 } from '@/core/math/vector3';
 
 /** The size of the drawing area, in points. */

@@ -31,7 +31,11 @@ const browserLinks: Links = {
 
 function getFormatPreferences(): FormatPreferences {
   const { hour12 } = new Intl.DateTimeFormat(navigator.language, { hour: 'numeric' }).resolvedOptions();
-  return { uses24HourClock: !hour12, usesMiles: ['en-US', 'en-GB'].includes(navigator.language) };
+  return {
+    ...deviceInfo.getFormatPreferences(),
+    uses24HourClock: !hour12,
+    usesMiles: ['en-US', 'en-GB'].includes(navigator.language),
+  };
 }
 
 async function fetchBlob(uri: string): Promise<Blob> {

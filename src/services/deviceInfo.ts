@@ -6,6 +6,8 @@ export type DeviceDetails = UsageEvent['device'];
 export interface FormatPreferences {
   readonly uses24HourClock: boolean;
   readonly usesMiles: boolean;
+  /** 0 for Sunday and 6 for Saturday. */
+  readonly firstWeekdayIndex: number;
 }
 
 export interface DeviceInfo {

@@ -53,7 +53,11 @@ export function createFakeServices() {
         formFactor: 'phone',
         appVersion: '2.0.0',
       },
-      getFormatPreferences: jest.fn((): FormatPreferences => ({ uses24HourClock: true, usesMiles: false })),
+      getFormatPreferences: jest.fn((): FormatPreferences => ({
+        uses24HourClock: true,
+        usesMiles: false,
+        firstWeekdayIndex: 1,
+      })),
     },
     display: { setKeepAwake: jest.fn(), setSystemBarsHidden: jest.fn(), hideSplashScreen: jest.fn() },
     haptics: { playHaptic: jest.fn() },

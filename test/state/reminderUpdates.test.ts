@@ -226,7 +226,11 @@ describe('phone settings', () => {
   it('rewrites the times for a 12-hour clock', async () => {
     await launchWithPreferences(FULL_MOONS);
 
-    services.deviceInfo.getFormatPreferences.mockReturnValue({ uses24HourClock: false, usesMiles: false });
+    services.deviceInfo.getFormatPreferences.mockReturnValue({
+      uses24HourClock: false,
+      usesMiles: false,
+      firstWeekdayIndex: 1,
+    });
     await resumeApp();
 
     expect(listNotifications()[0].body).toMatch(/Visible from 5:19\sPM\./);

@@ -10,7 +10,8 @@ import type { GetUtcOffsetMs } from './timeZones';
 
 dayjs.extend(utc);
 
-export const WEEKDAY_INITIALS = ['S', 'M', 'T', 'W', 'T', 'F', 'S'];
+const WEEKDAY_INITIALS = ['S', 'M', 'T', 'W', 'T', 'F', 'S'];
+const DAYS_PER_WEEK = 7;
 
 /** The most that a month spans. A constant count keeps the picker's buttons in place. */
 const WEEK_COUNT = 6;
@@ -18,7 +19,8 @@ const WEEK_COUNT = 6;
 interface MonthGrid {
   readonly year: number;
   readonly monthName: string;
-  /** Six weeks from Sunday to Saturday. Days of other months are null. */
+  readonly weekdayInitials: string[];
+  /** Six weeks in the order of `weekdayInitials`. Days of other months are null. */
   readonly weeks: ({ readonly date: LocalDate; readonly dayOfMonth: number } | null)[][];
 }
 
@@ -32,19 +34,24 @@ export function addMonths(localDate: LocalDate, monthCount: number): LocalDate {
   return getUtcDate(clampToSupportedTime(dayjs.utc(localDate).add(monthCount, 'month').valueOf()));
 }
 
-/** Returns the month that contains `localDate`. */
-export function createMonthGrid(localDate: LocalDate): MonthGrid {
+/** Returns the month that contains `localDate`. `firstWeekdayIndex` is 0 for Sunday and 6 for Saturday. */
+export function createMonthGrid(localDate: LocalDate, firstWeekdayIndex: number): MonthGrid {
   const firstDay = dayjs.utc(localDate).startOf('month');
   const firstDate = getUtcDate(firstDay.valueOf());
   const dayCount = firstDay.daysInMonth();
+  const firstColumnIndex = (firstDay.day() - firstWeekdayIndex + DAYS_PER_WEEK) % DAYS_PER_WEEK;
+  const weekdayInitials = [
+    ...WEEKDAY_INITIALS.slice(firstWeekdayIndex),
+    ...WEEKDAY_INITIALS.slice(0, firstWeekdayIndex),
+  ];
   const weeks = Array.from({ length: WEEK_COUNT }, (_, weekIndex) =>
-    WEEKDAY_INITIALS.map((_initial, weekday) => {
-      const dayIndex = weekIndex * WEEKDAY_INITIALS.length + weekday - firstDay.day();
+    weekdayInitials.map((_initial, columnIndex) => {
+      const dayIndex = weekIndex * DAYS_PER_WEEK + columnIndex - firstColumnIndex;
       const isInMonth = dayIndex >= 0 && dayIndex < dayCount;
       return isInMonth ? { date: addDays(firstDate, dayIndex), dayOfMonth: dayIndex + 1 } : null;
     }),
   );
-  return { year: firstDay.year(), monthName: firstDay.format('MMMM'), weeks };
+  return { year: firstDay.year(), monthName: firstDay.format('MMMM'), weekdayInitials, weeks };
 }
 
 /** Returns the instant on `localDate` at which the local clock shows the same time as at `timeMs`. */

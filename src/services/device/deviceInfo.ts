@@ -1,6 +1,6 @@
 import Constants from 'expo-constants';
 import { DeviceType, deviceType, osVersion } from 'expo-device';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import { Platform } from 'react-native';
 
 import type { DeviceInfo } from '@/services/deviceInfo';
@@ -15,9 +15,11 @@ export const deviceInfo: DeviceInfo = {
 
   getFormatPreferences() {
     const { measurementSystem } = getLocales()[0];
+    const { uses24hourClock, firstWeekday } = getCalendars()[0];
     return {
-      uses24HourClock: getCalendars()[0].uses24hourClock ?? false,
+      uses24HourClock: uses24hourClock ?? false,
       usesMiles: measurementSystem === 'us' || measurementSystem === 'uk',
+      firstWeekdayIndex: (firstWeekday ?? Weekday.SUNDAY) - Weekday.SUNDAY,
     };
   },
 };

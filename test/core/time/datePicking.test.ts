@@ -16,19 +16,35 @@ describe('addMonths', () => {
 describe('createMonthGrid', () => {
   it('has every day of any month once, in its weekday’s column', () => {
     fc.assert(
-      fc.property(fc.integer({ min: 1900, max: 2100 }), fc.integer({ min: 1, max: 12 }), (year, month) => {
-        const dayCount = new Date(Date.UTC(year, month, 0)).getUTCDate();
-        const expectedCells = Array.from({ length: dayCount }, (_, dayIndex) => [
-          dayIndex + 1,
-          new Date(Date.UTC(year, month - 1, dayIndex + 1)).getUTCDay(),
-        ]);
+      fc.property(
+        fc.integer({ min: 1900, max: 2100 }),
+        fc.integer({ min: 1, max: 12 }),
+        fc.nat(6),
+        (year, month, firstWeekdayIndex) => {
+          const dayCount = new Date(Date.UTC(year, month, 0)).getUTCDate();
+          const expectedCells = Array.from({ length: dayCount }, (_, dayIndex) => [
+            dayIndex + 1,
+            new Date(Date.UTC(year, month - 1, dayIndex + 1)).getUTCDay(),
+          ]);
 
-        const { weeks } = createMonthGrid(`${year}-${String(month).padStart(2, '0')}-15`);
+          const { weeks } = createMonthGrid(
+            `${year}-${String(month).padStart(2, '0')}-15`,
+            firstWeekdayIndex,
+          );
 
-        const cells = weeks.flatMap((days) => days.flatMap((day, columnIndex) => (day ? [[day.dayOfMonth, columnIndex]] : [])));
-        expect(cells).toEqual(expectedCells);
-      }),
+          const cells = weeks.flatMap((days) =>
+            days.flatMap((day, columnIndex) =>
+              day ? [[day.dayOfMonth, (firstWeekdayIndex + columnIndex) % 7]] : [],
+            ),
+          );
+          expect(cells).toEqual(expectedCells);
+        },
+      ),
     );
+  });
+
+  it('starts the column headings with the first weekday', () => {
+    expect(createMonthGrid('2027-01-08', 1).weekdayInitials.join('')).toBe('MTWTFSS');
   });
 });
 

@@ -47,7 +47,11 @@ describe('Dark Places', () => {
 
   it('follows the phone’s distance unit', async () => {
     const services = createUserServices({ ownPlace: MOAB });
-    services.deviceInfo.getFormatPreferences.mockReturnValue({ uses24HourClock: false, usesMiles: true });
+    services.deviceInfo.getFormatPreferences.mockReturnValue({
+      uses24HourClock: false,
+      usesMiles: true,
+      firstWeekdayIndex: 0,
+    });
 
     await launchDarkPlaces(services);
 

@@ -1,6 +1,6 @@
 import { Asset } from 'expo-asset';
 import { impactAsync, performAndroidHapticsAsync } from 'expo-haptics';
-import { getCalendars, getLocales } from 'expo-localization';
+import { getCalendars, getLocales, Weekday } from 'expo-localization';
 import { NavigationBar } from 'expo-navigation-bar';
 import { addNetworkStateListener, getNetworkStateAsync, NetworkStateType } from 'expo-network';
 import { setStatusBarHidden } from 'expo-status-bar';
@@ -26,7 +26,11 @@ jest.mock('expo-haptics', () => ({
   impactAsync: jest.fn(async () => {}),
   performAndroidHapticsAsync: jest.fn(async () => {}),
 }));
-jest.mock('expo-localization', () => ({ getCalendars: jest.fn(), getLocales: jest.fn() }));
+jest.mock('expo-localization', () => ({
+  ...jest.requireActual('expo-localization'),
+  getCalendars: jest.fn(),
+  getLocales: jest.fn(),
+}));
 jest.mock('expo-navigation-bar', () => ({ NavigationBar: { setHidden: jest.fn() } }));
 jest.mock('expo-network', () => ({
   ...jest.requireActual('expo-network'),
@@ -135,9 +139,21 @@ describe('deviceInfo', () => {
       (getLocales as jest.Mock).mockReturnValue([{ measurementSystem }]);
       (getCalendars as jest.Mock).mockReturnValue([{ uses24hourClock }]);
 
-      expect(deviceInfo.getFormatPreferences()).toEqual(expected);
+      expect(deviceInfo.getFormatPreferences()).toMatchObject(expected);
     },
   );
+
+  it.each([
+    [Weekday.SUNDAY, 0],
+    [Weekday.MONDAY, 1],
+    [Weekday.SATURDAY, 6],
+    [null, 0],
+  ])('converts firstWeekday %s to index %d', (firstWeekday, expectedIndex) => {
+    (getLocales as jest.Mock).mockReturnValue([{ measurementSystem: 'metric' }]);
+    (getCalendars as jest.Mock).mockReturnValue([{ firstWeekday }]);
+
+    expect(deviceInfo.getFormatPreferences().firstWeekdayIndex).toBe(expectedIndex);
+  });
 });
 
 describe('deviceDisplay', () => {

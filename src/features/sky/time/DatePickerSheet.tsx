@@ -4,10 +4,11 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/AppText';
 import { Sheet } from '@/components/Sheet';
 import { Touchable } from '@/components/Touchable';
-import { addMonths, createMonthGrid, WEEKDAY_INITIALS } from '@/core/time/datePicking';
+import { addMonths, createMonthGrid } from '@/core/time/datePicking';
 import type { LocalDate } from '@/core/time/localDates';
 import { formatDate } from '@/core/time/timeText';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useAppStore } from '@/hooks/useApp';
 import { usePalette } from '@/hooks/usePalette';
 import { MIN_TOUCH_SIZE, RADII, SPACING } from '@/theme/tokens';
 
@@ -28,7 +29,8 @@ interface Props {
 export function DatePickerSheet({ selectedDate, currentDate, onPick, onClose }: Props) {
   const palette = usePalette();
   const [monthDate, setMonthDate] = useState(selectedDate);
-  const { year, monthName, weeks } = createMonthGrid(monthDate);
+  const firstWeekdayIndex = useAppStore('environment', (environment) => environment.firstWeekdayIndex);
+  const { year, monthName, weekdayInitials, weeks } = createMonthGrid(monthDate, firstWeekdayIndex);
   const stepMonths = (monthCount: number) => setMonthDate(addMonths(monthDate, monthCount));
   useAnnouncement(`${monthName} ${year}`);
 
@@ -57,7 +59,7 @@ export function DatePickerSheet({ selectedDate, currentDate, onPick, onClose }: 
       </View>
       <View style={styles.grid}>
         <View aria-hidden style={styles.week}>
-          {WEEKDAY_INITIALS.map((initial, columnIndex) => (
+          {weekdayInitials.map((initial, columnIndex) => (
             <AppText key={columnIndex} variant="caption" tone="muted" isCentered style={styles.weekday}>
               {initial}
             </AppText>

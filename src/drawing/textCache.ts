@@ -21,6 +21,9 @@ export interface TextCache {
   getShapedText(text: string, labelFont: LabelFont): ShapedText;
 }
 
+/** Returns the shared cache whose fonts are `fontScale` times their size in the theme. */
+export type GetTextCache = (fontScale: number) => TextCache;
+
 interface FontEntry {
   readonly font: SkFont;
   readonly shapedTexts: Map<string, ShapedText>;
@@ -29,19 +32,16 @@ interface FontEntry {
 const LINE_HEIGHT_EM = 1.1;
 const BASELINE_EM = 0.88;
 
-export async function loadTextCache(skia: SkiaModule, readAssetBytes: ReadAssetBytes): Promise<TextCache> {
-  const { Skia, FontHinting } = skia;
-
-  async function loadTypeface(fontName: FontName): Promise<SkTypeface> {
-    const data = await loadSkiaData(skia, readAssetBytes, getFontAssetPath(fontName));
-    return requireSkiaObject(Skia.Typeface.MakeFreeTypeFaceFromData(data), `typeface ${fontName}`);
-  }
-
-  const typefaces = await Promise.all(FONT_NAMES.map(loadTypeface));
+/** `typefaces` has the order of `FONT_NAMES`. */
+function createTextCache(
+  { Skia, FontHinting }: SkiaModule,
+  typefaces: readonly SkTypeface[],
+  fontScale: number,
+): TextCache {
   const fontEntries = new Map<LabelFont, FontEntry>();
 
   function createFontEntry(labelFont: LabelFont): FontEntry {
-    const font = Skia.Font(typefaces[FONT_NAMES.indexOf(labelFont.fontName)], labelFont.size);
+    const font = Skia.Font(typefaces[FONT_NAMES.indexOf(labelFont.fontName)], labelFont.size * fontScale);
     font.setHinting(FontHinting.None);
     font.setLinearMetrics(true);
     const entry = { font, shapedTexts: new Map() };
@@ -49,12 +49,10 @@ export async function loadTextCache(skia: SkiaModule, readAssetBytes: ReadAssetB
     return entry;
   }
 
-  function shapeText(
-    text: string,
-    font: SkFont,
-    { size, letterSpacing, isUppercase }: LabelFont,
-  ): ShapedText {
-    const displayText = isUppercase ? text.toUpperCase() : text;
+  function shapeText(text: string, font: SkFont, labelFont: LabelFont): ShapedText {
+    const size = labelFont.size * fontScale;
+    const letterSpacing = labelFont.letterSpacing * fontScale;
+    const displayText = labelFont.isUppercase ? text.toUpperCase() : text;
     const glyphIds = font.getGlyphIDs(displayText);
     // The native `getTextWidth` truncates each advance to an integer, so the advances are summed here.
     let penX = 0;
@@ -79,5 +77,23 @@ export async function loadTextCache(skia: SkiaModule, readAssetBytes: ReadAssetB
       shapedTexts.set(text, shapedText);
       return shapedText;
     },
+  };
+}
+
+export async function loadTextCaches(
+  skia: SkiaModule,
+  readAssetBytes: ReadAssetBytes,
+): Promise<GetTextCache> {
+  async function loadTypeface(fontName: FontName): Promise<SkTypeface> {
+    const data = await loadSkiaData(skia, readAssetBytes, getFontAssetPath(fontName));
+    return requireSkiaObject(skia.Skia.Typeface.MakeFreeTypeFaceFromData(data), `typeface ${fontName}`);
+  }
+
+  const typefaces = await Promise.all(FONT_NAMES.map(loadTypeface));
+  const cachesByFontScale = new Map<number, TextCache>();
+  return (fontScale) => {
+    const textCache = cachesByFontScale.get(fontScale) ?? createTextCache(skia, typefaces, fontScale);
+    cachesByFontScale.set(fontScale, textCache);
+    return textCache;
   };
 }

@@ -1,6 +1,8 @@
 import { cleanupAsync, configure } from '@testing-library/react-native/pure';
 import { setUpTests } from 'react-native-reanimated';
 
+import { setFontScale } from './fontScale';
+
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
@@ -22,6 +24,9 @@ jest.mock('@/components/RenderedImage', () => ({ RenderedImage: () => null }));
 
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
+
+// React Native's mock reports 200% text.
+beforeEach(() => setFontScale(1));
 
 // The library's own cleanup first yields to timers, which would update the still mounted app outside `act`.
 afterEach(cleanupAsync);

@@ -8,7 +8,7 @@ import { createOffscreenRenderer, type OffscreenRenderer } from '../offscreenRen
 import { createPaints, type Paints } from '../paints';
 import { loadSkiaData, requireSkiaObject, type SkiaModule } from '../skiaModule';
 import type { SpriteTransform } from '../spriteTransforms';
-import { loadTextCache, type TextCache } from '../textCache';
+import { type GetTextCache, loadTextCaches, type TextCache } from '../textCache';
 import { BACKGROUND_SKSL } from './shaders/background';
 import { MOON_SKSL, PLANET_SKSL, SUN_SKSL } from './shaders/bodies';
 import { GRID_SKSL } from './shaders/grid';
@@ -32,7 +32,9 @@ export interface SkyResources {
   readonly paints: Paints;
   readonly shaderPaint: SkPaint;
   readonly spritePaint: SkPaint;
+  /** Shapes the labels. A live view replaces it with the cache for the system's text size. */
   readonly textCache: TextCache;
+  readonly getTextCache: GetTextCache;
   readonly offscreenRenderer: OffscreenRenderer;
   readonly programs: Readonly<
     Record<'background' | 'grid' | 'ground' | 'sun' | 'moon' | 'planet', ShaderProgram>
@@ -93,8 +95,8 @@ export async function loadSkyResources(
     };
   }
 
-  const [textCache, milkyWay, moon] = await Promise.all([
-    loadTextCache(skia, readAssetBytes),
+  const [getTextCache, milkyWay, moon] = await Promise.all([
+    loadTextCaches(skia, readAssetBytes),
     loadTexture(MILKY_WAY_ASSET_PATH, skia.TileMode.Repeat),
     loadTexture(MOON_ASSET_PATH, skia.TileMode.Clamp),
   ]);
@@ -104,7 +106,8 @@ export async function loadSkyResources(
     paints,
     shaderPaint: Skia.Paint(),
     spritePaint: Skia.Paint(),
-    textCache,
+    textCache: getTextCache(1),
+    getTextCache,
     offscreenRenderer: createOffscreenRenderer(skia),
     programs: {
       background: compileShaderProgram(skia, 'background', BACKGROUND_SKSL, [milkyWay.shader]),

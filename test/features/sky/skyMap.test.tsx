@@ -5,6 +5,7 @@ import { App } from '@/App';
 import { createLevelOrientation } from '@/core/sky/camera';
 import { CAPE_TOWN, SYDNEY } from '@dev/samplePlaces';
 import { readAssetFile } from '@scripts/support/assetFiles';
+import { setFontScale } from '@test/support/fontScale';
 import { createUserServices, openTab, pressControl, restartApp } from '@test/support/renderApp';
 import {
   countFrames,
@@ -269,6 +270,25 @@ describe('controls', () => {
     await sky.advanceTime();
 
     expect(countCoveredLabels()).toBe(0);
+  });
+});
+
+describe('system text size', () => {
+  const getSiriusLabelWidth = () => getScene().labels.find(({ text }) => text === 'Sirius')!.bounds.width;
+
+  it.each([
+    [0.8, 1],
+    [1.5, 1.5],
+    [3, 2],
+  ])('at a fontScale of %d multiplies the width of a label by %d', async (fontScale, expectedRatio) => {
+    const sky = await launchSky();
+    await sky.pointAt(SIRIUS);
+    const defaultWidth = getSiriusLabelWidth();
+
+    act(() => setFontScale(fontScale));
+    await sky.advanceTime();
+
+    expect(getSiriusLabelWidth() / defaultWidth).toBeCloseTo(expectedRatio, 1);
   });
 });
 

@@ -9,6 +9,7 @@ import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import type { ChartLayers } from '@/core/charts/scene/types';
 import type { Viewport } from '@/core/sky/projection';
 import { useNightMode } from '@/hooks/usePalette';
+import { useScaledLabels } from '@/hooks/useScaledLabels';
 import { getChartStyle } from '@/theme/chartStyle';
 
 import { createChartGesture } from './chartGesture';
@@ -39,9 +40,10 @@ export function ChartCanvas({
   const style = getChartStyle(useNightMode());
   const reducesMotion = useReducedMotion();
   const { picture, showPicture } = useLivePicture();
+  const scaledResources = useScaledLabels(resources);
   const controller = useMemo(
-    () => createChartViewController(resources, overlay, viewport, showPicture),
-    [overlay, resources, showPicture, viewport],
+    () => createChartViewController(scaledResources, overlay, viewport, showPicture),
+    [overlay, scaledResources, showPicture, viewport],
   );
 
   useEffect(() => {

@@ -29,6 +29,7 @@ const CLOCK_REDRAW_MS_PER_FOV_DEG = 60;
 
 /** The part of a frame that React state decides. */
 export interface FrameInputs {
+  readonly renderer: SkyRenderer;
   readonly sky: ObservedSky;
   /** True if the map follows the clock from the time of `sky`. */
   readonly isLive: boolean;
@@ -63,7 +64,6 @@ export class FrameLoop {
   private needsRedraw = true;
 
   constructor(
-    private readonly renderer: SkyRenderer,
     private readonly clock: Clock,
     private inputs: FrameInputs,
   ) {
@@ -175,7 +175,7 @@ export class FrameLoop {
   }
 
   private drawFrame(frameTimeMs: number): void {
-    const { request, options } = this.inputs;
+    const { renderer, request, options } = this.inputs;
     const camera = this.controller.getCamera();
     const guidance = this.computeGuidance(camera);
     const excludedAreas = listControlAreas(this.controlAreas);
@@ -183,7 +183,7 @@ export class FrameLoop {
     if (guidance && !hasAimRing) excludedAreas.push(getArrowArea(guidance.arrowPoint));
 
     const limitMagnitude = this.drafts.limitMagnitude ?? request.limitMagnitude;
-    const frame = this.renderer.renderFrame(
+    const frame = renderer.renderFrame(
       {
         ...request,
         state: this.state,

@@ -6,8 +6,9 @@ import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import { createStarHopPath } from '@/core/learning/tourPath';
 import type { Viewport } from '@/core/sky/projection';
 import type { SkyResources } from '@/drawing/sky/resources';
-import { createSkyRenderer } from '@/drawing/sky/skyRenderer';
+import { createSkyRenderer, type SkyRenderer } from '@/drawing/sky/skyRenderer';
 import { useApp, useAppStore } from '@/hooks/useApp';
+import { useScaledLabels } from '@/hooks/useScaledLabels';
 import type { SkyGuide } from '@/state/skyStore';
 
 import { type FrameInputs, FrameLoop } from './frameLoop';
@@ -17,7 +18,7 @@ function getAimObject(guide: SkyGuide | null): SkyObjectRef | null {
   return guide?.kind === 'aim' ? guide.object : null;
 }
 
-function useFrameInputs(sky: ObservedSky, viewport: Viewport): FrameInputs {
+function useFrameInputs(renderer: SkyRenderer, sky: ObservedSky, viewport: Viewport): FrameInputs {
   const settings = useAppStore('settings', (state) => state);
   const guide = useAppStore('sky', (state) => state.guide);
   const preview = useAppStore('sky', (state) => state.preview);
@@ -26,6 +27,7 @@ function useFrameInputs(sky: ObservedSky, viewport: Viewport): FrameInputs {
   return useMemo(() => {
     const aimObject = getAimObject(guide);
     return {
+      renderer,
       sky,
       aimObject,
       isLive: preview === null,
@@ -45,14 +47,19 @@ function useFrameInputs(sky: ObservedSky, viewport: Viewport): FrameInputs {
         pixelRatio: PixelRatio.get(),
       },
     };
-  }, [guide, preview, selectedObject, settings, sky, viewport]);
+  }, [guide, preview, renderer, selectedObject, settings, sky, viewport]);
 }
 
 /** Creates a stopped frame loop, and keeps it current with the settings and the sky store. */
 export function useFrameLoop(resources: SkyResources, sky: ObservedSky, viewport: Viewport): FrameLoop {
   const { clock } = useApp().services;
-  const inputs = useFrameInputs(sky, viewport);
-  const [loop] = useState(() => new FrameLoop(createSkyRenderer(resources, sky.catalog), clock, inputs));
+  const scaledResources = useScaledLabels(resources);
+  const renderer = useMemo(
+    () => createSkyRenderer(scaledResources, sky.catalog),
+    [scaledResources, sky.catalog],
+  );
+  const inputs = useFrameInputs(renderer, sky, viewport);
+  const [loop] = useState(() => new FrameLoop(clock, inputs));
   useLayoutEffect(() => loop.setInputs(inputs), [inputs, loop]);
   return loop;
 }

@@ -5,6 +5,11 @@ const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
 module.exports = class PhoneEnvironment extends ReactNativeEnvironment {
   async setup() {
     await super.setup();
-    this.global.CanvasKit = await initializeCanvasKit();
+    const canvasKit = await initializeCanvasKit();
+    // CanvasKit requires `colors instanceof Array`, which is false for an array from Jest's sandbox.
+    const { MakeRadialGradient } = canvasKit.Shader;
+    canvasKit.Shader.MakeRadialGradient = (center, radius, colors, ...options) =>
+      MakeRadialGradient(center, radius, [...colors], ...options);
+    this.global.CanvasKit = canvasKit;
   }
 };

@@ -13,7 +13,6 @@ import { BACKGROUND_SKSL } from './shaders/background';
 import { MOON_SKSL, PLANET_SKSL, SUN_SKSL } from './shaders/bodies';
 import { GRID_SKSL } from './shaders/grid';
 import { GROUND_SKSL } from './shaders/ground';
-import { RADIAL_FADE_SKSL } from './shaders/radialFade';
 import { compileShaderProgram, type ShaderProgram } from './shaders/shaderProgram';
 import { createSpriteAtlas, type SpriteAtlas } from './spriteAtlas';
 
@@ -53,11 +52,10 @@ const MILKY_WAY_ASSET_PATH = 'textures/milkyWay.jpg';
 const MOON_ASSET_PATH = 'textures/moon.jpg';
 
 function createStyleResourceCache(skia: SkiaModule, paints: Paints): SkyResources['getStyleResources'] {
-  const fadeProgram = compileShaderProgram(skia, 'radial fade', RADIAL_FADE_SKSL);
   let current: StyleResources | null = null;
   return (style, starShape) => {
     if (current?.style === style && current.starShape === starShape) return current;
-    const atlas = createSpriteAtlas(skia, paints, fadeProgram, style, starShape);
+    const atlas = createSpriteAtlas(skia, paints, style, starShape);
     current?.atlas.image.dispose();
     current = { style, starShape, atlas, cellsByStarIndex: [] };
     return current;

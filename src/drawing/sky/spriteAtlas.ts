@@ -1,12 +1,11 @@
 import type { SkCanvas, SkImage, SkPaint, SkRect } from '@shopify/react-native-skia';
 
-import { createCenteredRectangle } from '@/core/labels/geometry';
+import { computeSmoothStep, interpolateLinear } from '@/core/math/scalars';
 import type { StarShape } from '@/core/sky/appearance';
 import type { SkyStyle, StarStyle } from '@/theme/skyStyleTypes';
 
 import type { Paints } from '../paints';
 import { requireSkiaObject, type SkiaModule } from '../skiaModule';
-import type { ShaderProgram } from './shaders/shaderProgram';
 
 /** Sprites with their colours built in: per-sprite colours would add four native property reads per star. */
 export interface SpriteAtlas {
@@ -21,10 +20,10 @@ interface SpriteTools {
   readonly skia: SkiaModule;
   readonly paints: Paints;
   readonly canvas: SkCanvas;
-  readonly fadeProgram: ShaderProgram;
   readonly fadePaint: SkPaint;
 }
 
+/** A circle around the origin that is opaque out to `coreFraction` of its radius and then decays to nothing. */
 interface RadialFade {
   readonly radius: number;
   readonly coreFraction: number;
@@ -51,6 +50,7 @@ const STAR_GLOW: RadialFade = { radius: STAR_CELL_RADII, coreFraction: 0.08, dec
 const SOFT_DISC: RadialFade = { radius: 1.2, coreFraction: 0.7, decayRate: 0 };
 const HIGHLIGHT: RadialFade = { radius: 0.95, coreFraction: 0.2, decayRate: 0 };
 const DEEP_SKY_GLOW: RadialFade = { radius: GLOW_CELL_RADII, coreFraction: 0.05, decayRate: 1.7 };
+const FADE_STOP_COUNT = 16;
 
 /** Outlines in star radii. */
 const SHAPE_PATHS = {
@@ -59,14 +59,25 @@ const SHAPE_PATHS = {
 };
 const DISC_SHAPE_RADIUS = 1.45;
 
+/** The atlas is rasterized on the CPU, where a gradient is several times faster than a runtime shader. */
 function drawRadialFade(
-  { paints, canvas, fadeProgram, fadePaint }: SpriteTools,
-  fade: RadialFade,
+  { skia, paints, canvas, fadePaint }: SpriteTools,
+  { radius, coreFraction, decayRate }: RadialFade,
   color: string,
   opacity: number,
 ): void {
-  const bounds = createCenteredRectangle({ x: 0, y: 0 }, fade.radius, fade.radius);
-  fadeProgram.fillRect(canvas, bounds, { ...fade, color: paints.getColor(color), opacity }, fadePaint);
+  const [red, green, blue, alpha] = paints.getColor(color);
+  const fractions = Array.from({ length: FADE_STOP_COUNT }, (_, stopIndex) =>
+    interpolateLinear(coreFraction, 1, stopIndex / (FADE_STOP_COUNT - 1)),
+  );
+  const colors = fractions.map((fraction) => {
+    const profile = (1 - computeSmoothStep(coreFraction, 1, fraction)) * Math.exp(decayRate * (coreFraction - fraction));
+    return Float32Array.of(red, green, blue, alpha * opacity * profile);
+  });
+  const shader = skia.Skia.Shader.MakeRadialGradient({ x: 0, y: 0 }, radius, colors, fractions, skia.TileMode.Clamp);
+  fadePaint.setShader(shader);
+  canvas.drawCircle(0, 0, radius, fadePaint);
+  shader.dispose();
 }
 
 function drawStarSprite(
@@ -98,7 +109,6 @@ function drawStarSprite(
 export function createSpriteAtlas(
   skia: SkiaModule,
   paints: Paints,
-  fadeProgram: ShaderProgram,
   style: SkyStyle,
   shape: StarShape,
 ): SpriteAtlas {
@@ -109,7 +119,7 @@ export function createSpriteAtlas(
     'the sprite atlas',
   );
   const canvas = surface.getCanvas();
-  const tools = { skia, paints, canvas, fadeProgram, fadePaint: Skia.Paint() };
+  const tools = { skia, paints, canvas, fadePaint: Skia.Paint() };
   canvas.clear(paints.getColor('transparent'));
 
   function drawCell(row: number, column: number, cellRadius: number, drawSprite: () => void): SkRect {

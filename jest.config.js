@@ -59,6 +59,7 @@ module.exports = {
   // The default leaves one core idle, which on two cores doubles the run time.
   maxWorkers: '100%',
   workerIdleMemoryLimit: '1500MB',
+  testSequencer: '<rootDir>/test/support/testSequencer.js',
   testTimeout: 120_000,
   projects: [
     defineNodeProject('node', ['core', 'data', 'scripts']),

@@ -1,4 +1,5 @@
 import { execFile } from 'node:child_process';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
 
@@ -11,7 +12,9 @@ export const PREVIEW_BACKEND_PORT = 8787;
 
 /** Builds the dev entry for the browser into `PREVIEW_DIRECTORY`. */
 export async function exportPreview(): Promise<void> {
-  await promisify(execFile)('npm', ['run', 'export:web', '--workspace', 'dev'], {
+  // Metro's default is one worker on two cores.
+  const workerArguments = ['--max-workers', String(availableParallelism())];
+  await promisify(execFile)('npm', ['run', 'export:web', '--workspace', 'dev', '--', ...workerArguments], {
     cwd: PROJECT_DIRECTORY,
     env: {
       ...process.env,

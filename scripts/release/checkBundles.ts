@@ -1,7 +1,8 @@
-import { execFileSync } from 'node:child_process';
+import { execFile } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, statSync } from 'node:fs';
 import os from 'node:os';
 import path from 'node:path';
+import { promisify } from 'node:util';
 
 import { FONT_NAMES } from '@/data/assets';
 import { PROJECT_DIRECTORY } from '@scripts/support/assetFiles';
@@ -21,7 +22,7 @@ interface ExportedBundle {
   readonly sourcePaths: readonly string[];
 }
 
-function exportBundle(projectDirectory: string, platform: Platform): ExportedBundle {
+async function exportBundle(projectDirectory: string, platform: Platform): Promise<ExportedBundle> {
   const outputDirectory = mkdtempSync(path.join(os.tmpdir(), 'starwend-export-'));
   const readJson = (filePath: string) =>
     JSON.parse(readFileSync(path.join(outputDirectory, filePath), 'utf8'));
@@ -34,7 +35,7 @@ function exportBundle(projectDirectory: string, platform: Platform): ExportedBun
       '--output-dir',
       outputDirectory,
     ];
-    execFileSync(process.execPath, [require.resolve('expo/bin/cli'), ...exportArguments], {
+    await promisify(execFile)(process.execPath, [require.resolve('expo/bin/cli'), ...exportArguments], {
       cwd: projectDirectory,
     });
 
@@ -66,14 +67,18 @@ function listReleaseViolations({ sizeMegabytes, sourcePaths }: ExportedBundle): 
   return violations;
 }
 
-runCommand(async () => {
-  for (const platform of PLATFORMS) {
-    const bundle = exportBundle(PROJECT_DIRECTORY, platform);
-    printJsonLine({ entry: 'release', platform, sizeMegabytes: bundle.sizeMegabytes });
-    const violations = listReleaseViolations(bundle);
-    if (violations.length > 0) throw new Error(`The ${platform} release bundle ${violations.join(', ')}`);
-  }
+async function checkReleaseBundle(platform: Platform): Promise<void> {
+  const bundle = await exportBundle(PROJECT_DIRECTORY, platform);
+  printJsonLine({ entry: 'release', platform, sizeMegabytes: bundle.sizeMegabytes });
+  const violations = listReleaseViolations(bundle);
+  if (violations.length > 0) throw new Error(`The ${platform} release bundle ${violations.join(', ')}`);
+}
 
-  const { sizeMegabytes } = exportBundle(path.join(PROJECT_DIRECTORY, 'dev'), 'android');
-  printJsonLine({ entry: 'dev', platform: 'android', sizeMegabytes });
+async function checkDevBundle(platform: Platform): Promise<void> {
+  const { sizeMegabytes } = await exportBundle(path.join(PROJECT_DIRECTORY, 'dev'), platform);
+  printJsonLine({ entry: 'dev', platform, sizeMegabytes });
+}
+
+runCommand(async () => {
+  await Promise.all([...PLATFORMS.map(checkReleaseBundle), checkDevBundle('android')]);
 });

@@ -22,6 +22,9 @@ jest.mock('@gorhom/bottom-sheet/src/utilities/findNodeHandle', () => ({ findNode
 // Decorative images take long to rasterize without a GPU. test/components, test/drawing and test/browser cover them.
 jest.mock('@/components/RenderedImage', () => ({ RenderedImage: () => null }));
 
+// React captures a stack for every element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 setUpTests();
 configure({ asyncUtilTimeout: 20_000 });
 

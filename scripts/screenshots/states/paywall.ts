@@ -34,7 +34,7 @@ const OFFER_STATES: Record<string, OfferState> = {
   unavailable: { billing: { storeStatus: 'unavailable' }, expectedText: 'The store is unavailable' },
   purchasing: definePurchase('unresponsive', 'Waiting for the store'),
   pending: definePurchase('pending', 'Waiting for approval'),
-  cancelled: definePurchase('cancelled', 'Purchase cancelled'),
+  cancelled: definePurchase('cancelled', 'Purchase canceled'),
   failed: definePurchase('failed', 'didn’t go through'),
   success: definePurchase('purchased', 'Done'),
   'nothing-to-restore': { buttonName: 'Restore', expectedText: 'Nothing to restore' },

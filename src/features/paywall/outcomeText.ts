@@ -16,7 +16,7 @@ export const STORE_FAILURE_TEXT: Record<BillingFailure['status'], OutcomeText> =
 
 export const PURCHASE_OUTCOME_TEXT = {
   ...STORE_FAILURE_TEXT,
-  cancelled: { title: 'Purchase cancelled', message: 'You haven’t been charged.' },
+  cancelled: { title: 'Purchase canceled', message: 'You haven’t been charged.' },
   failed: {
     title: 'The purchase didn’t go through',
     message: 'Try again, or Restore if you were charged.',

@@ -47,7 +47,7 @@ export function LocationFailureBanner({ failure, onRetry }: Props) {
 
   const action =
     failure === 'denied'
-      ? { label: 'Open Settings', onPress: openSettings }
+      ? { label: 'Open settings', onPress: openSettings }
       : { label: 'Try again', onPress: onRetry };
   return <Banner icon="location-outline" tone="warning" action={action} {...FAILURE_TEXTS[failure]} />;
 }

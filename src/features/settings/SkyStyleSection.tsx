@@ -17,7 +17,7 @@ const STYLE_NAMES: Record<SkyStyleId, string> = {
   clean: 'Clean',
 };
 
-const NIGHT_MODE_NOTE = 'Night mode overrides every style’s colours.';
+const NIGHT_MODE_NOTE = 'Night mode overrides every style’s colors.';
 
 export function SkyStyleSection() {
   const isNightMode = useNightMode();

@@ -11,7 +11,7 @@ export const PRIVACY_TEXT: LegalText = {
       heading: 'Location and motion',
       paragraphs: [
         'Your phone’s location and motion are used on the phone to draw your sky, and are never sent to us. Place search, reminders and widgets work on the phone too.',
-        'If you type coordinates, we round them to about a kilometre and send them to our server once to find their time zone. The server doesn’t keep them.',
+        'If you type coordinates, we round them to about a kilometer and send them to our server once to find their time zone. The server doesn’t keep them.',
         'Open in Maps hands the place you chose to your maps app.',
       ],
     },

@@ -116,7 +116,7 @@ describe('purchase', () => {
   });
 
   it.each([
-    ['cancelled', 'Purchase cancelled'],
+    ['cancelled', 'Purchase canceled'],
     ['failed', 'The purchase didn’t go through'],
     ['offline', 'Can’t reach the store'],
     ['unavailable', 'The store is unavailable'],

@@ -165,7 +165,7 @@ describe('Use my location', () => {
   it('locates when the user returns from allowing it in the system settings', async () => {
     const services = await launchPicker();
     await pressButton(/^Use my location/);
-    await pressButton('Open Settings');
+    await pressButton('Open settings');
     expect(services.links.openSystemSettings).toHaveBeenCalledTimes(1);
 
     services.location.setResult({ status: 'located', observer: MOAB });

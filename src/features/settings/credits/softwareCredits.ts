@@ -57,6 +57,6 @@ export const SOFTWARE_CREDITS: Credit[] = [
     source: 'lru-cache',
     usage: 'Keeping recent pictures ready',
     license: 'Blue Oak Model License 1.0.0',
-    notice: ['The licence is at https://blueoakcouncil.org/license/1.0.0'],
+    notice: ['The license is at https://blueoakcouncil.org/license/1.0.0'],
   },
 ];

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 
@@ -6,13 +7,15 @@ import { z } from 'zod';
 import { countNonRedPixels, listControlDefects } from '@scripts/browser/audits';
 import { exportPreview } from '@scripts/browser/exportPreview';
 import { findChromiumPath, type Preview, startPreview } from '@scripts/browser/preview';
-import { printJsonLine, runCommand } from '@scripts/support/commandLine';
+import { printJsonLine, reportFailure, runCommand } from '@scripts/support/commandLine';
 import { importModule, listModuleNames } from '@scripts/support/modules';
 
 import { openScreenState, type ScreenState, STATE_DIRECTORY } from './screenState';
 import { scaleText } from './textScale';
 
 const PIXEL_RATIO = 2;
+/** All pages share one GPU process, which limits the gain from more. */
+const MAX_PAGE_COUNT = 4;
 const USAGE =
   'Usage: npm run screenshots -- DIRECTORY [NAME_PREFIX...] ' +
   '[--size 390x844] [--mode both|default|night] [--text-scale 1] [--skip-export]';
@@ -48,6 +51,7 @@ function parseOptions(args: string[]): Options {
   return data;
 }
 
+/** Returns the first state of each feature, then the second of each, so that the main screens are captured first. */
 async function loadScreenStates(namePrefixes: string[]): Promise<ScreenState[]> {
   const modules = await Promise.all(
     listModuleNames(STATE_DIRECTORY).map((name) =>
@@ -55,7 +59,9 @@ async function loadScreenStates(namePrefixes: string[]): Promise<ScreenState[]> 
     ),
   );
   return modules
-    .flatMap((module) => module.SCREEN_STATES)
+    .flatMap((module) => module.SCREEN_STATES.map((state, stateIndex) => ({ state, stateIndex })))
+    .sort((a, b) => a.stateIndex - b.stateIndex)
+    .map(({ state }) => state)
     .filter(
       ({ name }) => namePrefixes.length === 0 || namePrefixes.some((prefix) => name.startsWith(prefix)),
     );
@@ -83,12 +89,19 @@ runCommand(async (args) => {
   findChromiumPath();
   if (!options['skip-export']) await exportPreview();
 
+  const states = await loadScreenStates(options.namePrefixes);
+  const captureQueue = states
+    .flatMap((state) => nightModes.map((nightMode) => ({ state, nightMode })))
+    .values();
   const preview = await startPreview();
-  try {
-    for (const state of await loadScreenStates(options.namePrefixes)) {
-      await Promise.all(nightModes.map((nightMode) => captureState(preview, state, nightMode, options)));
+
+  async function runQueuedCaptures(): Promise<void> {
+    for (const { state, nightMode } of captureQueue) {
+      await captureState(preview, state, nightMode, options).catch(reportFailure);
     }
-  } finally {
-    await preview.close();
   }
+
+  const pageCount = Math.min(availableParallelism(), MAX_PAGE_COUNT);
+  await Promise.all(Array.from({ length: pageCount }, runQueuedCaptures));
+  await preview.close();
 });

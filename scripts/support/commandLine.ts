@@ -2,10 +2,13 @@ export function printJsonLine(value: unknown): void {
   process.stdout.write(`${JSON.stringify(value)}\n`);
 }
 
-/** Runs `main` with the command's arguments. A rejection prints its message on standard error and exits with 1. */
+/** Prints the message of `error` on standard error, and sets the exit code to 1. */
+export function reportFailure(error: unknown): void {
+  console.error(error instanceof Error ? error.message : error);
+  process.exitCode = 1;
+}
+
+/** Runs `main` with the command's arguments, and reports a rejection. */
 export function runCommand(main: (commandArguments: string[]) => Promise<void>): void {
-  main(process.argv.slice(2)).catch((error: unknown) => {
-    console.error(error instanceof Error ? error.message : error);
-    process.exitCode = 1;
-  });
+  main(process.argv.slice(2)).catch(reportFailure);
 }

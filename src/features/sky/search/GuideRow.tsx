@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '@/components/AppText';
 import { Row } from '@/components/Row';
 import type { SkyObjectRef } from '@/core/catalog/skyObject';
 import { useApp } from '@/hooks/useApp';
@@ -19,12 +20,14 @@ interface Props {
   timeMs: number;
   /** True if that is the time on the map, so that a preview of the user's own place continues. */
   keepsPreviewTime?: boolean;
+  /** Shown below the row, across its width. */
+  description?: string;
   /** The subtitle. */
   children: ReactNode;
 }
 
 /** A row that shows an object on the map, beside the button that guides the user to it. */
-export function GuideRow({ object, name, timeMs, keepsPreviewTime = false, children }: Props) {
+export function GuideRow({ object, name, timeMs, keepsPreviewTime = false, description, children }: Props) {
   const { stores } = useApp();
   const startAim = useStartAim({ keepsPreviewTime });
   const selectObject = useSelectObject();
@@ -57,6 +60,11 @@ export function GuideRow({ object, name, timeMs, keepsPreviewTime = false, child
           onPress={() => startAim(object)}
         />
       </View>
+      {description !== undefined && (
+        <AppText variant="secondary" tone="muted" style={styles.description}>
+          {description}
+        </AppText>
+      )}
     </View>
   );
 }
@@ -72,4 +80,5 @@ const styles = StyleSheet.create({
   /** With large text the button no longer fits beside this width, and moves below the row. */
   row: { flexGrow: 1, flexBasis: '60%' },
   button: { paddingVertical: SPACING.sm },
+  description: { width: '100%', marginTop: -SPACING.xs, marginBottom: 12 },
 });

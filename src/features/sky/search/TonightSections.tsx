@@ -70,11 +70,16 @@ function SuggestionSection({
       {suggestions.length > 0 && (
         <RowGroup isAccented>
           {suggestions.map(({ object, name, reason, bestMoment }) => (
-            <GuideRow key={getObjectKey(object)} object={object} name={name} timeMs={bestMoment.timeMs}>
+            <GuideRow
+              key={getObjectKey(object)}
+              object={object}
+              name={name}
+              description={reason}
+              timeMs={bestMoment.timeMs}
+            >
               <AppText variant="secondary" tone="highlight">
                 Best at {formatClockTime(bestMoment.timeMs, timeFormat)} · {describeDirection(bestMoment)}
               </AppText>
-              {`\n${reason}`}
             </GuideRow>
           ))}
         </RowGroup>

@@ -28,6 +28,7 @@ const EXECUTABLE_PATHS: Partial<Record<NodeJS.Platform, string>> = {
 /** Syntax that the VM runs natively, as the app's Hermes does. Lowering it would distort the timings. */
 const NATIVE_SYNTAX_TRANSFORMS = [
   'transform-for-of',
+  'transform-function-name',
   'transform-regenerator',
   'transform-template-literals',
   'transform-typeof-symbol',

@@ -71,10 +71,17 @@ function drawRadialFade(
     interpolateLinear(coreFraction, 1, stopIndex / (FADE_STOP_COUNT - 1)),
   );
   const colors = fractions.map((fraction) => {
-    const profile = (1 - computeSmoothStep(coreFraction, 1, fraction)) * Math.exp(decayRate * (coreFraction - fraction));
+    const profile =
+      (1 - computeSmoothStep(coreFraction, 1, fraction)) * Math.exp(decayRate * (coreFraction - fraction));
     return Float32Array.of(red, green, blue, alpha * opacity * profile);
   });
-  const shader = skia.Skia.Shader.MakeRadialGradient({ x: 0, y: 0 }, radius, colors, fractions, skia.TileMode.Clamp);
+  const shader = skia.Skia.Shader.MakeRadialGradient(
+    { x: 0, y: 0 },
+    radius,
+    colors,
+    fractions,
+    skia.TileMode.Clamp,
+  );
   fadePaint.setShader(shader);
   canvas.drawCircle(0, 0, radius, fadePaint);
   shader.dispose();

@@ -63,7 +63,7 @@ module.exports = {
   testTimeout: 120_000,
   projects: [
     defineNodeProject('node', ['core', 'data', 'scripts']),
-    defineNodeProject('server', ['server']),
+    defineNodeProject('server', ['server'], { globalSetup: '<rootDir>/test/support/setupServerTests.ts' }),
     defineNodeProject('chromium', ['browser'], {
       globalSetup: '<rootDir>/test/support/setupBrowserTests.ts',
     }),

@@ -15,6 +15,9 @@ export interface TemporaryStorage {
   dispose(): Promise<void>;
 }
 
+const CLUSTER_URL_REQUIREMENT =
+  'DATABASE_URL must be set to a PostgreSQL URL whose role can create databases';
+
 async function queryRows<Row extends QueryResultRow>(
   url: string,
   sql: string,
@@ -29,12 +32,10 @@ async function queryRows<Row extends QueryResultRow>(
   }
 }
 
-/** Returns `DATABASE_URL`, or throws if it is unset. */
+/** Returns `DATABASE_URL`, or throws if it is unset or not a URL. */
 export function getClusterUrl(): string {
   const clusterUrl = process.env.DATABASE_URL;
-  if (!clusterUrl) {
-    throw new Error('DATABASE_URL must be set to a PostgreSQL URL whose role can create databases');
-  }
+  if (!clusterUrl || !URL.canParse(clusterUrl)) throw new Error(CLUSTER_URL_REQUIREMENT);
   return clusterUrl;
 }
 
@@ -43,7 +44,9 @@ export async function createTemporaryStorage(clusterUrl = getClusterUrl()): Prom
   const databaseName = `starwend_test_${randomUUID().replaceAll('-', '')}`;
   const databaseUrl = new URL(clusterUrl);
   databaseUrl.pathname = databaseName;
-  await queryRows(clusterUrl, `CREATE DATABASE ${databaseName}`);
+  await queryRows(clusterUrl, `CREATE DATABASE ${databaseName}`).catch((error) => {
+    throw new Error(`${CLUSTER_URL_REQUIREMENT}: ${error.message || error.code}`);
+  });
   const photoDirectory = await mkdtemp(path.join(tmpdir(), 'starwend-photos-'));
 
   return {

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
-import { SYDNEY } from '@dev/samplePlaces';
+import { CAPE_TOWN, SYDNEY } from '@dev/samplePlaces';
 import { readAssetFile } from '@scripts/support/assetFiles';
 import { setFontScale } from '@test/support/fontScale';
 import { createUserServices, pressControl, restartApp } from '@test/support/renderApp';

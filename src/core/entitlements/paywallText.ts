@@ -1,6 +1,6 @@
-import type { Offering, SubscriptionPlan } from './products';
+import { DAYS_PER_WEEK } from '@/core/time/intervals';
 
-const DAYS_PER_WEEK = 7;
+import type { Offering, SubscriptionPlan } from './products';
 
 const PLAN_NAMES: Record<SubscriptionPlan, { title: string; periodName: string }> = {
   yearly: { title: 'Yearly', periodName: 'year' },

@@ -4,14 +4,13 @@ import utc from 'dayjs/plugin/utc';
 import { SUPPORTED_INTERVAL } from '@/core/astronomy/ephemerisLayout';
 import { clampValue } from '@/core/math/scalars';
 
-import { MS_PER_HOUR, MS_PER_MINUTE } from './intervals';
+import { DAYS_PER_WEEK, MS_PER_HOUR, MS_PER_MINUTE } from './intervals';
 import { addDays, convertLocalTimeToMs, getLocalDate, getUtcDate, type LocalDate } from './localDates';
 import type { GetUtcOffsetMs } from './timeZones';
 
 dayjs.extend(utc);
 
 const WEEKDAY_INITIALS = ['S', 'M', 'T', 'W', 'T', 'F', 'S'];
-const DAYS_PER_WEEK = 7;
 
 /** The most that a month spans. A constant count keeps the picker's buttons in place. */
 const WEEK_COUNT = 6;

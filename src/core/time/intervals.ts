@@ -2,6 +2,7 @@ export const MS_PER_SECOND = 1000;
 export const MS_PER_MINUTE = 60 * MS_PER_SECOND;
 export const MS_PER_HOUR = 60 * MS_PER_MINUTE;
 export const MS_PER_DAY = 24 * MS_PER_HOUR;
+export const DAYS_PER_WEEK = 7;
 
 /** Allows for the shortest solar day and for a start that is rounded up to a minute. */
 const ALL_DAY_TOLERANCE_MS = 2 * MS_PER_MINUTE;

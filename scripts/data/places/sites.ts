@@ -1,7 +1,7 @@
 import type { Observer } from '@/core/astronomy/coordinates';
+import { findLowerBound } from '@/core/math/numericSearch';
 import { computeDistanceKm, KM_PER_DEGREE } from '@/core/places/geodesy';
 import type { LightPollutionGrid } from '@/core/places/lightPollutionGrid';
-import { findLowerBound } from '@/core/places/lowerBound';
 
 import type { GeoNamesSettlement } from './geoNames';
 

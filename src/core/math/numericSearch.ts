@@ -62,3 +62,15 @@ export function selectMaximum<Item>(items: readonly Item[], getScore: (item: Ite
   const scores = items.map((item) => getScore(item));
   return items[scores.indexOf(Math.max(...scores))];
 }
+
+/** Returns the first index in [0, `itemCount`] for which `isBefore` is false. All true values must come first. */
+export function findLowerBound(itemCount: number, isBefore: (index: number) => boolean): number {
+  let startIndex = 0;
+  let endIndex = itemCount;
+  while (startIndex < endIndex) {
+    const middleIndex = (startIndex + endIndex) >>> 1;
+    if (isBefore(middleIndex)) startIndex = middleIndex + 1;
+    else endIndex = middleIndex;
+  }
+  return startIndex;
+}

@@ -1,4 +1,5 @@
-import { findLowerBound } from './lowerBound';
+import { findLowerBound } from '@/core/math/numericSearch';
+
 import { type PlaceTable, PROMINENCE_PER_DECADE } from './placeTable';
 import { findKeyRange, NAME_KEY_KINDS, type NameKeyKind, type SearchIndex } from './searchIndex';
 import type { SearchSegments } from './searchWords';

@@ -1,7 +1,7 @@
 import type { Observer } from '@/core/astronomy/coordinates';
+import { findLowerBound } from '@/core/math/numericSearch';
 
 import { computeDistanceKm, KM_PER_DEGREE } from './geodesy';
-import { findLowerBound } from './lowerBound';
 import { copyItemBuffer, decodePackedList, getItemBytes, getItemText, type PackedList } from './packedList';
 
 /** A `district` is a section of another settlement. A `site` is the dark countryside around a village. */

@@ -1,4 +1,5 @@
-import { findLowerBound } from './lowerBound';
+import { findLowerBound } from '@/core/math/numericSearch';
+
 import { copyItemBuffer, decodePackedList, getItemBytes, getItemText, type PackedList } from './packedList';
 
 /** What a key of `nameKeys` was made from: a name in common use, a rarer name, or a name from a later word on. */

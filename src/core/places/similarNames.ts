@@ -1,6 +1,6 @@
+import { findLowerBound } from '@/core/math/numericSearch';
 import { computeCharacterMask, countEdits, countMissingCharacters } from '@/core/text/editDistance';
 
-import { findLowerBound } from './lowerBound';
 import { getItemText } from './packedList';
 import { findKeyRange, type SearchIndex } from './searchIndex';
 

@@ -23,20 +23,3 @@ export function sortByScore<Item>(items: readonly Item[], computeScore: (item: I
     .sort((a, b) => scores[a] - scores[b] || a - b)
     .map((index) => items[index]);
 }
-
-/** Returns the first index in [`start`, `end`) of ascending `values` whose value is at least `minimum`, or `end`. */
-export function findLowerBound(
-  values: ArrayLike<number>,
-  start: number,
-  end: number,
-  minimum: number,
-): number {
-  let low = start;
-  let high = end;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (values[middle] < minimum) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}

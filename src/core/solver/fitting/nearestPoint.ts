@@ -1,6 +1,7 @@
+import { findLowerBound } from '@/core/math/numericSearch';
 import type { PhotoPoint } from '@/core/photos/photoSize';
 
-import { findLowerBound, sortByScore } from '../ranking';
+import { sortByScore } from '../ranking';
 
 /** Points prepared for nearest-neighbour queries. */
 export interface PointLookup {
@@ -26,7 +27,7 @@ export function findNearestIndex(
 ): number {
   const { xPx, yPx } = target;
   const pointCount = points.length;
-  const startPosition = findLowerBound(sortedXs, 0, pointCount - 1, xPx);
+  const startPosition = findLowerBound(pointCount - 1, (position) => sortedXs[position] < xPx);
   let nearestIndex = 0;
   let minSquaredDistance = Infinity;
   for (let step = -1; step <= 1; step += 2) {

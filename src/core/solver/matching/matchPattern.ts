@@ -1,6 +1,6 @@
+import { findLowerBound } from '@/core/math/numericSearch';
 import type { Vector3 } from '@/core/math/vector3';
 
-import { findLowerBound } from '../ranking';
 import { getBucketIndex, getRatioBin, SIZE_UNITS_PER_CHORD, type SolverIndex } from '../solverIndex';
 import type { Pattern } from './patterns';
 import { type Correspondence, createProbes, matchProbes, type Probe } from './probes';
@@ -19,6 +19,17 @@ export interface PatternMatches {
   readonly candidateCount: number;
   /** For each confirmed candidate, the triangle's three correspondences and then those of the probes. */
   readonly confirmed: readonly Correspondence[][];
+}
+
+/** Returns the first triangle of `bucket` whose size is at least `minSize`, or the end of the bucket. */
+function findFirstTriangle(
+  { bucketStarts, triangleSizes }: SolverIndex,
+  bucket: number,
+  minSize: number,
+): number {
+  const start = bucketStarts[bucket];
+  const triangleCount = bucketStarts[bucket + 1] - start;
+  return start + findLowerBound(triangleCount, (offset) => triangleSizes[start + offset] < minSize);
 }
 
 /** Looks a pattern up in the index and tests its probes on each candidate. `directions` are the detections' unit vectors. */
@@ -47,7 +58,7 @@ export function matchPattern(
     const lastBucket = getBucketIndex(middleBin, lastShortestBin);
     for (let bucket = getBucketIndex(middleBin, firstShortestBin); bucket <= lastBucket; bucket++) {
       const end = bucketStarts[bucket + 1];
-      const start = findLowerBound(triangleSizes, bucketStarts[bucket], end, minSize);
+      const start = findFirstTriangle(index, bucket, minSize);
       for (let triangle = start; triangle < end && triangleSizes[triangle] <= maxSize; triangle++) {
         candidateCount++;
         probes ??= createProbes(directions, shape.vertices, pattern.probes);
